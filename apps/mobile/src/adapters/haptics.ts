@@ -1,0 +1,3 @@
+export interface Haptics {
+  play(feedback: 'selection' | 'impact' | 'success' | 'error'): void;
+}

@@ -1,0 +1,6 @@
+import type { Unsubscribe } from './subscription';
+
+export interface KeepAwake {
+  /** Keeps the screen on until the returned function is called. */
+  activate(): Unsubscribe;
+}

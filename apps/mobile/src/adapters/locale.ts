@@ -1,0 +1,4 @@
+export interface LocaleAdapter {
+  /** The device's BCP 47 language tags, most preferred first. */
+  getLanguageTags(): string[];
+}

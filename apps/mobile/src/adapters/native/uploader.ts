@@ -1,0 +1,17 @@
+import { File, UploadType } from 'expo-file-system';
+
+import type { Uploader } from '../uploader';
+
+export const nativeUploader: Uploader = {
+  uploadPhoto: ({ url, headers, photoUri, onProgress, signal }) =>
+    new File(photoUri).upload(url, {
+      uploadType: UploadType.MULTIPART,
+      fieldName: 'file',
+      mimeType: 'image/jpeg',
+      // An iOS background session waits for the network indefinitely instead of failing.
+      sessionType: 'foreground',
+      headers,
+      signal,
+      onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes),
+    }),
+};
