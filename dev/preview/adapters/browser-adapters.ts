@@ -1,0 +1,47 @@
+import type { Adapters } from '@/adapters/adapters';
+import { systemAppState } from '@/adapters/app-state';
+import { systemClock } from '@/adapters/clock';
+
+import { createFakeLocation } from '../../fake-adapters/fake-location';
+import { createFakePush } from '../../fake-adapters/fake-push';
+import type { PreviewSettings } from '../preview-settings';
+import { browserConnectivity } from './connectivity';
+import { browserFiles, browserPhotoPicker } from './files';
+import { browserLinks } from './links';
+import { createBrowserStorage } from './storage';
+import { BrowserTimePicker } from './time-picker';
+import { browserToast } from './toast';
+import { browserUploader } from './uploader';
+
+export function createBrowserAdapters({ locationPermission, position }: PreviewSettings): Adapters {
+  return {
+    alert: {
+      confirm: async ({ title, message = '' }) => window.confirm(`${title}\n\n${message}`),
+    },
+    appState: systemAppState,
+    calendar: {
+      async addEvent({ title }) {
+        browserToast.show(`Calendar form: ${title}`, 'info');
+        return 'presented';
+      },
+    },
+    clock: systemClock,
+    connectivity: browserConnectivity,
+    createId: () => crypto.randomUUID(),
+    fetch: window.fetch.bind(window),
+    files: browserFiles,
+    haptics: { play() {} },
+    keepAwake: { activate: () => () => {} },
+    links: browserLinks,
+    locale: { getLanguageTags: () => [...navigator.languages] },
+    location: createFakeLocation({ permission: locationPermission, position }),
+    photoPicker: browserPhotoPicker,
+    push: createFakePush(null),
+    secureStorage: createBrowserStorage('secure'),
+    storage: createBrowserStorage('storage'),
+    TimePicker: BrowserTimePicker,
+    toast: browserToast,
+    uploader: browserUploader,
+    WebSocket,
+  };
+}
