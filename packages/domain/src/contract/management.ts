@@ -1,0 +1,3 @@
+export const managementContract = {};
+
+export const venueManagementContract = {};

@@ -1,0 +1,3 @@
+export const routingContract = {};
+
+export const corridorContract = {};

@@ -1,0 +1,1 @@
+export const MANAGEMENT_ERROR_STATUSES = {} as const;

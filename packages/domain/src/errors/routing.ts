@@ -1,0 +1,1 @@
+export const ROUTING_ERROR_STATUSES = { ROUTE_UNAVAILABLE: 503 } as const;
