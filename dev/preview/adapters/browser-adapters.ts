@@ -8,6 +8,7 @@ import type { PreviewSettings } from '../preview-settings';
 import { browserConnectivity } from './connectivity';
 import { browserFiles, browserPhotoPicker } from './files';
 import { browserLinks } from './links';
+import { BrowserMapView } from './map-view';
 import { createBrowserStorage } from './storage';
 import { BrowserTimePicker } from './time-picker';
 import { browserToast } from './toast';
@@ -35,6 +36,7 @@ export function createBrowserAdapters({ locationPermission, position }: PreviewS
     links: browserLinks,
     locale: { getLanguageTags: () => [...navigator.languages] },
     location: createFakeLocation({ permission: locationPermission, position }),
+    MapView: BrowserMapView,
     photoPicker: browserPhotoPicker,
     push: createFakePush(null),
     secureStorage: createBrowserStorage('secure'),

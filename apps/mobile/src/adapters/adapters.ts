@@ -11,6 +11,7 @@ import type { KeepAwake } from './keep-awake';
 import type { Links } from './links';
 import type { LocaleAdapter } from './locale';
 import type { LocationAdapter } from './location';
+import type { MapViewProps } from './map-view';
 import type { PhotoPicker } from './photo-picker';
 import type { PushAdapter } from './push';
 import type { KeyValueStorage } from './storage';
@@ -34,6 +35,7 @@ export interface Adapters {
   links: Links;
   locale: LocaleAdapter;
   location: LocationAdapter;
+  MapView: ComponentType<MapViewProps>;
   photoPicker: PhotoPicker;
   push: PushAdapter;
   /** For secrets. Keys may contain only letters, digits, ".", "-" and "_". */

@@ -13,6 +13,7 @@ import { nativeKeepAwake } from './keep-awake';
 import { nativeLinks } from './links';
 import { nativeLocale } from './locale';
 import { nativeLocation } from './location';
+import { NativeMapView } from './map-view';
 import { nativePhotoPicker } from './photo-picker';
 import { createNativePush } from './push';
 import { nativeSecureStorage } from './secure-storage';
@@ -40,6 +41,7 @@ export function createNativeAdapters({ apiUrl, easProjectId }: NativeAdapterOpti
     links: nativeLinks,
     locale: nativeLocale,
     location: nativeLocation,
+    MapView: NativeMapView,
     photoPicker: nativePhotoPicker,
     push: createNativePush(easProjectId),
     secureStorage: nativeSecureStorage,
