@@ -13,7 +13,7 @@ import {
   isOpenAtLocalMinute,
 } from './opening-intervals';
 
-const CLOSES_SOON_MINUTES = 60;
+const CLOSES_SOON_MINUTES = 45;
 const NEAR_SEARCH_DAYS = 2;
 const FAR_SEARCH_DAYS = 366;
 
@@ -24,7 +24,7 @@ export type OpeningStatus =
   | {
       kind: 'open';
       closesAt: LocalDateTime;
-      /** Closes within 60 minutes. */
+      /** Closes within 45 minutes. */
       closesSoon: boolean;
       /** The next opening, if it is later today. */
       reopensAt: LocalDateTime | null;

@@ -1,0 +1,58 @@
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import Fastify, { type FastifyInstance } from 'fastify';
+
+import { ApiError } from './api/api-error';
+import type { Dependencies } from './dependencies';
+import { handleError } from './http/error-handler';
+import { createLoggerOptions, type LogOptions } from './http/logging';
+import { registerOperationRoutes } from './http/operation-routes';
+import { registerSystemRoutes } from './http/system-routes';
+import { registerPhotoRoutes } from './photos/photo-routes';
+
+const MAX_BODY_BYTES = 2 * 1024 * 1024;
+const REQUEST_TIMEOUT_MS = 120_000;
+const DEFAULT_REQUESTS_PER_MINUTE = 3000;
+
+export interface ServerOptions {
+  /** Defaults to the level `warn`. */
+  log?: LogOptions;
+  /** Comma-separated addresses or CIDR ranges of the proxies whose `X-Forwarded-For` counts. */
+  trustedProxies?: string;
+  /** The limit for each client address on each server. */
+  requestsPerMinute?: number;
+  /** Defaults to true. */
+  shouldRunJobs?: boolean;
+}
+
+/** The database must be migrated. `close()` drains the requests and jobs, but keeps the pool. */
+export async function createServer(
+  dependencies: Dependencies,
+  options: ServerOptions = {},
+): Promise<FastifyInstance> {
+  const app = Fastify({
+    logger: createLoggerOptions(options.log ?? { level: 'warn' }),
+    trustProxy: options.trustedProxies ?? false,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    routerOptions: { maxParamLength: 600 },
+    frameworkErrors: handleError,
+  });
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(() => {
+    throw new ApiError('NOT_FOUND', 'No route matches the method and path');
+  });
+
+  await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
+  await app.register(rateLimit, {
+    max: options.requestsPerMinute ?? DEFAULT_REQUESTS_PER_MINUTE,
+    timeWindow: '1 minute',
+  });
+  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+
+  registerSystemRoutes(app, dependencies);
+  registerOperationRoutes(app, dependencies);
+  await registerPhotoRoutes(app, dependencies);
+  return app;
+}

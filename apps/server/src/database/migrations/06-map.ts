@@ -1,0 +1,3 @@
+export const mapMigration = `
+  create index on events (starts_at);
+`;

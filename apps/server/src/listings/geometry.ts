@@ -1,0 +1,64 @@
+import type { BoundingBox, Coordinates, SearchRegion } from '@restaurant-finder/domain';
+import { DEFAULT_RADIUS_KM, getDistanceMeters } from '@restaurant-finder/domain';
+import { type RawBuilder, sql, type SqlBool } from 'kysely';
+
+/** The radius that geolib uses, so that the app and the server compute equal distances. */
+const EARTH_RADIUS_METERS = 6_378_137;
+const RADIANS_PER_DEGREE = Math.PI / 180;
+
+/** Returns the `cube` literal of the Earth-centred Cartesian point of `coordinates`. */
+export function toCubePoint({ lat, lng }: Coordinates): string {
+  const axisDistance = EARTH_RADIUS_METERS * Math.cos(lat * RADIANS_PER_DEGREE);
+  const x = axisDistance * Math.cos(lng * RADIANS_PER_DEGREE);
+  const y = axisDistance * Math.sin(lng * RADIANS_PER_DEGREE);
+  const z = EARTH_RADIUS_METERS * Math.sin(lat * RADIANS_PER_DEGREE);
+  return `(${x},${y},${z})`;
+}
+
+/** Converts a straight-line distance through the Earth to whole metres on its surface. */
+export function toDistanceMeters(chordMeters: number): number {
+  const diameter = 2 * EARTH_RADIUS_METERS;
+  return Math.round(diameter * Math.asin(Math.min(1, chordMeters / diameter)));
+}
+
+function toChordMeters(distanceMeters: number): number {
+  const diameter = 2 * EARTH_RADIUS_METERS;
+  return diameter * Math.sin(distanceMeters / diameter);
+}
+
+/** The chord from `origin` to a row of `venue_listings`. Ordering by it uses the index. */
+export function buildChordDistance(origin: Coordinates): RawBuilder<number> {
+  return sql`(venue_listings.location <-> ${toCubePoint(origin)}::cube)`;
+}
+
+export function formatBox([south, north, west, east]: BoundingBox): string {
+  return `(${west},${south}),(${east},${north})`;
+}
+
+export function buildBoundsFilter(bbox: BoundingBox): RawBuilder<SqlBool> {
+  return sql`point(venue_listings.lng, venue_listings.lat) <@ ${formatBox(bbox)}::box`;
+}
+
+/** The index condition is the enclosing cube, which also ends a nearest-first scan. */
+function buildEnclosingCubeFilter(centre: Coordinates, chordMeters: number): RawBuilder<SqlBool> {
+  return sql`venue_listings.location <@ cube_enlarge(${toCubePoint(centre)}::cube, ${chordMeters}, 3)`;
+}
+
+/** Selects the rows of `venue_listings` in `bbox`, or else within `radiusKm` of the origin. */
+export function buildRegionFilter(region: SearchRegion): RawBuilder<SqlBool> {
+  if (region.bbox) {
+    const [south, north, west, east] = region.bbox;
+    const centre = { lat: (south + north) / 2, lng: (west + east) / 2 };
+    const cornerMeters = Math.max(
+      getDistanceMeters(centre, { lat: south, lng: west }),
+      getDistanceMeters(centre, { lat: north, lng: west }),
+    );
+    return sql`${buildEnclosingCubeFilter(centre, cornerMeters + 1)}
+      and venue_listings.lat between ${south} and ${north}
+      and venue_listings.lng between ${west} and ${east}`;
+  }
+  // Half a metre includes the venues whose rounded distance equals the radius.
+  const chordMeters = toChordMeters((region.radiusKm ?? DEFAULT_RADIUS_KM) * 1000 + 0.5);
+  return sql`${buildEnclosingCubeFilter(region, chordMeters)}
+    and ${buildChordDistance(region)} < ${chordMeters}`;
+}

@@ -1,0 +1,3 @@
+export const managementHandlers = {};
+
+export const venueManagementHandlers = {};

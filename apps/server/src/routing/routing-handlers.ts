@@ -1,0 +1,3 @@
+export const routingHandlers = {};
+
+export const corridorHandlers = {};

@@ -1,0 +1,80 @@
+import {
+  getBerlinDate,
+  type MenuItem,
+  type MenuSection,
+  type User,
+  type VenueDetail,
+} from '@restaurant-finder/domain';
+import { sql } from 'kysely';
+
+import { ApiError } from '../api/api-error';
+import { executePrepared } from '../database/prepared-statement';
+import type { Row } from '../database/tables';
+import type { Dependencies } from '../dependencies';
+import {
+  selectActiveOffers,
+  selectBlockedDates,
+  selectGalleryPhotos,
+  selectMenuItems,
+  selectUpcomingEvents,
+  selectVisibleSpecials,
+} from './content-queries';
+import { getVenueHours } from './venue-hours';
+
+type DetailRow = Omit<VenueDetail, 'hours' | 'coverPhoto' | 'menu' | 'updatedAt'> &
+  Pick<Row<'venues'>, 'ownerId' | 'schedule' | 'state' | 'updatedAt'> & {
+    menuItems: (MenuItem & { section: string })[];
+  };
+
+function groupBySection(menuItems: DetailRow['menuItems']): MenuSection[] {
+  const sections = new Map<string, MenuSection>();
+  for (const { section: name, ...item } of menuItems) {
+    const section = sections.get(name) ?? { name, items: [] };
+    section.items.push(item);
+    sections.set(name, section);
+  }
+  return [...sections.values()];
+}
+
+/** Only its owner and moderators can get an unpublished venue; they see what guests would. */
+export async function getVenue(
+  dependencies: Dependencies,
+  user: User | undefined,
+  venueId: string,
+): Promise<VenueDetail> {
+  const now = dependencies.clock.now();
+  const [row] = await executePrepared(
+    dependencies,
+    sql<DetailRow>`
+      select id, status, name, areas, description, street, postcode, town, state, lat, lng, phone,
+        website, properties, schedule,
+        owner_id as "ownerId",
+        booking_types as "bookingTypes",
+        updated_at as "updatedAt",
+        instant_confirmation is not null as "hasInstantConfirmation",
+        osm_id is not null as "isImported",
+        owner_id is null as "isClaimable",
+        ${selectBlockedDates(getBerlinDate(now))} as "blockedDates",
+        ${selectGalleryPhotos()} as photos,
+        ${selectActiveOffers()} as offers,
+        ${selectMenuItems()} as "menuItems",
+        ${selectVisibleSpecials(now)} as specials,
+        ${selectUpcomingEvents(now)} as events
+      from venues where id = ${venueId}`,
+  );
+  const notFoundMessage = `Venue ${venueId} does not exist`;
+  if (!row) throw new ApiError('NOT_FOUND', notFoundMessage);
+
+  const { ownerId, schedule, state, menuItems, updatedAt, ...venue } = row;
+  const isVisible =
+    venue.status === 'published' || ownerId === user?.id || user?.role === 'moderator';
+  if (!isVisible) throw new ApiError('NOT_FOUND', notFoundMessage);
+
+  return {
+    ...venue,
+    hours: getVenueHours({ schedule, state }, now),
+    coverPhoto: venue.photos[0] ?? null,
+    menu: groupBySection(menuItems),
+    updatedAt: updatedAt.toISOString(),
+  };
+}

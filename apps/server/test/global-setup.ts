@@ -1,0 +1,1 @@
+export { startTestRun as setup } from './support/test-database';

@@ -1,0 +1,52 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Booking, BookingCreation } from '@restaurant-finder/domain';
+
+import type { Row } from '../../src/database/tables';
+import { createOperator, createUser, type FactoryContext, type TestUser } from './user-factories';
+import { createVenue, type VenueValues } from './venue-factories';
+
+export interface BookingParties {
+  guest: TestUser;
+  operator: TestUser;
+  venue: Row<'venues'>;
+}
+
+/** Defaults to a table for four at 19:00 on the day after `TEST_START_TIME`. */
+export function buildBookingRequest(
+  venueId: string,
+  values: Partial<BookingCreation> = {},
+): BookingCreation {
+  return {
+    venueId,
+    idempotencyKey: randomUUID(),
+    type: 'table',
+    date: '2027-01-15',
+    time: '19:00',
+    partySize: 4,
+    contactName: 'Erika Mustermann',
+    contactPhone: '0171 3920012',
+    ...values,
+  };
+}
+
+export async function createBookingParties(
+  server: FactoryContext,
+  venueValues: VenueValues = {},
+): Promise<BookingParties> {
+  const guest = await createUser(server);
+  const operator = await createOperator(server);
+  const venue = await createVenue(server, { ownerId: operator.id, ...venueValues });
+  return { guest, operator, venue };
+}
+
+export async function createPendingBooking(
+  server: FactoryContext,
+  values: Partial<BookingCreation> = {},
+): Promise<BookingParties & { booking: Booking }> {
+  const parties = await createBookingParties(server);
+  const booking = await parties.guest.api.bookings.create(
+    buildBookingRequest(parties.venue.id, values),
+  );
+  return { ...parties, booking };
+}

@@ -1,0 +1,108 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import type { ApiClient } from '@restaurant-finder/domain';
+import type { FastifyInstance } from 'fastify';
+import { sql } from 'kysely';
+
+import { createFakeClock, type FakeClock } from '../../../../dev/fakes/fake-clock';
+import { createFakeMailer, type FakeMailer } from '../../../../dev/fakes/fake-mailer';
+import { createFakePushSender, type FakePushSender } from '../../../../dev/fakes/fake-push-sender';
+import { createServer, type ServerOptions } from '../../src/create-server';
+import { connectDatabase, type Database } from '../../src/database/connection';
+import type { Dependencies } from '../../src/dependencies';
+import { createDiskPhotoStore } from '../../src/photos/photo-store';
+import { straightLineRouter } from '../../src/routing/straight-line-router';
+import { townFileGeocoder } from '../../src/towns/geocoder';
+import { createApiClient } from './api-client';
+import { createTestDatabase } from './test-database';
+
+/** Thursday 2027-01-14, 12:20 in Berlin. */
+export const TEST_START_TIME = '2027-01-14T12:20:00+01:00';
+
+export interface TestServer {
+  /** The origin, without `/api`. */
+  url: string;
+  databaseUrl: string;
+  photoDirectory: string;
+  dependencies: Dependencies;
+  database: Database;
+  clock: FakeClock;
+  mailer: FakeMailer;
+  pushSender: FakePushSender;
+  /** A signed-out client. */
+  api: ApiClient;
+  /** Deletes all rows and recorded messages, and sets the clock to `TEST_START_TIME`. */
+  reset(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+export interface TestServerOptions extends ServerOptions {
+  dependencies?: Partial<Dependencies>;
+  /** Runs before the server listens, for example to register CORS. */
+  configureApp?: (app: FastifyInstance) => unknown;
+}
+
+async function deleteAllRows(database: Database): Promise<void> {
+  // Foreign keys cascade to the other tables. On small tables this is faster than `truncate`.
+  await sql`
+    delete from bookings; delete from venues; delete from users; delete from feedback;
+    delete from sign_in_codes; delete from rate_limits; delete from moderation_actions;
+    delete from graphile_worker._private_jobs`.execute(database);
+}
+
+/** Starts a server on loopback, with its own database. Jobs run only if a test asks for it. */
+export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
+  const testDatabase = await createTestDatabase();
+  const photoDirectory = await mkdtemp(path.join(tmpdir(), 'test-photos-'));
+  const fakes = {
+    clock: createFakeClock(TEST_START_TIME),
+    mailer: createFakeMailer(),
+    pushSender: createFakePushSender(),
+  };
+  const dependencies: Dependencies = {
+    ...connectDatabase(testDatabase.url, 10),
+    ...fakes,
+    photoStore: createDiskPhotoStore(photoDirectory),
+    geocoder: townFileGeocoder,
+    router: straightLineRouter,
+    authSecret: 'test-secret',
+    legalLinks: {
+      imprintUrl: 'https://example.org/imprint',
+      privacyUrl: 'https://example.org/privacy',
+    },
+    ...options.dependencies,
+  };
+  const app = await createServer(dependencies, {
+    shouldRunJobs: false,
+    requestsPerMinute: 1_000_000,
+    log: { level: 'error' },
+    ...options,
+  });
+  await options.configureApp?.(app);
+  const url = await app.listen({ host: '127.0.0.1', port: 0 });
+
+  return {
+    ...fakes,
+    url,
+    databaseUrl: testDatabase.url,
+    photoDirectory,
+    dependencies,
+    database: dependencies.database,
+    api: createApiClient(url),
+    async reset() {
+      await deleteAllRows(dependencies.database);
+      fakes.clock.set(TEST_START_TIME);
+      fakes.mailer.sentMails.length = 0;
+      fakes.mailer.isFailing = false;
+      fakes.pushSender.sentMessages.length = 0;
+    },
+    async stop() {
+      await app.close();
+      await dependencies.pool.end();
+      await testDatabase.drop();
+      await rm(photoDirectory, { recursive: true });
+    },
+  };
+}
