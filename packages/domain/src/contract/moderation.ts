@@ -28,10 +28,7 @@ export type ReportsQuery = typeof ReportsQuery.infer;
 
 export const moderationContract = {
   operatorRequests: {
-    create: oc
-      .route({ method: 'POST', path: '/operator-requests' })
-      .input(OperatorRequestInput)
-      .output(OperatorRequest),
+    create: oc.route({ method: 'POST', path: '/operator-requests' }).input(OperatorRequestInput),
     listForCurrentUser: oc
       .route({
         method: 'GET',

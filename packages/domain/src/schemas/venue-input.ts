@@ -5,7 +5,7 @@ import { normalizeWebsite } from '../rules/website';
 import { Allergen, ALLERGENS, Area, BookingType, Diet, Property } from './catalog';
 import { Id, Latitude, Longitude, PriceCents, Timestamp } from './primitives';
 
-export const MAX_VENUES_PER_OPERATOR = 100;
+export const MAX_VENUES_PER_OPERATOR = 200;
 export const MAX_VENUE_AREAS = 3;
 export const MAX_VENUE_PHOTOS = 12;
 export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;

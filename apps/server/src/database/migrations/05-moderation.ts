@@ -19,11 +19,15 @@ export const moderationMigration = `
     target_type text not null check (target_type in ('venue', 'photo', 'special', 'event')),
     target_id uuid not null,
     reason text not null,
-    note text,
-    status text not null default 'open',
+    note text not null default '',
+    status text not null default 'open'
+      check (status in ('open', 'hidden', 'dismissed', 'restored')),
+    hidden_reason text,
+    previous_venue_status text,
     created_at timestamptz not null
   );
   create index on reports (venue_id);
+  create index on reports (target_id);
   create index on reports (status, created_at, id);
 
   create table moderation_actions (

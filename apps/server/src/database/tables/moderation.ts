@@ -1,3 +1,9 @@
+import type {
+  ReportReason,
+  ReportStatus,
+  ReportTargetType,
+  VenueStatus,
+} from '@restaurant-finder/domain';
 import type { Generated } from 'kysely';
 
 export interface ModerationTables {
@@ -15,18 +21,22 @@ export interface ModerationTables {
   reports: {
     id: Generated<string>;
     venueId: string;
-    targetType: 'venue' | 'photo' | 'special' | 'event';
+    targetType: ReportTargetType;
     targetId: string;
-    reason: string;
-    note: string | null;
-    status: Generated<string>;
+    reason: ReportReason;
+    note: Generated<string>;
+    /** At most one report of a target is `hidden`, and it holds the moderator's reason. */
+    status: Generated<ReportStatus>;
+    hiddenReason: string | null;
+    /** The status that a hidden venue gets back when a moderator unhides it. */
+    previousVenueStatus: VenueStatus | null;
     createdAt: Date;
   };
   moderationActions: {
     id: Generated<string>;
     moderatorId: string | null;
-    action: string;
-    targetType: string;
+    action: 'approve' | 'reject' | 'hide' | 'dismiss' | 'unhide';
+    targetType: ReportTargetType | 'operator_request';
     targetId: string;
     reason: string | null;
     createdAt: Date;
