@@ -1,0 +1,98 @@
+import type { Concept } from './concept';
+
+export const EVENING_CONCEPTS: Concept[] = [
+  {
+    names: [
+      'Pizza Presto Vesuvio',
+      'Teigwerk',
+      'Pizzablitz Napoli',
+      'Forno Rosso',
+      'Pizza-Kurier Sole',
+      'Mamma Margherita',
+    ],
+    areas: ['pizza_delivery'],
+    properties: ['pizza', 'delivery', 'takeaway', 'vegetarian', 'card_payment'],
+    bookingTypes: [],
+    descriptions: [
+      'Neapolitanischer Teig, 90 Sekunden im Ofen und mit dem Lastenrad zu Ihnen. Bestellen Sie telefonisch.',
+    ],
+    hours: ['Mo-Su 11:00-23:00', 'Tu-Th,Su 17:00-23:00; Fr,Sa 17:00-01:00'],
+    menu: 'italian',
+    offers: [
+      ['Familienpizza', 2190, '45 cm'],
+      ['Lieferung im Stadtgebiet', 0, 'ab 15 € Bestellwert'],
+    ],
+    special: ['Zwei Pizzen, ein Preis', 'Bei Abholung, 32 cm.', 1690],
+    illustrations: '1f355 1f6f5 1f345 1f9c0 1f344 1fad1 1f33f 1fad2',
+    hue: 14,
+  },
+  {
+    names: ['Curry-Karawane', 'Tandoori Express', 'Masala-Mobil', 'Safran & Kardamom'],
+    areas: ['delivery_service'],
+    properties: ['indian', 'delivery', 'vegan', 'takeaway', 'halal', 'gluten_free'],
+    bookingTypes: [],
+    descriptions: [
+      'Nordindische Currys mit frisch gemahlenen Gewürzen, geliefert in Mehrwegschalen.',
+    ],
+    hours: ['Mo-Su 11:30-14:30,17:00-22:30'],
+    menu: 'indian',
+    offers: [['Thali für zwei', 3400]],
+    special: ['Dal mit Naan', 'Ohne Liefergebühr.', 990],
+    illustrations: '1f35b 1f961 1f6f5 1fad3 1f336-fe0f 1f96d 1f35a 1f9c4',
+    hue: 180,
+  },
+  {
+    names: [
+      'Zum Schiefen Krug',
+      'Brauhaus Hopfenleiter',
+      'Karzerklause',
+      'Biergarten Kastanienhof',
+      'Die Zapfstelle',
+      'Fährmanns Einkehr',
+      'Hausbrauerei Malztenne',
+    ],
+    areas: ['pub'],
+    properties: ['german', 'terrace', 'dogs', 'live_music', 'card_payment'],
+    bookingTypes: ['table'],
+    descriptions: [
+      'Lange Holztische, sechs Biere vom Fass und warme Küche bis 23 Uhr.',
+      'Wir brauen im Keller und schenken oben aus. Bei schönem Wetter sitzen Sie unter Kastanien.',
+    ],
+    hours: ['Su-Th 16:00-01:00; Fr,Sa 18:00-02:00', 'Mo-Su 11:00-01:00'],
+    menu: 'pub',
+    offers: [
+      ['Bierprobe', 890, '4 × 0,1 l'],
+      ['Partyfass', 2900, '5 l'],
+    ],
+    special: ['Helles und Brezel', 'Ein halber Liter vom Fass.', 490],
+    events: [
+      ['Kneipenquiz', 'Sechs Runden für Teams bis sechs Personen.', 300],
+      ['Folk-Session', 'Wer ein Instrument mitbringt, spielt mit.', null],
+    ],
+    illustrations: '1f37a 1f37b 1f968 1f3af 1f95c 1f356 1f9c0 1f3b2',
+    hue: 45,
+  },
+  {
+    names: [
+      'Bar Nachtfalter',
+      'Blaue Stunde',
+      'Wermut & Wacholder',
+      'Dachgarten Elf',
+      'Salon Mondschein',
+      'Bitterorange',
+    ],
+    areas: ['bar'],
+    properties: ['card_payment', 'live_music', 'terrace', 'wifi'],
+    bookingTypes: ['table'],
+    descriptions: [
+      'Klassische Cocktails, eigene Sirupe und Musik, bei der man sich noch unterhalten kann.',
+    ],
+    hours: ['Tu-Th 18:00-01:00; Fr,Sa 18:00-03:00', 'Mo-Su 19:00-04:00'],
+    menu: 'bar',
+    offers: [['Gin-Verkostung', 3900, 'pro Person']],
+    special: ['Happy Hour', 'Jeder Cocktail von der Karte.', 750],
+    events: [['Jazz an der Theke', 'Ein Trio spielt zwei Sets.', 1200]],
+    illustrations: '1f378 1f379 1f943 1f34b 1f352 1f9ca 1f3b7 1f34a',
+    hue: 268,
+  },
+];
