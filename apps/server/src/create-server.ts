@@ -9,11 +9,14 @@ import { handleError } from './http/error-handler';
 import { createLoggerOptions, type LogOptions } from './http/logging';
 import { registerOperationRoutes } from './http/operation-routes';
 import { registerSystemRoutes } from './http/system-routes';
+import { startJobRunner } from './jobs/job-runner';
 import { registerPhotoRoutes } from './photos/photo-routes';
+import { registerSocketRoute } from './socket/socket-route';
 
 const MAX_BODY_BYTES = 2 * 1024 * 1024;
 const REQUEST_TIMEOUT_MS = 120_000;
 const DEFAULT_REQUESTS_PER_MINUTE = 3000;
+const DEFAULT_JOB_LEASE_SECONDS = 120;
 
 export interface ServerOptions {
   /** Defaults to the level `warn`. */
@@ -24,6 +27,8 @@ export interface ServerOptions {
   requestsPerMinute?: number;
   /** Defaults to true. */
   shouldRunJobs?: boolean;
+  /** A job that runs for longer is presumed lost with its server, and is started again. */
+  jobLeaseSeconds?: number;
 }
 
 /** The database must be migrated. `close()` drains the requests and jobs, but keeps the pool. */
@@ -51,8 +56,14 @@ export async function createServer(
   });
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
 
+  await registerSocketRoute(app, dependencies);
   registerSystemRoutes(app, dependencies);
   registerOperationRoutes(app, dependencies);
   await registerPhotoRoutes(app, dependencies);
+
+  if (options.shouldRunJobs ?? true) {
+    const leaseSeconds = options.jobLeaseSeconds ?? DEFAULT_JOB_LEASE_SECONDS;
+    app.addHook('onClose', await startJobRunner(dependencies, app.log, leaseSeconds));
+  }
   return app;
 }

@@ -30,6 +30,13 @@ function toMigration(script: string): Migration {
 
 /** Safe to call from several processes at once: both migrators lock. */
 export async function migrateDatabase({ database, pool }: DatabaseConnection): Promise<void> {
+  await pool.query('select 1').catch((error: NodeJS.ErrnoException) => {
+    const { host, pathname } = new URL(pool.options.connectionString ?? '');
+    throw new Error(
+      `Cannot connect to PostgreSQL at ${host}${pathname} (${error.message || error.code}); check DATABASE_URL`,
+    );
+  });
+
   const migrations = Object.fromEntries(
     Object.entries(MIGRATION_SCRIPTS).map(([name, script]) => [name, toMigration(script)]),
   );
@@ -37,7 +44,8 @@ export async function migrateDatabase({ database, pool }: DatabaseConnection): P
     db: database.withoutPlugins(),
     provider: { getMigrations: () => Promise.resolve(migrations) },
   }).migrateToLatest();
-  if (error) throw new Error('Database migration failed', { cause: error });
+  if (error instanceof Error)
+    throw new Error(`Migration failed: ${error.message}`, { cause: error });
 
   await migrateJobQueue({ pgPool: pool, logger: silentJobLogger });
 }

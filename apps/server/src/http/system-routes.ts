@@ -20,7 +20,7 @@ const arktypeConverter: ConditionalSchemaConverter = {
 
 function generateOpenApiDocument(): Promise<unknown> {
   return new OpenAPIGenerator({ schemaConverters: [arktypeConverter] }).generate(contract, {
-    info: { title: 'Restaurant Finder API', version: '1' },
+    info: { title: 'Einkehr API', version: '1' },
     servers: [{ url: API_PREFIX }],
     security: [{}, { session: [] }],
     components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },

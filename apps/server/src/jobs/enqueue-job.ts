@@ -10,6 +10,9 @@ export interface JobPayloads {
   delete_photos: { photoIds: string[] };
 }
 
+/** At one attempt every two minutes (see `recoverJobs`), this outlasts an outage of a weekend. */
+const MAX_ATTEMPTS = 2000;
+
 /** Pass the transaction of the change, so that the job exists exactly if the change commits. */
 export async function enqueueJob<Name extends keyof JobPayloads>(
   transaction: Database,
@@ -20,6 +23,7 @@ export async function enqueueJob<Name extends keyof JobPayloads>(
   // The job runner schedules by the time of the database server.
   await sql`
     select from graphile_worker.add_job(
-      ${name}, ${JSON.stringify(payload)}, run_at => now() + make_interval(mins => ${delayMinutes})
+      ${name}, ${JSON.stringify(payload)},
+      max_attempts => ${MAX_ATTEMPTS}, run_at => now() + make_interval(mins => ${delayMinutes})
     )`.execute(transaction);
 }

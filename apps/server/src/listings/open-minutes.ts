@@ -2,7 +2,6 @@ import {
   findIrregularHours,
   getBerlinMinute,
   getOpenRanges,
-  getWeekdayOfDayNumber,
   hasKnownHours,
   MINUTES_PER_DAY,
   type MinuteRange,
@@ -61,14 +60,16 @@ export function deriveOpenMinutes(hours: OpeningHours, now: Date): OpenMinutes {
   };
 }
 
-/** Selects the rows of `venue_listings` that are open at `instant`. */
-export function buildOpenFilter(instant: Date): RawBuilder<SqlBool> {
-  const localMinute = getBerlinMinute(instant);
-  const weekday = getWeekdayOfDayNumber(Math.floor(localMinute / MINUTES_PER_DAY));
-  const minuteOfWeek = weekday * MINUTES_PER_DAY + (localMinute % MINUTES_PER_DAY);
+/** Selects the rows of `venue_listings` that are open at `localMinute`, an integer expression. */
+export function buildOpenAtMinuteFilter(localMinute: RawBuilder<number>): RawBuilder<SqlBool> {
+  const minuteOfWeek = sql`(${localMinute} - ${sql.lit(FIRST_MONDAY * MINUTES_PER_DAY)}) % ${sql.lit(7 * MINUTES_PER_DAY)}`;
   return sql`
-    case when venue_listings.irregular_minutes @> ${localMinute}::integer
-      then venue_listings.irregular_open_minutes @> ${localMinute}::integer
-      else venue_listings.weekly_open_minutes @> ${minuteOfWeek}::integer
+    case when venue_listings.irregular_minutes @> ${localMinute}
+      then venue_listings.irregular_open_minutes @> ${localMinute}
+      else venue_listings.weekly_open_minutes @> (${minuteOfWeek})
     end`;
+}
+
+export function buildOpenFilter(instant: Date): RawBuilder<SqlBool> {
+  return buildOpenAtMinuteFilter(sql`${getBerlinMinute(instant)}::integer`);
 }

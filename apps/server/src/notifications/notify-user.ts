@@ -5,7 +5,7 @@ import type {
 
 import type { Database } from '../database/connection';
 import { enqueueJob } from '../jobs/enqueue-job';
-import { publishSocketEvent } from './socket-events';
+import { publishSocketEvent } from '../socket/socket-events';
 
 export type NewNotification = { userId: string } & (
   | { kind: BookingNotificationKind; bookingId: string }

@@ -1,6 +1,7 @@
 import {
   addMinutes,
   type MenuItem,
+  type MenuSection,
   type Offer,
   type Photo,
   type Special,
@@ -13,11 +14,25 @@ import { type RawBuilder, sql, type SqlBool } from 'kysely';
 /** An event without an end counts as running for this long. */
 const DEFAULT_EVENT_MINUTES = 180;
 
-function formatTimestamp(column: string): RawBuilder<string> {
+export function formatTimestamp(column: string): RawBuilder<string> {
   return sql.raw(`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`);
 }
 
-function toJsonArray<Item>(query: RawBuilder<unknown>): RawBuilder<Item[]> {
+export const SPECIAL_JSON = sql<Special>`json_build_object(
+  'id', specials.id, 'title', title, 'details', details, 'priceCents', price_cents,
+  'startsAt', ${formatTimestamp('starts_at')}, 'endsAt', ${formatTimestamp('ends_at')}
+)`;
+
+export const EVENT_JSON = sql<VenueEvent>`json_build_object(
+  'id', events.id, 'title', title, 'description', description, 'priceCents', price_cents,
+  'startsAt', ${formatTimestamp('starts_at')}, 'endsAt', ${formatTimestamp('ends_at')},
+  'photo', (
+    select json_build_object('id', id, 'thumbhash', thumbhash) from photos
+    where id = events.photo_id and not is_hidden
+  )
+)`;
+
+export function toJsonArray<Item>(query: RawBuilder<unknown>): RawBuilder<Item[]> {
   return sql`(select coalesce(json_agg(item), '[]') from (${query}) item)`;
 }
 
@@ -42,34 +57,42 @@ export function selectMenuItems(): RawBuilder<(MenuItem & { section: string })[]
     order by sort_order`);
 }
 
-export function selectVisibleSpecials(now: Date): RawBuilder<Special[]> {
-  return toJsonArray(sql`
-    select id, title, details, price_cents as "priceCents",
-      ${formatTimestamp('starts_at')} as "startsAt", ${formatTimestamp('ends_at')} as "endsAt"
-    from specials
-    where venue_id = venues.id and ends_at > ${now} and not is_hidden
-    order by starts_at, ends_at`);
+export function groupBySection(menuItems: (MenuItem & { section: string })[]): MenuSection[] {
+  const sections = new Map<string, MenuSection>();
+  for (const { section: name, ...item } of menuItems) {
+    const section = sections.get(name) ?? { name, items: [] };
+    section.items.push(item);
+    sections.set(name, section);
+  }
+  return [...sections.values()];
 }
 
-/** Selects the rows of `events` that are not hidden and have not ended. */
-export function buildUpcomingEventFilter(now: Date): RawBuilder<SqlBool> {
-  return sql`not events.is_hidden and (
+export function selectVisibleSpecials(now: Date): RawBuilder<Special[]> {
+  return sql`to_json(array(
+    select ${SPECIAL_JSON} from specials
+    where venue_id = venues.id and ends_at > ${now} and not is_hidden
+    order by starts_at, ends_at
+  ))`;
+}
+
+export function buildUnendedEventFilter(now: Date): RawBuilder<SqlBool> {
+  return sql`(
     events.ends_at > ${now}
     or (events.ends_at is null and events.starts_at > ${addMinutes(now, -DEFAULT_EVENT_MINUTES)})
   )`;
 }
 
+/** Selects the rows of `events` that are not hidden and have not ended. */
+export function buildUpcomingEventFilter(now: Date): RawBuilder<SqlBool> {
+  return sql`not events.is_hidden and ${buildUnendedEventFilter(now)}`;
+}
+
 export function selectUpcomingEvents(now: Date): RawBuilder<VenueEvent[]> {
-  return toJsonArray(sql`
-    select id, title, description, price_cents as "priceCents",
-      ${formatTimestamp('starts_at')} as "startsAt", ${formatTimestamp('ends_at')} as "endsAt",
-      (
-        select json_build_object('id', id, 'thumbhash', thumbhash) from photos
-        where id = events.photo_id and not is_hidden
-      ) as photo
-    from events
+  return sql`to_json(array(
+    select ${EVENT_JSON} from events
     where venue_id = venues.id and ${buildUpcomingEventFilter(now)}
-    order by starts_at`);
+    order by starts_at
+  ))`;
 }
 
 export function selectBlockedDates(today: string): RawBuilder<string[]> {

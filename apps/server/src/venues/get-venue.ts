@@ -1,7 +1,6 @@
 import {
   getBerlinDate,
   type MenuItem,
-  type MenuSection,
   type User,
   type VenueDetail,
 } from '@restaurant-finder/domain';
@@ -12,6 +11,7 @@ import { executePrepared } from '../database/prepared-statement';
 import type { Row } from '../database/tables';
 import type { Dependencies } from '../dependencies';
 import {
+  groupBySection,
   selectActiveOffers,
   selectBlockedDates,
   selectGalleryPhotos,
@@ -25,16 +25,6 @@ type DetailRow = Omit<VenueDetail, 'hours' | 'coverPhoto' | 'menu' | 'updatedAt'
   Pick<Row<'venues'>, 'ownerId' | 'schedule' | 'state' | 'updatedAt'> & {
     menuItems: (MenuItem & { section: string })[];
   };
-
-function groupBySection(menuItems: DetailRow['menuItems']): MenuSection[] {
-  const sections = new Map<string, MenuSection>();
-  for (const { section: name, ...item } of menuItems) {
-    const section = sections.get(name) ?? { name, items: [] };
-    section.items.push(item);
-    sections.set(name, section);
-  }
-  return [...sections.values()];
-}
 
 /** Only its owner and moderators can get an unpublished venue; they see what guests would. */
 export async function getVenue(

@@ -10,10 +10,10 @@ import { type } from 'arktype';
 import { sql } from 'kysely';
 
 import { decodeCursor, PAGE_SIZE, toPage } from '../api/paging';
-import { executePrepared } from '../database/prepared-statement';
 import type { Dependencies } from '../dependencies';
+import { executeFiltered } from '../listings/execute-filtered';
 import { buildChordDistance, buildRegionFilter, toDistanceMeters } from '../listings/geometry';
-import { buildMatchedDish, buildVenueFilter, isSearch } from '../listings/venue-filter';
+import { buildMatchedDish, buildVenueFilter } from '../listings/venue-filter';
 
 const DistanceCursor = type(['0 <= number <= 20000000', Id]);
 
@@ -53,8 +53,6 @@ export async function listNearbyVenues(
     order by chord, id
     limit ${rowLimit}`;
 
-  const rows = isSearch(query)
-    ? (await statement.execute(dependencies.database)).rows
-    : await executePrepared(dependencies, statement);
+  const rows = await executeFiltered(dependencies, query, statement);
   return toPage(rows, toNearbyVenue, (row) => [row.chord, row.summary.id]);
 }

@@ -1,33 +1,14 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Booking, BookingCreation } from '@restaurant-finder/domain';
 
 import type { Row } from '../../src/database/tables';
 import { createOperator, createUser, type FactoryContext, type TestUser } from './user-factories';
 import { createVenue, type VenueValues } from './venue-factories';
+import { buildBookingRequest } from './venue-values';
 
 export interface BookingParties {
   guest: TestUser;
   operator: TestUser;
   venue: Row<'venues'>;
-}
-
-/** Defaults to a table for four at 19:00 on the day after `TEST_START_TIME`. */
-export function buildBookingRequest(
-  venueId: string,
-  values: Partial<BookingCreation> = {},
-): BookingCreation {
-  return {
-    venueId,
-    idempotencyKey: randomUUID(),
-    type: 'table',
-    date: '2027-01-15',
-    time: '19:00',
-    partySize: 4,
-    contactName: 'Erika Mustermann',
-    contactPhone: '0171 3920012',
-    ...values,
-  };
 }
 
 export async function createBookingParties(

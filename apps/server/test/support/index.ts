@@ -4,3 +4,4 @@ export * from './test-database';
 export * from './test-server';
 export * from './user-factories';
 export * from './venue-factories';
+export * from './venue-values';

@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import type { ApiClient } from '@restaurant-finder/domain';
 import type { FastifyInstance } from 'fastify';
+import { runOnce } from 'graphile-worker';
 import { sql } from 'kysely';
 
 import { createFakeClock, type FakeClock } from '../../../../dev/fakes/fake-clock';
@@ -12,14 +13,14 @@ import { createFakePushSender, type FakePushSender } from '../../../../dev/fakes
 import { createServer, type ServerOptions } from '../../src/create-server';
 import { connectDatabase, type Database } from '../../src/database/connection';
 import type { Dependencies } from '../../src/dependencies';
+import { silentJobLogger } from '../../src/jobs/job-logger';
+import { createTaskList, SCHEDULED_TASKS } from '../../src/jobs/task-list';
 import { createDiskPhotoStore } from '../../src/photos/photo-store';
 import { straightLineRouter } from '../../src/routing/straight-line-router';
 import { townFileGeocoder } from '../../src/towns/geocoder';
 import { createApiClient } from './api-client';
 import { createTestDatabase } from './test-database';
-
-/** Thursday 2027-01-14, 12:20 in Berlin. */
-export const TEST_START_TIME = '2027-01-14T12:20:00+01:00';
+import { TEST_START_TIME } from './venue-values';
 
 export interface TestServer {
   /** The origin, without `/api`. */
@@ -33,6 +34,8 @@ export interface TestServer {
   pushSender: FakePushSender;
   /** A signed-out client. */
   api: ApiClient;
+  /** Runs every scheduled task, and then each queued job that is due. */
+  runJobs(): Promise<void>;
   /** Deletes all rows and recorded messages, and sets the clock to `TEST_START_TIME`. */
   reset(): Promise<void>;
   stop(): Promise<void>;
@@ -91,6 +94,15 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     dependencies,
     database: dependencies.database,
     api: createApiClient(url),
+    async runJobs() {
+      for (const runTask of Object.values(SCHEDULED_TASKS)) await runTask(dependencies);
+      await runOnce({
+        pgPool: dependencies.pool,
+        taskList: createTaskList(dependencies),
+        logger: silentJobLogger,
+        noHandleSignals: true,
+      });
+    },
     async reset() {
       await deleteAllRows(dependencies.database);
       fakes.clock.set(TEST_START_TIME);

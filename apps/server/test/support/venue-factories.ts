@@ -1,41 +1,14 @@
 import {
-  type Coordinates,
   type InstantConfirmation,
   type MenuItem,
   type OpeningSchedule,
   UNKNOWN_SCHEDULE,
-  type WeeklyInterval,
 } from '@restaurant-finder/domain';
-import { computeDestinationPoint } from 'geolib';
 
 import type { NewRow, Row } from '../../src/database/tables';
 import { refreshListings } from '../../src/listings/refresh-listings';
 import type { FactoryContext } from './user-factories';
-
-export const HEIDELBERG: Coordinates = { lat: 49.4077, lng: 8.6908 };
-
-export function getPositionAt(
-  distanceMeters: number,
-  bearingDegrees = 0,
-  origin = HEIDELBERG,
-): Coordinates {
-  const { latitude, longitude } = computeDestinationPoint(
-    origin,
-    distanceMeters,
-    bearingDegrees,
-    6_378_137,
-  );
-  return { lat: latitude, lng: longitude };
-}
-
-/** `weekdays` count from Monday, which is 0. */
-export function buildWeeklyHours(
-  opens: string,
-  closes: string,
-  weekdays = [0, 1, 2, 3, 4, 5, 6],
-): WeeklyInterval[] {
-  return weekdays.map((weekday) => ({ weekday, opens, closes }));
-}
+import { buildWeeklyHours, HEIDELBERG } from './venue-values';
 
 export interface VenueValues extends Partial<
   Omit<NewRow<'venues'>, 'schedule' | 'instantConfirmation'>

@@ -79,7 +79,6 @@ export interface VenueTables {
   specials: VenueContent & {
     /** Set on an occurrence, which `refreshListings` creates, overwrites and deletes. */
     recurringSpecialId: string | null;
-    version: Generated<number>;
     title: string;
     details: Generated<string>;
     priceCents: number | null;
@@ -89,7 +88,6 @@ export interface VenueTables {
   };
   events: VenueContent & {
     photoId: string | null;
-    version: Generated<number>;
     title: string;
     description: Generated<string>;
     priceCents: number | null;

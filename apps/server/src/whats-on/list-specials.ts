@@ -1,0 +1,40 @@
+import {
+  addDays,
+  getBerlinDate,
+  type NearbySpecial,
+  type Page,
+  toBerlinInstant,
+  type WhatsOnQuery,
+} from '@restaurant-finder/domain';
+import { sql } from 'kysely';
+
+import type { Dependencies } from '../dependencies';
+import { SPECIAL_JSON } from '../venues/content-queries';
+import { listInRegion } from './list-in-region';
+
+export function listActiveSpecials(
+  dependencies: Dependencies,
+  query: WhatsOnQuery,
+): Promise<Page<NearbySpecial>> {
+  const now = dependencies.clock.now();
+  return listInRegion(dependencies, query, {
+    table: 'specials',
+    sortColumn: 'ends_at',
+    filter: sql`not is_hidden and starts_at <= ${now} and ends_at > ${now}`,
+    item: SPECIAL_JSON,
+  });
+}
+
+export function listLaterSpecials(
+  dependencies: Dependencies,
+  query: WhatsOnQuery,
+): Promise<Page<NearbySpecial>> {
+  const now = dependencies.clock.now();
+  const midnight = toBerlinInstant({ date: addDays(getBerlinDate(now), 1), time: '00:00' });
+  return listInRegion(dependencies, query, {
+    table: 'specials',
+    sortColumn: 'starts_at',
+    filter: sql`not is_hidden and starts_at > ${now} and starts_at < ${midnight}`,
+    item: SPECIAL_JSON,
+  });
+}

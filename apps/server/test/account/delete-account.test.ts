@@ -1,0 +1,133 @@
+import { expect, test } from 'vitest';
+
+import { setUpServer } from '../set-up-server';
+import { buildBookingRequest, createPendingBooking, createPhoto, HEIDELBERG } from '../support';
+import { dumpDatabase, listNotificationKinds } from '../support/inspection';
+
+const server = await setUpServer();
+
+async function expectErased(user, personalData) {
+  const values = [user.id, user.email, ...personalData];
+  const dumpBefore = await dumpDatabase(server.database);
+  await user.api.account.delete();
+  const dumpAfter = await dumpDatabase(server.database);
+
+  expect(values.filter((value) => dumpBefore.includes(value))).toEqual(values);
+  expect(values.filter((value) => dumpAfter.includes(value))).toEqual([]);
+}
+
+test("leaves none of a guest's personal data in any table", async () => {
+  const { guest, operator, venue, booking } = await createPendingBooking(server, {
+    note: 'Nussallergie',
+  });
+  await guest.api.bookings.create(buildBookingRequest(venue.id));
+  await operator.api.bookings.setStatus({
+    id: booking.id,
+    status: 'declined',
+    reason: 'Leider voll, Frau Mustermann',
+  });
+  await guest.api.favourites.add({ venueId: venue.id });
+  await guest.api.feedback.create({ text: 'Meine Rückmeldung', appVersion: '1.0.0' });
+  await guest.api.notifications.registerPushToken({
+    token: 'ExponentPushToken[erika]',
+    platform: 'ios',
+  });
+  await guest.api.preferredTowns.add({
+    town: {
+      ...HEIDELBERG,
+      id: 'wohnort',
+      name: 'Wohnort',
+      state: 'Hessen',
+      district: null,
+      bbox: [49, 50, 8, 9],
+    },
+  });
+  await server.api.auth.requestCode({ email: guest.email });
+
+  await expectErased(guest, [
+    'Mustermann',
+    '3920012',
+    'Nussallergie',
+    'Meine Rückmeldung',
+    '[erika]',
+    'Wohnort',
+  ]);
+});
+
+test("leaves none of an operator's personal data in any table", async () => {
+  const { operator, venue, booking } = await createPendingBooking(server);
+  await operator.api.account.update({ displayName: 'Wilma Wirtin' });
+  await operator.api.bookings.setStatus({
+    id: booking.id,
+    status: 'declined',
+    reason: 'Gruß, Wilma Wirtin',
+  });
+  await server.database
+    .insertInto('operatorRequests')
+    .values({
+      userId: operator.id,
+      companyName: 'Wirtin GbR',
+      proofNote: 'HRB 4711',
+      createdAt: server.clock.now(),
+    })
+    .execute();
+
+  await expectErased(operator, ['Wirtin', 'HRB 4711', venue.phone, venue.street]);
+});
+
+test("cancels a guest's future booking and tells the operator", async () => {
+  const { guest, operator, booking } = await createPendingBooking(server);
+
+  await guest.api.account.delete();
+
+  expect(await operator.api.bookings.get({ id: booking.id })).toMatchObject({
+    status: 'cancelled',
+    contactName: null,
+  });
+  expect(await listNotificationKinds(operator)).toContain('booking_cancelled_by_guest');
+});
+
+test("keeps a guest's contact data out of mail that was already queued", async () => {
+  const { guest } = await createPendingBooking(server);
+
+  await guest.api.account.delete();
+  await server.runJobs();
+
+  expect(server.mailer.sentMails).toHaveLength(2);
+  expect(JSON.stringify(server.mailer.sentMails)).not.toContain('Mustermann');
+});
+
+test("cancels the bookings of an operator's venue, which keep its name", async () => {
+  const { guest, operator, venue, booking } = await createPendingBooking(server);
+
+  await operator.api.account.delete();
+
+  expect(await guest.api.bookings.get({ id: booking.id })).toMatchObject({
+    status: 'cancelled',
+    venue: { id: null, name: venue.name },
+  });
+  expect(await listNotificationKinds(guest)).toEqual(['booking_cancelled_by_operator']);
+});
+
+test("removes the files of an operator's photos", async () => {
+  const { operator, venue } = await createPendingBooking(server);
+  const { photoStore } = server.dependencies;
+  const photo = await createPhoto(server, venue.id);
+  await photoStore.write(photo.id, {
+    full: Buffer.from('full'),
+    thumbnail: Buffer.from('thumbnail'),
+  });
+
+  await operator.api.account.delete();
+  await server.runJobs();
+
+  await expect(photoStore.read(photo.id, 'full')).rejects.toMatchObject({ code: 'ENOENT' });
+});
+
+test('ends the session', async () => {
+  const { guest } = await createPendingBooking(server);
+
+  await guest.api.account.delete();
+
+  await expect(guest.api.account.get()).rejects.toMatchObject({ code: 'UNAUTHORIZED' });
+});

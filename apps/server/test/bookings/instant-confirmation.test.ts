@@ -1,0 +1,135 @@
+import { expect, test } from 'vitest';
+
+import { setUpServer } from '../set-up-server';
+import {
+  buildBookingRequest,
+  buildWeeklyHours,
+  createBookingParties,
+  createPendingBooking,
+  createUser,
+} from '../support';
+import { listNotificationKinds } from '../support/inspection';
+
+const server = await setUpServer();
+const instantConfirmation = {
+  seatCount: 10,
+  durationMinutes: 120,
+  maxPartySize: 6,
+  leadMinutes: 60,
+};
+
+async function setUpVenue(venueValues = {}) {
+  const parties = await createBookingParties(server, venueValues);
+  const venueId = parties.venue.id;
+  await parties.operator.api.bookingSettings.setInstantConfirmation({
+    venueId,
+    instantConfirmation,
+  });
+  return {
+    ...parties,
+    venueId,
+    book: (values = {}) => parties.guest.api.bookings.create(buildBookingRequest(venueId, values)),
+  };
+}
+
+test('is off by default', async () => {
+  const { operator, venue } = await createPendingBooking(server);
+
+  expect(await operator.api.bookingSettings.get({ venueId: venue.id })).toEqual({
+    instantConfirmation: null,
+    blockedDates: [],
+  });
+});
+
+test('confirms a table at once and tells both parties', async () => {
+  const { guest, operator, book } = await setUpVenue();
+
+  expect((await book()).status).toBe('confirmed');
+  expect(await listNotificationKinds(guest)).toEqual(['booking_confirmed']);
+  expect(await listNotificationKinds(operator)).toEqual(['booking_confirmed_instantly']);
+});
+
+test.each([
+  ['a party above the maximum', { partySize: 7 }],
+  ['a time within the lead time', { date: '2027-01-14', time: '13:00' }],
+  ['another booking type', { type: 'event_room', endTime: '22:00' }],
+])('leaves %s pending', async (_title, values) => {
+  const { book } = await setUpVenue();
+
+  expect((await book(values)).status).toBe('pending');
+});
+
+test('counts a manually confirmed booking against the seats', async () => {
+  const { operator, book } = await setUpVenue();
+  const { id } = await book({ partySize: 8 });
+  await operator.api.bookings.setStatus({ id, status: 'confirmed' });
+
+  expect((await book({ partySize: 3 })).status).toBe('pending');
+});
+
+test('does not add up parties that never sit at the same time', async () => {
+  const { book } = await setUpVenue();
+  await book({ time: '18:00', partySize: 6 });
+  await book({ time: '20:00', partySize: 6 });
+
+  expect((await book({ time: '19:00', partySize: 4 })).status).toBe('confirmed');
+});
+
+test('frees the seats of a cancelled booking', async () => {
+  const { guest, book } = await setUpVenue();
+  const { id } = await book({ partySize: 6 });
+  await guest.api.bookings.setStatus({ id, status: 'cancelled' });
+
+  expect((await book({ partySize: 6 })).status).toBe('confirmed');
+});
+
+test('confirms exactly the capacity among 100 concurrent requests', async () => {
+  const { venueId } = await setUpVenue();
+  const guests = await Promise.all(Array.from({ length: 100 }, () => createUser(server)));
+
+  const bookings = await Promise.all(
+    guests.map((guest) =>
+      guest.api.bookings.create(buildBookingRequest(venueId, { partySize: 2 })),
+    ),
+  );
+
+  expect(bookings.filter((booking) => booking.status === 'confirmed')).toHaveLength(5);
+});
+
+test('marks the slots that confirm at once', async () => {
+  const { venueId, book } = await setUpVenue({
+    schedule: { weekly: buildWeeklyHours('17:00', '22:00') },
+  });
+  await book({ time: '19:00', partySize: 6 });
+
+  const { items } = await server.api.bookings.listSlots({
+    venueId,
+    date: '2027-01-15',
+    partySize: 5,
+  });
+
+  expect(items).toHaveLength(10);
+  expect(items.filter((slot) => slot.isInstant).map((slot) => slot.time)).toEqual([
+    '17:00',
+    '21:00',
+    '21:30',
+  ]);
+});
+
+test('offers no slot and takes no request on a blocked date', async () => {
+  const { operator, venueId, book } = await setUpVenue();
+  const date = '2027-01-15';
+  await operator.api.bookingSettings.setDateBlocked({ venueId, date, isBlocked: true });
+
+  expect((await server.api.bookings.listSlots({ venueId, date, partySize: 2 })).items).toEqual([]);
+  await expect(book()).rejects.toMatchObject({ code: 'DATE_BLOCKED' });
+});
+
+test('takes requests again after a date is unblocked', async () => {
+  const { operator, venueId, book } = await setUpVenue();
+  for (const isBlocked of [true, false]) {
+    await operator.api.bookingSettings.setDateBlocked({ venueId, date: '2027-01-15', isBlocked });
+  }
+
+  expect((await book()).status).toBe('confirmed');
+});
