@@ -7,8 +7,8 @@ type Point = [lat: number, lng: number];
 /** Venues are spread along the line from `from` to `to`, which keeps them out of the river. */
 type District = [town: string, postcode: string, from: Point, to: Point];
 
-const OLD_TOWN: District = ['Heidelberg', '69117', [49.4099, 8.6965], [49.4118, 8.7115]];
-const BERGHEIM: District = ['Heidelberg', '69115', [49.4083, 8.6905], [49.4072, 8.676]];
+const OLD_TOWN: District = ['Heidelberg', '69117', [49.4102, 8.6995], [49.4118, 8.7115]];
+const BERGHEIM: District = ['Heidelberg', '69115', [49.4083, 8.6893], [49.4072, 8.676]];
 const WESTSTADT: District = ['Heidelberg', '69115', [49.4042, 8.6895], [49.3985, 8.683]];
 const NEUENHEIM: District = ['Heidelberg', '69120', [49.4145, 8.69], [49.4195, 8.684]];
 

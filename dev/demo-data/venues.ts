@@ -58,6 +58,8 @@ const { operator, secondOperator, applicant } = DEMO_ACCOUNTS;
 
 const OVERRIDES_BY_NAME: Record<string, Partial<DemoVenue['row']>> = {
   'Zur Alten Kelter': {
+    lat: 49.4105,
+    lng: 8.6985,
     ownerId: operator.id,
     areas: ['restaurant', 'guesthouse'],
     bookingTypes: ['table', 'lodging'],

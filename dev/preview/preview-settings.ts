@@ -3,6 +3,8 @@ export interface PreviewSettings {
   mapStyleUrls: { light: string; dark: string };
   locationPermission: 'undetermined' | 'granted' | 'denied';
   position: { lat: number; lng: number };
+  /** An ISO timestamp at which the app's clock stands still. */
+  fixedTime?: string;
 }
 
 declare global {

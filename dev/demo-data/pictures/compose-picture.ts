@@ -4,8 +4,10 @@ import sharp, { type OverlayOptions } from 'sharp';
 
 import { getCyclic } from '../get-cyclic';
 
-const WIDTH = 1200;
-const HEIGHT = 800;
+const WIDTH = 900;
+const HEIGHT = 600;
+/** Gradients are slow to render, so the background is drawn this much smaller and enlarged. */
+const BACKGROUND_SCALE = 6;
 const TRANSPARENT = '#0000';
 
 /** The centre (x, y) and edge length in pixels, and the rotation in degrees, of an illustration. */
@@ -14,32 +16,32 @@ type Placement = [x: number, y: number, size: number, rotation: number];
 /** The first placement of each layout is the subject. All of them survive a 16:9 and a 4:3 crop. */
 const LAYOUTS: Placement[][] = [
   [
-    [600, 420, 380, 0],
-    [235, 500, 190, -14],
-    [965, 480, 170, 10],
-    [330, 235, 125, -10],
-    [880, 235, 120, 14],
+    [450, 315, 285, 0],
+    [175, 375, 140, -14],
+    [725, 360, 130, 10],
+    [250, 175, 95, -10],
+    [660, 175, 90, 14],
   ],
   [
-    [600, 410, 390, -5],
-    [960, 530, 185, 12],
-    [240, 330, 175, -12],
-    [345, 585, 115, 12],
-    [905, 275, 125, -8],
+    [450, 310, 290, -5],
+    [720, 400, 140, 12],
+    [180, 250, 130, -12],
+    [260, 440, 85, 12],
+    [680, 205, 95, -8],
   ],
   [
-    [520, 410, 400, -4],
-    [880, 500, 230, 8],
-    [205, 530, 150, -14],
-    [830, 235, 130, 14],
-    [1030, 330, 95, -10],
+    [390, 310, 300, -4],
+    [660, 375, 170, 8],
+    [155, 400, 110, -14],
+    [620, 175, 100, 14],
+    [770, 250, 70, -10],
   ],
   [
-    [680, 410, 400, 4],
-    [315, 490, 230, -8],
-    [1005, 545, 145, 12],
-    [385, 250, 125, -12],
-    [170, 330, 95, 10],
+    [510, 310, 300, 4],
+    [235, 370, 170, -8],
+    [755, 410, 110, 12],
+    [290, 190, 95, -12],
+    [130, 250, 70, 10],
   ],
 ];
 
@@ -74,7 +76,8 @@ function drawBackground(hue: number, layout: Placement[]): Buffer {
     ([x, y, size]) =>
       `<ellipse cx="${x}" cy="${y + size * 0.3}" rx="${size * 0.6}" ry="${size * 0.42}" fill="url(#shadow)"/>`,
   );
-  return Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" width="${WIDTH}" height="${HEIGHT}">
+  return Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg"
+    width="${WIDTH / BACKGROUND_SCALE}" height="${HEIGHT / BACKGROUND_SCALE}" viewBox="0 0 ${WIDTH} ${HEIGHT}">
     <radialGradient id="tint" r="0.7">
       <stop offset="0.1" stop-color="hsl(${hue}, 72%, 94%)"/>
       <stop offset="1" stop-color="hsl(${hue}, 52%, 79%)"/>
@@ -96,7 +99,9 @@ export async function composePicture(recipe: PictureRecipe): Promise<Buffer> {
       placeIllustration(getCyclic(recipe.illustrations, index), placement),
     ),
   );
-  return sharp(drawBackground(recipe.hue, layout))
+  const background = await sharp(drawBackground(recipe.hue, layout)).png().toBuffer();
+  return sharp(background)
+    .resize(WIDTH, HEIGHT, { kernel: 'linear' })
     .composite(overlays)
     .jpeg({ quality: 96, chromaSubsampling: '4:4:4' })
     .toBuffer();

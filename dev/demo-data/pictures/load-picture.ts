@@ -13,8 +13,8 @@ const CACHE_DIRECTORY = path.join(
   import.meta.dirname,
   '../../../node_modules/.cache/demo-pictures',
 );
-const PICTURES_PER_CONCEPT = 6;
-const HUE_OFFSETS = [0, 18, -16, 150, 36, 200];
+const PICTURES_PER_CONCEPT = 5;
+const HUE_OFFSETS = [0, 18, -16, 150, 36];
 
 const picturesByKey = new Map<string, Promise<ProcessedPhoto>>();
 

@@ -14,7 +14,8 @@ import { BrowserTimePicker } from './time-picker';
 import { browserToast } from './toast';
 import { browserUploader } from './uploader';
 
-export function createBrowserAdapters({ locationPermission, position }: PreviewSettings): Adapters {
+export function createBrowserAdapters(settings: PreviewSettings): Adapters {
+  const { locationPermission, position, fixedTime } = settings;
   return {
     alert: {
       confirm: async ({ title, message = '' }) => window.confirm(`${title}\n\n${message}`),
@@ -26,7 +27,7 @@ export function createBrowserAdapters({ locationPermission, position }: PreviewS
         return 'presented';
       },
     },
-    clock: systemClock,
+    clock: fixedTime ? { ...systemClock, now: () => new Date(fixedTime) } : systemClock,
     connectivity: browserConnectivity,
     createId: () => crypto.randomUUID(),
     fetch: window.fetch.bind(window),

@@ -50,3 +50,4 @@ export * from './schemas/venue-input';
 export * from './schemas/managed-venue';
 export * from './schemas/menu-import';
 export * from './schemas/moderation';
+export * from './rules/web-mercator';

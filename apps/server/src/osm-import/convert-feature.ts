@@ -111,7 +111,8 @@ export function convertFeature(feature: unknown): ImportedVenue | SkipReason {
   const town = locateTown(center, postcode);
   if (!town || (tags['addr:country'] ?? 'DE').toUpperCase() !== 'DE') return 'outside Germany';
 
-  const schedule = parseOpeningHours(tags.opening_hours ?? '');
+  const schedule = tags.opening_hours ? parseOpeningHours(tags.opening_hours) : null;
+  const phone = getContactValue(tags, 'phone');
   return {
     ...center,
     osmId,
@@ -122,7 +123,7 @@ export function convertFeature(feature: unknown): ImportedVenue | SkipReason {
     street: formatStreet(tags).slice(0, MAX_TITLE_LENGTH),
     postcode,
     town: (tags['addr:city'] || town.name).slice(0, MAX_TITLE_LENGTH),
-    phone: normalizePhone(getContactValue(tags, 'phone')),
+    phone: phone ? normalizePhone(phone) : null,
     website: normalizeWebsite(getContactValue(tags, 'website')),
     hours: { ...(schedule ?? UNKNOWN_SCHEDULE), state: town.stateCode },
     hasUnsupportedHours: Boolean(tags.opening_hours) && !schedule,

@@ -55,6 +55,10 @@ export const venueManagementContract = {
     .route({ method: 'PUT', path: '/venues/{venueId}/schedule' })
     .input(VenueEdit.merge({ schedule: OpeningSchedule }))
     .output(ManagedVenue),
+  setBookingTypes: oc
+    .route({ method: 'PUT', path: '/venues/{venueId}/booking-types' })
+    .input(VenueEdit.merge(VenueProfile.pick('bookingTypes')))
+    .output(ManagedVenue),
   setStatus: oc
     .route({ method: 'PUT', path: '/venues/{id}/status' })
     .input(IdInput.merge({ status: "'draft' | 'published'" }))

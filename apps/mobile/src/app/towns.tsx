@@ -1,0 +1,1 @@
+export { TownsScreen as default } from '@/features/towns/towns-screen';

@@ -1,0 +1,1 @@
+export { BookingFormScreen as default } from '@/features/booking/form/booking-form-screen';

@@ -1,0 +1,47 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { radius, spacing } from '@/theme/tokens';
+import { createStyles } from '@/theme/use-theme';
+import { Icon } from './icon';
+import { Row } from './stack';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+/** A row of `ActionTile`s, which wraps where their labels need the width. */
+export function ActionTiles({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Row gap="sm" align="stretch" isWrapping>
+      {children}
+    </Row>
+  );
+}
+
+interface ActionTileProps {
+  icon: LucideIcon;
+  label: string;
+  onPress: () => void;
+}
+
+export function ActionTile({ icon, label, onPress }: ActionTileProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable onPress={onPress} style={styles.tile}>
+      <Icon icon={icon} />
+      <Text variant="label">{label}</Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  tile: {
+    flexGrow: 1,
+    minWidth: 58,
+    minHeight: 62,
+    padding: spacing.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    borderRadius: radius.button,
+    backgroundColor: colors.surface,
+  },
+}));

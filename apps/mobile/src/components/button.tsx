@@ -1,0 +1,80 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import type { ColorName } from '@/theme/colors';
+import { radius, spacing, TOUCH_TARGET_SIZE } from '@/theme/tokens';
+import { useColors } from '@/theme/use-theme';
+import { Icon } from './icon';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+const variantColors = {
+  primary: { background: 'accent', foreground: 'onAccent' },
+  secondary: { background: 'surface', foreground: 'text' },
+  danger: { background: 'dangerSurface', foreground: 'danger' },
+} satisfies Record<string, { background: ColorName; foreground: ColorName }>;
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof variantColors;
+  icon?: LucideIcon;
+  isCompact?: boolean;
+  /** Shares the width of a row equally with its siblings. */
+  isFlexible?: boolean;
+  isBusy?: boolean;
+  isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isCompact,
+  isFlexible,
+  isBusy,
+  isDisabled,
+  style,
+}: ButtonProps): ReactElement {
+  const colors = useColors();
+  const { background, foreground } = variantColors[variant];
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isBusy}
+      disabled={isDisabled}
+      onPress={isBusy ? undefined : onPress}
+      style={[
+        styles.button,
+        { backgroundColor: colors[background] },
+        isCompact && styles.compact,
+        isFlexible && styles.flexible,
+        style,
+      ]}
+    >
+      {icon && !isBusy && <Icon icon={icon} size={18} color={foreground} />}
+      <Text variant="button" color={foreground} isCentered style={isBusy && styles.hidden}>
+        {label}
+      </Text>
+      {isBusy && <ActivityIndicator color={colors[foreground]} style={StyleSheet.absoluteFill} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: 52,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
+  compact: { minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: spacing.lg, borderRadius: 14 },
+  flexible: { flex: 1, paddingHorizontal: spacing.sm },
+  hidden: { opacity: 0 },
+});

@@ -1,0 +1,64 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { applyOpacity } from '@/theme/colors';
+import type { IllustrationName } from '@/theme/illustrations';
+import { radius, spacing } from '@/theme/tokens';
+import { createStyles } from '@/theme/use-theme';
+import { Button } from './button';
+import { Illustration } from './illustration';
+import { Text } from './text';
+
+interface EmptyStateProps {
+  illustration: IllustrationName;
+  title: string;
+  message: string;
+  action?: { label: string; onPress: () => void; isBusy?: boolean; isDisabled?: boolean };
+  /** A secondary action below the button. */
+  children?: ReactNode;
+}
+
+export function EmptyState({
+  illustration,
+  title,
+  message,
+  action,
+  children,
+}: EmptyStateProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.container}>
+      <View style={styles.circle}>
+        <Illustration name={illustration} size={84} />
+      </View>
+      <Text role="heading" variant="section" isCentered>
+        {title}
+      </Text>
+      <Text color="textSecondary" isCentered style={styles.message}>
+        {message}
+      </Text>
+      {action && <Button {...action} />}
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.screen,
+    paddingVertical: spacing.xxl,
+  },
+  circle: {
+    width: 148,
+    height: 148,
+    marginBottom: spacing.lg,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.full,
+    backgroundColor: applyOpacity(colors.accent, 0.1),
+  },
+  message: { maxWidth: 320, marginBottom: spacing.md },
+}));

@@ -1,0 +1,46 @@
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  countFilterConditions,
+  useSearchFilter,
+  useSearchFilterActions,
+} from '@/state/use-search-filter';
+import { IconButton, type IconButtonVariant } from '../icon-button';
+import type { FilterSectionName } from './filter-section';
+import { ALL_FILTER_SECTIONS, FilterSheet } from './filter-sheet';
+
+interface FilterButtonProps {
+  sections?: FilterSectionName[];
+  variant?: IconButtonVariant;
+}
+
+/** Opens the sheet for the shared search filter, and counts its conditions. */
+export function FilterButton({
+  sections = ALL_FILTER_SECTIONS,
+  variant,
+}: FilterButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const filter = useSearchFilter();
+  const { updateFilter } = useSearchFilterActions();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <IconButton
+        icon={SlidersHorizontal}
+        variant={variant}
+        label={t('filter.title')}
+        badgeCount={countFilterConditions(filter)}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <FilterSheet
+          sections={sections}
+          filter={filter}
+          onChange={updateFilter}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,20 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { illustrations, type IllustrationName } from '@/theme/illustrations';
+
+export function Illustration({
+  name,
+  size,
+}: {
+  name: IllustrationName;
+  size: number;
+}): ReactElement {
+  return (
+    <Image
+      source={illustrations[name]}
+      accessible={false}
+      alt=""
+      style={{ width: size, height: size }}
+    />
+  );
+}

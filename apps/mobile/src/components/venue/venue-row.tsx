@@ -1,0 +1,54 @@
+import type { Photo, VenueSummary } from '@restaurant-finder/domain';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { spacing } from '@/theme/tokens';
+import { Column } from '../stack';
+import { Text } from '../text';
+import { VenueLink } from './venue-link';
+import { VenuePicture } from './venue-picture';
+
+const PICTURE_SIZE = 76;
+export const VENUE_ROW_HEIGHT = PICTURE_SIZE + spacing.lg;
+
+interface VenueRowProps {
+  venue: VenueSummary;
+  /** Defaults to the venue's name. */
+  title?: string;
+  /** Replaces the venue's cover photo. */
+  photo?: Photo | null;
+  price?: string;
+  /** The lines below the title. */
+  children: ReactNode;
+}
+
+/** A compact row that opens the venue. */
+export function VenueRow({
+  venue,
+  title = venue.name,
+  photo,
+  price,
+  children,
+}: VenueRowProps): ReactElement {
+  return (
+    <VenueLink venue={venue} style={styles.row}>
+      <VenuePicture venue={photo ? { ...venue, coverPhoto: photo } : venue} size={PICTURE_SIZE} />
+      <Column isFlexible style={styles.lines}>
+        <Text variant="button" numberOfLines={2}>
+          {title}
+        </Text>
+        {children}
+      </Column>
+      {price !== undefined && (
+        <Text variant="button" isTabular maxFontSizeMultiplier={1.4} style={styles.price}>
+          {price}
+        </Text>
+      )}
+    </VenueLink>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  lines: { gap: 1 },
+  price: { flexShrink: 0 },
+});

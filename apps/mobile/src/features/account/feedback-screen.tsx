@@ -1,0 +1,86 @@
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import { FeedbackInput, MAX_FEEDBACK_LENGTH } from '@restaurant-finder/domain';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useAdapters } from '@/adapters/context';
+import { useSendFeedback } from '@/api/account';
+import { Button } from '@/components/button';
+import { ErrorNotice } from '@/components/error-notice';
+import { FormBody } from '@/components/form-body';
+import { FormTextField } from '@/components/form-text-field';
+import { Header } from '@/components/header';
+import { Intro } from '@/components/intro';
+import { navigateBack } from '@/components/navigate-back';
+import { Screen } from '@/components/screen';
+import { SignInGate } from '@/components/sign-in-gate';
+import { useDiscardConfirmation } from '@/components/use-discard-confirmation';
+import { useIsOffline } from '@/state/use-connection';
+
+const FeedbackValues = FeedbackInput.pick('text');
+
+function FeedbackForm(): ReactElement {
+  const { t } = useTranslation();
+  const { toast } = useAdapters();
+  const isOffline = useIsOffline();
+  const sendFeedback = useSendFeedback();
+  const { control, handleSubmit, formState } = useForm({
+    defaultValues: { text: '' },
+    resolver: standardSchemaResolver(FeedbackValues),
+  });
+  const markSaved = useDiscardConfirmation(formState.isDirty);
+
+  function leaveForm(): void {
+    toast.show(t('account.feedback.sent'), 'success');
+    markSaved();
+    navigateBack();
+  }
+
+  return (
+    <FormBody
+      footer={
+        <>
+          <ErrorNotice error={sendFeedback.error} />
+          <Button
+            label={t('account.feedback.submit')}
+            isBusy={sendFeedback.isPending}
+            isDisabled={isOffline}
+            onPress={handleSubmit(({ text }) =>
+              sendFeedback.mutate(text, { onSuccess: leaveForm }),
+            )}
+          />
+        </>
+      }
+    >
+      <Intro
+        illustration="speechBubble"
+        title={t('account.feedback.heading')}
+        message={t('account.feedback.message')}
+      />
+      <FormTextField
+        control={control}
+        name="text"
+        label={t('account.feedback.label')}
+        invalidMessage={t('account.feedback.invalid')}
+        multiline
+        maxLength={MAX_FEEDBACK_LENGTH}
+      />
+    </FormBody>
+  );
+}
+
+export function FeedbackScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <Header title={t('account.feedback.title')} />
+      <SignInGate
+        illustration="speechBubble"
+        title={t('account.feedback.heading')}
+        message={t('account.feedback.signInMessage')}
+      >
+        <FeedbackForm />
+      </SignInGate>
+    </Screen>
+  );
+}

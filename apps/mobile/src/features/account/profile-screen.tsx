@@ -1,0 +1,98 @@
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import { normalizePhone } from '@restaurant-finder/domain';
+import { type } from 'arktype';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useAdapters } from '@/adapters/context';
+import { useUpdateProfile } from '@/api/account';
+import { Button } from '@/components/button';
+import { NAME_INPUT_PROPS, PHONE_INPUT_PROPS } from '@/components/contact-input-props';
+import { ErrorNotice } from '@/components/error-notice';
+import { FormBody } from '@/components/form-body';
+import { FormTextField } from '@/components/form-text-field';
+import { Header } from '@/components/header';
+import { navigateBack } from '@/components/navigate-back';
+import { Screen } from '@/components/screen';
+import { SignInGate } from '@/components/sign-in-gate';
+import { Text } from '@/components/text';
+import { TextField } from '@/components/text-field';
+import { useDiscardConfirmation } from '@/components/use-discard-confirmation';
+import { useIsOffline } from '@/state/use-connection';
+import { useUser } from '@/state/use-session';
+
+const ProfileValues = type({
+  displayName: 'string',
+  phone: type('string.trim').narrow((phone) => phone === '' || normalizePhone(phone) !== null),
+});
+
+function ProfileForm(): ReactElement {
+  const { t } = useTranslation();
+  const { toast } = useAdapters();
+  const user = useUser();
+  const isOffline = useIsOffline();
+  const updateProfile = useUpdateProfile();
+  const { control, handleSubmit, formState, setFocus } = useForm({
+    defaultValues: { displayName: user?.displayName ?? '', phone: user?.phone ?? '' },
+    resolver: standardSchemaResolver(ProfileValues),
+  });
+  const markSaved = useDiscardConfirmation(formState.isDirty);
+
+  function leaveForm(): void {
+    toast.show(t('common.saved'), 'success');
+    markSaved();
+    navigateBack();
+  }
+
+  return (
+    <FormBody
+      footer={
+        <>
+          <ErrorNotice error={updateProfile.error} />
+          <Button
+            label={t('common.save')}
+            isBusy={updateProfile.isPending}
+            isDisabled={isOffline}
+            onPress={handleSubmit((values) =>
+              updateProfile.mutate(values, { onSuccess: leaveForm }),
+            )}
+          />
+        </>
+      }
+    >
+      <Text color="textSecondary">{t('account.profileHint')}</Text>
+      <FormTextField
+        control={control}
+        name="displayName"
+        label={t('booking.form.name')}
+        {...NAME_INPUT_PROPS}
+        onSubmitEditing={() => setFocus('phone')}
+      />
+      <FormTextField
+        control={control}
+        name="phone"
+        label={t('booking.form.phone')}
+        invalidMessage={t('errors.PHONE_INVALID')}
+        {...PHONE_INPUT_PROPS}
+      />
+      <TextField
+        label={t('signIn.email')}
+        hint={t('account.emailHint')}
+        value={user?.email}
+        readOnly
+      />
+    </FormBody>
+  );
+}
+
+export function ProfileScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <Header title={t('account.profile')} />
+      <SignInGate>
+        <ProfileForm />
+      </SignInGate>
+    </Screen>
+  );
+}

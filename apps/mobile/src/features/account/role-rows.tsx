@@ -1,0 +1,39 @@
+import type { Role } from '@restaurant-finder/domain';
+import { router } from 'expo-router';
+import Inbox from 'lucide-react-native/icons/inbox';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Store from 'lucide-react-native/icons/store';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useHasInbox, useInboxSummary } from '@/api/bookings';
+import { ListGroup, ListRow } from '@/components/list-group';
+
+/** The entries to the operator console and the moderator panel. */
+export function RoleRows({ role }: { role: Role }): ReactElement {
+  const { t } = useTranslation();
+  const openCount = useInboxSummary().data?.openCount;
+  return (
+    <ListGroup>
+      <ListRow
+        icon={Store}
+        label={t(role === 'guest' ? 'account.becomeOperator' : 'account.myVenues')}
+        onPress={() => router.push('/operator')}
+      />
+      {useHasInbox() && (
+        <ListRow
+          icon={Inbox}
+          label={t('inbox.title')}
+          badgeCount={openCount}
+          onPress={() => router.push('/inbox')}
+        />
+      )}
+      {role === 'moderator' && (
+        <ListRow
+          icon={ShieldCheck}
+          label={t('account.moderation')}
+          onPress={() => router.push('/moderation')}
+        />
+      )}
+    </ListGroup>
+  );
+}

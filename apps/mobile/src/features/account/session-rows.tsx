@@ -1,0 +1,55 @@
+import { router } from 'expo-router';
+import Download from 'lucide-react-native/icons/download';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Trash from 'lucide-react-native/icons/trash-2';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAdapters } from '@/adapters/context';
+import { useExportAccount } from '@/api/account';
+import { useSignOut } from '@/api/sign-in';
+import { ListGroup, ListRow } from '@/components/list-group';
+import { useIsOffline } from '@/state/use-connection';
+
+export function SessionRows(): ReactElement {
+  const { t } = useTranslation();
+  const { alert } = useAdapters();
+  const isOffline = useIsOffline();
+  const exportAccount = useExportAccount();
+  const signOut = useSignOut();
+
+  async function confirmSignOut(): Promise<void> {
+    const isConfirmed = await alert.confirm({
+      title: t('account.signOutTitle'),
+      message: t('account.signOutMessage'),
+      confirmLabel: t('account.signOut'),
+      cancelLabel: t('common.cancel'),
+    });
+    if (isConfirmed) signOut.mutate();
+  }
+
+  return (
+    <ListGroup>
+      <ListRow
+        icon={Download}
+        label={t(exportAccount.isPending ? 'account.exporting' : 'account.export')}
+        trailingIcon={null}
+        isDisabled={isOffline || exportAccount.isPending}
+        onPress={() => exportAccount.mutate()}
+      />
+      <ListRow
+        icon={LogOut}
+        label={t('account.signOut')}
+        trailingIcon={null}
+        isDisabled={isOffline || signOut.isPending}
+        onPress={confirmSignOut}
+      />
+      <ListRow
+        icon={Trash}
+        label={t('account.deletion.title')}
+        isDestructive
+        isDisabled={isOffline}
+        onPress={() => router.push('/settings/delete-account')}
+      />
+    </ListGroup>
+  );
+}

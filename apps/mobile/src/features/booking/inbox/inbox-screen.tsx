@@ -1,0 +1,107 @@
+import type { Booking, InboxSection } from '@restaurant-finder/domain';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useInbox, useInboxSummary } from '@/api/bookings';
+import { EmptyState } from '@/components/empty-state';
+import { Header } from '@/components/header';
+import { PagedList } from '@/components/paged-list';
+import { Screen } from '@/components/screen';
+import { SegmentedControl } from '@/components/segmented-control';
+import { SignInGate } from '@/components/sign-in-gate';
+import { CardsSkeleton } from '@/components/skeleton';
+import { Column } from '@/components/stack';
+import { Text } from '@/components/text';
+import { joinParts } from '@/i18n/format-dates';
+import { useFormat } from '@/i18n/use-format';
+import { spacing } from '@/theme/tokens';
+import { INBOX_CARD_HEIGHT, InboxCard } from './inbox-card';
+import { InboxFilters, type InboxFilter } from './inbox-filters';
+
+const SECTIONS: InboxSection[] = ['open', 'confirmed', 'done'];
+
+function Inbox(): ReactElement {
+  const { t } = useTranslation();
+  const { formatDay } = useFormat();
+  const parameters = useLocalSearchParams<{ venueId?: string; section?: string; date?: string }>();
+  const [section, setSection] = useState(
+    SECTIONS.find((name) => name === parameters.section) ?? 'open',
+  );
+  const [filter, setFilter] = useState<InboxFilter>({
+    venueId: parameters.venueId,
+    date: parameters.date,
+  });
+  const query = useInbox({ section, ...filter });
+  const summary = useInboxSummary().data;
+  const venues = summary?.venues ?? [];
+  const openCount = (venues.find(({ id }) => id === filter.venueId) ?? summary)?.openCount ?? 0;
+  const options = SECTIONS.map((value) => ({
+    value,
+    label: joinParts(
+      t(`inbox.sections.${value}`),
+      value === 'open' && openCount > 0 && String(openCount),
+    ),
+  }));
+
+  function renderBooking(booking: Booking, previousBooking: Booking | undefined): ReactElement {
+    return (
+      <Column gap="sm">
+        {booking.date !== previousBooking?.date && (
+          <Text role="heading" variant="secondaryStrong" color="textSecondary">
+            {formatDay(booking.date)}
+          </Text>
+        )}
+        <InboxCard booking={booking} showsVenue={venues.length > 1 && !filter.venueId} />
+      </Column>
+    );
+  }
+
+  return (
+    <>
+      <Column gap="xs" style={{ paddingBottom: spacing.xs }}>
+        <Column isInset>
+          <SegmentedControl options={options} value={section} onChange={setSection} />
+        </Column>
+        <InboxFilters venues={venues} filter={filter} onChange={setFilter} />
+      </Column>
+      <PagedList
+        key={JSON.stringify([section, filter])}
+        query={query}
+        renderItem={renderBooking}
+        estimatedItemSize={INBOX_CARD_HEIGHT}
+        skeleton={<CardsSkeleton height={INBOX_CARD_HEIGHT} />}
+        empty={
+          filter.date ? (
+            <EmptyState
+              illustration="calendar"
+              title={t('inbox.empty.day.title')}
+              message={t('inbox.empty.day.message')}
+              action={{
+                label: t('inbox.allDays'),
+                onPress: () => setFilter({ venueId: filter.venueId }),
+              }}
+            />
+          ) : (
+            <EmptyState
+              illustration="mailbox"
+              title={t(`inbox.empty.${section}.title`)}
+              message={t(`inbox.empty.${section}.message`)}
+            />
+          )
+        }
+      />
+    </>
+  );
+}
+
+export function InboxScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <Header title={t('inbox.title')} />
+      <SignInGate>
+        <Inbox />
+      </SignInGate>
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import type { MenuItem } from '@restaurant-finder/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '@/components/badge';
+import { Column, Row } from '@/components/stack';
+import { Text } from '@/components/text';
+import { amenityIcons } from '@/theme/amenity-icons';
+import { Price } from './price';
+
+export function MenuItemRow({ item }: { item: MenuItem }): ReactElement {
+  const { t } = useTranslation();
+  const { name, description, variants, diet, allergens } = item;
+
+  function describeAllergens(): string {
+    if (allergens === null) return t('dishes.undeclared');
+    if (allergens.length === 0) return t('dishes.containsNone');
+    return t('dishes.contains', {
+      allergens: allergens.map((allergen) => t(`dishes.allergens.${allergen}`)).join(', '),
+    });
+  }
+
+  return (
+    <Column accessible gap="xs">
+      <Row gap="lg" align="flex-start">
+        <Column isFlexible>
+          <Text variant="bodyStrong">{name}</Text>
+          {description !== null && (
+            <Text variant="secondary" color="textSecondary">
+              {description}
+            </Text>
+          )}
+        </Column>
+        <Column align="flex-end" style={{ maxWidth: '55%' }}>
+          {variants.map(({ label, priceCents }, index) => (
+            <Row key={index} gap="sm">
+              {label !== null && (
+                <Text variant="secondary" color="textSecondary">
+                  {label}
+                </Text>
+              )}
+              <Price cents={priceCents} />
+            </Row>
+          ))}
+        </Column>
+      </Row>
+      <Row gap="sm">
+        {diet && (
+          <Badge tone="success" icon={amenityIcons[diet]} label={t(`dishes.diets.${diet}`)} />
+        )}
+        <Column isFlexible>
+          <Text variant="caption" color="textSecondary">
+            {describeAllergens()}
+          </Text>
+        </Column>
+      </Row>
+    </Column>
+  );
+}

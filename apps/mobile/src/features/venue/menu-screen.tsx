@@ -1,0 +1,28 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useVenue } from '@/api/venues';
+import { Header } from '@/components/header';
+import { QueryView } from '@/components/query-view';
+import { Screen } from '@/components/screen';
+import { CardsSkeleton } from '@/components/skeleton';
+import { BookingFooter } from './booking-footer';
+import { MenuList } from './menu-list';
+
+export function MenuScreen(): ReactElement {
+  const { t } = useTranslation();
+  const query = useVenue(useLocalSearchParams<{ id: string }>().id);
+  return (
+    <Screen>
+      <Header title={query.data?.name ?? t('venue.menu')} />
+      <QueryView query={query} skeleton={<CardsSkeleton height={68} cardCount={6} />}>
+        {(venue) => (
+          <>
+            <MenuList menu={venue.menu} />
+            <BookingFooter venue={venue} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

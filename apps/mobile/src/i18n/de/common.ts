@@ -1,0 +1,58 @@
+export const common = {
+  back: 'Zurück',
+  close: 'Schließen',
+  cancel: 'Abbrechen',
+  save: 'Speichern',
+  saved: 'Gespeichert',
+  delete: 'Löschen',
+  add: 'Hinzufügen',
+  edit: 'Bearbeiten',
+  done: 'Fertig',
+  next: 'Weiter',
+  undo: 'Rückgängig',
+  retry: 'Erneut versuchen',
+  optional: 'optional',
+  loading: 'Wird geladen',
+  clearInput: 'Eingabe löschen',
+  increase: '{{label}} erhöhen',
+  decrease: '{{label}} verringern',
+  yesterday: 'Gestern',
+  today: 'Heute',
+  tomorrow: 'Morgen',
+  quote: '„{{text}}“',
+  openSettings: 'Einstellungen öffnen',
+  linkUnavailable: 'Dafür ist auf diesem Gerät keine App eingerichtet.',
+  previousMonth: 'Vorheriger Monat',
+  nextMonth: 'Nächster Monat',
+  discard: {
+    title: 'Eingaben verwerfen?',
+    message: 'Was Sie hier eingegeben haben, geht verloren.',
+    confirm: 'Verwerfen',
+    cancel: 'Weiter bearbeiten',
+  },
+  offline: {
+    banner: 'Offline – Daten evtl. veraltet',
+    title: 'Sie sind offline',
+    message:
+      'Dieser Inhalt ist noch nicht auf dem Gerät. Er lädt, sobald die Verbindung wieder steht.',
+  },
+  error: {
+    title: 'Das hat nicht geklappt',
+  },
+  crash: {
+    message:
+      'In der App ist ein Fehler aufgetreten. Ihre Buchungen und Favoriten sind nicht betroffen.',
+  },
+  notFound: {
+    title: 'Nicht mehr verfügbar',
+    message: 'Dieser Inhalt wurde entfernt, oder der Link stimmt nicht.',
+  },
+  discoverVenues: 'Lokale entdecken',
+  tabs: {
+    discover: 'Entdecken',
+    whatsOn: 'Aktuell',
+    favourites: 'Favoriten',
+    bookings: 'Buchungen',
+    account: 'Konto',
+  },
+};

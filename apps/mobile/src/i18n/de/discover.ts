@@ -1,0 +1,48 @@
+export const discover = {
+  tagline: 'Essen, Trinken, Übernachten',
+  nearMe: 'In meiner Nähe',
+  chooseTown: 'Ort wählen',
+  changeLocation: 'Ort ändern',
+  searchPlaceholder: 'Gericht, Lokal oder Küche',
+  closest: 'Am nächsten',
+  closestToCenter: 'Nahe der Ortsmitte',
+  seeAll: 'Alle anzeigen',
+  map: 'Karte',
+  allVenues: 'Alle Lokale',
+  sortedByDistance: 'Nach Entfernung sortiert',
+  sortedFromCenter: 'Entfernung ab Ortsmitte {{town}}',
+  location: {
+    title: 'Was gibt es in Ihrer Nähe?',
+    message:
+      'Mit Ihrem Standort zeigen wir Ihnen Lokale nach Entfernung. Unser Server speichert ihn nicht.',
+    allow: 'Standort verwenden',
+  },
+  noOrigin: {
+    title: 'Wohin soll es gehen?',
+  },
+  empty: {
+    title: 'Nichts gefunden',
+    noVenuesTitle: 'Noch keine Lokale eingetragen',
+    filterMessage: 'Zu diesen Filtern passt hier kein Lokal.',
+    queryMessage: 'Zu „{{query}}“ gibt es in diesem Umkreis keinen Treffer.',
+    regionMessage: 'In diesem Umkreis haben wir dazu noch nichts.',
+    resetFilters: 'Filter zurücksetzen',
+    widen: 'Im Umkreis von {{radius}} suchen',
+    showTown: '{{town}} ansehen',
+  },
+  search: {
+    recent: 'Zuletzt gesucht',
+    clearRecent: 'Verlauf löschen',
+    suggestions: 'Worauf haben Sie Lust?',
+    ideas: {
+      schnitzel: 'Schnitzel',
+      pizza: 'Pizza',
+      doner: 'Döner',
+      burger: 'Burger',
+      flammkuchen: 'Flammkuchen',
+      sushi: 'Sushi',
+      curry: 'Curry',
+      lunch: 'Mittagstisch',
+    },
+  },
+};

@@ -1,0 +1,25 @@
+export const dishes = {
+  diets: {
+    vegetarian: 'Vegetarisch',
+    vegan: 'Vegan',
+  },
+  allergens: {
+    gluten: 'Gluten',
+    crustaceans: 'Krebstiere',
+    eggs: 'Ei',
+    fish: 'Fisch',
+    peanuts: 'Erdnüsse',
+    soy: 'Soja',
+    milk: 'Milch',
+    nuts: 'Schalenfrüchte',
+    celery: 'Sellerie',
+    mustard: 'Senf',
+    sesame: 'Sesam',
+    sulphites: 'Sulfite',
+    lupin: 'Lupinen',
+    molluscs: 'Weichtiere',
+  },
+  contains: 'Enthält {{allergens}}',
+  containsNone: 'Keine kennzeichnungspflichtigen Allergene',
+  undeclared: 'Allergene nicht angegeben',
+};

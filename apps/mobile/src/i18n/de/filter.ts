@@ -1,0 +1,21 @@
+export const filter = {
+  title: 'Filter',
+  openNow: 'Jetzt geöffnet',
+  area: 'Bereich',
+  allAreas: 'Alle Bereiche',
+  radius: 'Umkreis',
+  wholeTown: 'Ganzer Ort',
+  amenities: 'Ausstattung',
+  cuisines: 'Küche',
+  dish: 'Gericht',
+  price: 'Preis',
+  maxPrice: 'Höchstpreis pro Gericht',
+  upTo: 'Bis {{price}}',
+  diet: 'Ernährung',
+  withoutAllergens: 'Ohne Allergene',
+  without: 'Ohne {{allergens}}',
+  allergenHint:
+    'Gerichte ohne Allergenangabe blenden wir dann aus. Bitte fragen Sie bei einer Allergie auch im Lokal nach.',
+  reset: 'Zurücksetzen',
+  apply: 'Anwenden',
+};

@@ -1,0 +1,17 @@
+export const hours = {
+  open: 'Geöffnet',
+  closesSoon: 'Schließt bald',
+  closed: 'Geschlossen',
+  closingDay: 'Ruhetag',
+  closingDayToday: 'Heute Ruhetag',
+  allDay: '24 Stunden',
+  until: 'bis {{time}}',
+  reopens: 'wieder ab {{time}}',
+  opensToday: 'öffnet {{time}}',
+  opensTomorrow: 'öffnet morgen {{time}}',
+  opensOn: 'öffnet {{day}} {{time}}',
+  unknown: 'Öffnungszeiten nicht bekannt',
+  holidays: 'Feiertage',
+  exceptions: 'Abweichende Zeiten',
+  todayIsHoliday: 'Heute (Feiertag)',
+};

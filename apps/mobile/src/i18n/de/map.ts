@@ -1,0 +1,15 @@
+export const map = {
+  searchArea: 'Hier suchen',
+  locate: 'Meinen Standort zeigen',
+  route: 'Route',
+  list: 'Liste',
+  cluster: '{{count}} Lokale, Ausschnitt vergrößern',
+  empty: 'Keine Lokale in diesem Ausschnitt',
+  loadFailed: 'Lokale nicht geladen. Erneut versuchen',
+  positionUnavailable: 'Ihr Standort ist gerade nicht verfügbar.',
+  sameLocation: '{{number}} von {{total}} hier · Weiter',
+  hoursToday: 'Heute {{hours}}',
+  closedToday: 'Heute geschlossen',
+  showDirections: 'Anfahrt zu {{name}}',
+  search: 'Suchen',
+};

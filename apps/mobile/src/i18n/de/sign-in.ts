@@ -1,0 +1,22 @@
+export const signIn = {
+  action: 'Anmelden',
+  title: 'Anmelden',
+  message:
+    'Wir schicken Ihnen einen Code per E-Mail. Ein Passwort brauchen Sie nicht, und Ihr Konto entsteht dabei von selbst.',
+  email: 'E-Mail-Adresse',
+  emailInvalid: 'Bitte geben Sie eine gültige E-Mail-Adresse an.',
+  sendCode: 'Code senden',
+  codeTitle: 'Code eingeben',
+  codeMessage: 'Wir haben ihn an {{email}} geschickt. Er gilt 10 Minuten.',
+  codeLabel: 'Sechsstelliger Code',
+  codeIncorrect_one: 'Der Code stimmt nicht. Noch 1 Versuch.',
+  codeIncorrect_other: 'Der Code stimmt nicht. Noch {{count}} Versuche.',
+  resend: 'Neuen Code senden',
+  resendIn: 'Neuen Code senden in {{time}}',
+  resent: 'Neuer Code gesendet',
+  unavailableTitle: 'Anmeldung nicht verfügbar',
+  unavailableMessage:
+    'Bitte versuchen Sie es später noch einmal. Lokale können Sie auch ohne Anmeldung ansehen.',
+  expiredTitle: 'Ihre Sitzung ist abgelaufen',
+  expiredMessage: 'Bitte melden Sie sich erneut an. Ihre Buchungen und Favoriten sind noch da.',
+};

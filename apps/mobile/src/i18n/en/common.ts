@@ -1,0 +1,58 @@
+import type { common as german } from '../de/common';
+
+export const common: typeof german = {
+  back: 'Back',
+  close: 'Close',
+  cancel: 'Cancel',
+  save: 'Save',
+  saved: 'Saved',
+  delete: 'Delete',
+  add: 'Add',
+  edit: 'Edit',
+  done: 'Done',
+  next: 'Continue',
+  undo: 'Undo',
+  retry: 'Try again',
+  optional: 'optional',
+  loading: 'Loading',
+  clearInput: 'Clear input',
+  increase: 'Increase {{label}}',
+  decrease: 'Decrease {{label}}',
+  yesterday: 'Yesterday',
+  today: 'Today',
+  tomorrow: 'Tomorrow',
+  quote: '“{{text}}”',
+  openSettings: 'Open Settings',
+  linkUnavailable: 'No app on this device can open this.',
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you entered here will be lost.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+  offline: {
+    banner: 'Offline – data may be outdated',
+    title: 'You are offline',
+    message: 'This is not on your device yet. It will load as soon as you are back online.',
+  },
+  error: {
+    title: 'That didn’t work',
+  },
+  crash: {
+    message: 'The app ran into a problem. Your bookings and favourites are safe.',
+  },
+  notFound: {
+    title: 'No longer available',
+    message: 'This has been removed, or the link is wrong.',
+  },
+  discoverVenues: 'Discover venues',
+  tabs: {
+    discover: 'Discover',
+    whatsOn: 'What’s on',
+    favourites: 'Favourites',
+    bookings: 'Bookings',
+    account: 'Account',
+  },
+};

@@ -1,0 +1,63 @@
+import type { inbox as german } from '../de/inbox';
+
+export const inbox: typeof german = {
+  title: 'Requests',
+  entry: 'Requests to your venue',
+  sections: {
+    open: 'Open',
+    confirmed: 'Confirmed',
+    done: 'Done',
+  },
+  allVenues: 'All venues',
+  allDays: 'All days',
+  chooseVenue: 'Choose a venue',
+  chooseDay: 'Choose a day',
+  confirm: 'Confirm',
+  decline: 'Decline',
+  confirmed: 'Booking confirmed',
+  declined: 'Request declined',
+  reason: {
+    declinedTitle: 'Decline request',
+    cancelledTitle: 'Cancel booking',
+    declinedSubmit: 'Send decline',
+    cancelledSubmit: 'Send cancellation',
+    label: 'Reason',
+    hint: 'Your guest will receive this text.',
+  },
+  suggestions: {
+    full: {
+      label: 'Fully booked',
+      text: 'Sorry, we are fully booked at that time.',
+    },
+    privateEvent: {
+      label: 'Private event',
+      text: 'We are closed for a private event that day.',
+    },
+    partySize: {
+      label: 'Group too large',
+      text: 'Sorry, we don’t have room for a group of that size.',
+    },
+    closed: {
+      label: 'Closed',
+      text: 'Sorry, we are closed that day.',
+    },
+  },
+  empty: {
+    open: {
+      title: 'All caught up',
+      message: 'New requests appear here at once. You also get a notification and an email.',
+    },
+    confirmed: {
+      title: 'No confirmed bookings',
+      message: 'The guests you are expecting are listed here.',
+    },
+    done: {
+      title: 'Nothing here yet',
+      message: 'Past, declined and cancelled bookings are listed here.',
+    },
+    day: {
+      title: 'Nothing on this day',
+      message: 'This list has no booking for the day you chose.',
+    },
+  },
+};

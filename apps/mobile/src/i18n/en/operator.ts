@@ -1,0 +1,3 @@
+import type { operator as german } from '../de/operator';
+
+export const operator: typeof german = {};

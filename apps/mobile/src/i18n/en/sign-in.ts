@@ -1,0 +1,23 @@
+import type { signIn as german } from '../de/sign-in';
+
+export const signIn: typeof german = {
+  action: 'Sign in',
+  title: 'Sign in',
+  message:
+    'We’ll email you a code. You don’t need a password, and we create your account if you are new.',
+  email: 'Email address',
+  emailInvalid: 'Please enter a valid email address.',
+  sendCode: 'Send code',
+  codeTitle: 'Enter your code',
+  codeMessage: 'We sent it to {{email}}. It is valid for 10 minutes.',
+  codeLabel: 'Six-digit code',
+  codeIncorrect_one: 'That code isn’t right. 1 attempt left.',
+  codeIncorrect_other: 'That code isn’t right. {{count}} attempts left.',
+  resend: 'Send a new code',
+  resendIn: 'Send a new code in {{time}}',
+  resent: 'New code sent',
+  unavailableTitle: 'Sign-in unavailable',
+  unavailableMessage: 'Please try again later. You can browse venues without signing in.',
+  expiredTitle: 'Your session has expired',
+  expiredMessage: 'Please sign in again. Your bookings and favourites are still there.',
+};

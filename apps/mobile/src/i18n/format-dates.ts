@@ -1,0 +1,58 @@
+import { addDays, type Locale, type TimeInterval } from '@restaurant-finder/domain';
+import { LANGUAGE_TAGS } from './format-numbers';
+
+const DATE_STYLES = {
+  /** "15. Jan." */
+  short: { day: 'numeric', month: 'short' },
+  /** "Fr., 15. Jan." */
+  medium: { weekday: 'short', day: 'numeric', month: 'short' },
+  /** "Freitag, 15. Januar" */
+  long: { weekday: 'long', day: 'numeric', month: 'long' },
+  /** "Freitag, 15. Januar 2027" */
+  full: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
+  /** "15. Jan. 2027" */
+  withYear: { day: 'numeric', month: 'short', year: 'numeric' },
+  monthAndYear: { month: 'long', year: 'numeric' },
+  shortMonth: { month: 'short' },
+  weekday: { weekday: 'long' },
+  shortWeekday: { weekday: 'short' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type DateStyle = keyof typeof DATE_STYLES;
+
+const KNOWN_MONDAY = '2024-01-01';
+
+// Constructing an Intl.DateTimeFormat takes milliseconds on Hermes.
+const dateFormats = new Map<string, Intl.DateTimeFormat>();
+
+/** Formats a calendar date (YYYY-MM-DD), whatever the device's time zone. */
+export function formatDate(date: string, style: DateStyle, locale: Locale): string {
+  const cacheKey = `${locale}:${style}`;
+  const format =
+    dateFormats.get(cacheKey) ??
+    new Intl.DateTimeFormat(LANGUAGE_TAGS[locale], { ...DATE_STYLES[style], timeZone: 'UTC' });
+  dateFormats.set(cacheKey, format);
+  return format.format(new Date(`${date}T12:00:00Z`));
+}
+
+/** `weekday` 0 is Monday. The short form has no full stop: "Mo" or "Mon". */
+export function formatWeekday(weekday: number, length: 'long' | 'short', locale: Locale): string {
+  const style = length === 'long' ? 'weekday' : 'shortWeekday';
+  return formatDate(addDays(KNOWN_MONDAY, weekday), style, locale).replace('.', '');
+}
+
+/** "22. Jan. – 24. Jan.", or one date if both are equal. */
+export function formatDateRange(startDate: string, endDate: string, locale: Locale): string {
+  const dates = startDate === endDate ? [startDate] : [startDate, endDate];
+  return dates.map((date) => formatDate(date, 'short', locale)).join(' – ');
+}
+
+/** "11:30–14:00" */
+export function formatInterval({ opens, closes }: TimeInterval): string {
+  return `${opens}–${closes}`;
+}
+
+/** Joins the parts that are present with " · ". */
+export function joinParts(...parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

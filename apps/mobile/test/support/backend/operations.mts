@@ -1,0 +1,36 @@
+import { createFakeRouter, type FakeRouter } from '../../../../../dev/fakes/fake-router';
+import * as serverSupport from '../../../../server/test/support';
+
+export async function startBackend() {
+  const router = createFakeRouter();
+  return Object.assign(await serverSupport.startTestServer({ dependencies: { router } }), {
+    router,
+  });
+}
+
+export type Backend = Awaited<ReturnType<typeof startBackend>>;
+
+/** App tests call each of these as `server.<name>(...args)`, without the first parameter. */
+export const operations = {
+  ...serverSupport,
+
+  async reset(backend: Backend) {
+    await backend.reset();
+    Object.assign(backend.router, { fixedRoute: undefined, isFailing: false });
+    return { url: backend.url, now: backend.clock.now().toISOString() };
+  },
+  setTime: (backend: Backend, instant: string) => backend.clock.set(instant),
+  runJobs: (backend: Backend) => backend.runJobs(),
+  getSignInCode: (backend: Backend, email: string) => backend.mailer.getSignInCode(email),
+  listSentMails: (backend: Backend) => backend.mailer.sentMails,
+  listPushMessages: (backend: Backend) => backend.pushSender.sentMessages,
+  configureRouter(
+    backend: Backend,
+    settings: Partial<Pick<FakeRouter, 'fixedRoute' | 'isFailing'>>,
+  ) {
+    Object.assign(backend.router, settings);
+  },
+  async runSql(backend: Backend, statement: string, parameters: unknown[] = []) {
+    return (await backend.dependencies.pool.query(statement, parameters)).rows;
+  },
+};

@@ -1,0 +1,36 @@
+import type { ManagedVenue, User } from '@restaurant-finder/domain';
+
+import { ApiError } from '../api/api-error';
+import { requireOwnedVenue } from '../auth/authorization';
+import type { Database } from '../database/connection';
+import type { Row } from '../database/tables';
+import type { Dependencies } from '../dependencies';
+import { refreshListings } from '../listings/refresh-listings';
+import { loadManagedVenue } from './get-managed-venue';
+
+/**
+ * Runs `applyEdit` on the locked venue of `user`, increments the version and updates what guests
+ * see. `version` is omitted by edits that overwrite nothing, such as a deletion by id.
+ */
+export function editVenue(
+  { database, clock }: Dependencies,
+  user: User,
+  { venueId, version }: { venueId: string; version?: number },
+  applyEdit: (transaction: Database, venue: Row<'venues'>, now: Date) => Promise<unknown>,
+): Promise<ManagedVenue> {
+  const now = clock.now();
+  return database.transaction().execute(async (transaction) => {
+    const venue = await requireOwnedVenue(transaction, user, venueId);
+    if (version !== undefined && version !== venue.version) {
+      throw new ApiError('STALE_VERSION', `version is ${version}, expected ${venue.version}`);
+    }
+    await applyEdit(transaction, venue, now);
+    await transaction
+      .updateTable('venues')
+      .set({ version: venue.version + 1, updatedAt: now })
+      .where('id', '=', venueId)
+      .execute();
+    await refreshListings(transaction, [venueId], now);
+    return loadManagedVenue(transaction, venueId, now);
+  });
+}

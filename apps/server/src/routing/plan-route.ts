@@ -1,0 +1,25 @@
+import {
+  MAX_ROUTE_METERS,
+  MAX_ROUTE_POINTS,
+  type Route,
+  type RouteRequest,
+} from '@restaurant-finder/domain';
+
+import { ApiError } from '../api/api-error';
+import type { Dependencies } from '../dependencies';
+
+export async function planRoute(
+  { router }: Dependencies,
+  { waypoints, mode }: RouteRequest,
+): Promise<Route> {
+  const route = await router.planRoute(waypoints, mode).catch((cause: unknown) => {
+    throw Object.assign(new ApiError('ROUTE_UNAVAILABLE', 'The router found no route'), { cause });
+  });
+  if (route.distanceMeters > MAX_ROUTE_METERS || route.coordinates.length > MAX_ROUTE_POINTS) {
+    throw new ApiError(
+      'ROUTE_UNAVAILABLE',
+      `The route exceeds ${MAX_ROUTE_METERS} m or ${MAX_ROUTE_POINTS} points`,
+    );
+  }
+  return route;
+}
