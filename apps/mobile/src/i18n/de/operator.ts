@@ -1,1 +1,102 @@
-export const operator = {};
+import { operatorContent } from './operator-content';
+import { operatorVenue } from './operator-venue';
+
+export const operator = {
+  ...operatorVenue,
+  ...operatorContent,
+  apply: 'Übernehmen',
+  reload: 'Aktuellen Stand laden',
+  hiddenNotice: 'Von der Moderation ausgeblendet: „{{reason}}“',
+  status: {
+    draft: 'Entwurf',
+    published: 'Veröffentlicht',
+    hidden: 'Ausgeblendet',
+  },
+  missingEntry: {
+    title: 'Eintrag nicht gefunden',
+    message: 'Er wurde inzwischen geändert oder gelöscht.',
+  },
+  deletion: {
+    title: '„{{name}}“ löschen?',
+    message: 'Das lässt sich nicht rückgängig machen.',
+    done: 'Gelöscht',
+  },
+  fields: {
+    title: 'Titel',
+    titleRequired: 'Bitte geben Sie einen Titel an.',
+    nameRequired: 'Bitte geben Sie einen Namen an.',
+    description: 'Beschreibung',
+    optionalDescription: 'Beschreibung (optional)',
+    price: 'Preis in €',
+    optionalPrice: 'Preis in € (optional)',
+    priceInvalid: 'Preis wie 12,50',
+    period: 'Zeitraum',
+    date: 'Datum',
+    start: 'Beginn',
+    end: 'Ende',
+    nextDay: 'Folgetag',
+  },
+  console: {
+    title: 'Meine Betriebe',
+    create: 'Betrieb anlegen',
+    emptyTitle: 'Noch kein Betrieb',
+    emptyMessage: 'Name, Adresse und Telefonnummer genügen für den Anfang.',
+  },
+  application: {
+    title: 'Antrag',
+    claimTitle: 'Betrieb übernehmen',
+    heading: 'Zeigen Sie Gästen Ihren Betrieb',
+    claimHeading: 'Ist das Ihr Betrieb?',
+    introduction:
+      'Wir prüfen einmalig, ob Sie für den Betrieb sprechen. Ihren Eintrag können Sie währenddessen schon vorbereiten.',
+    claimIntroduction:
+      'Nach unserer Prüfung pflegen Sie „{{name}}“ selbst und können Buchungen annehmen.',
+    companyName: 'Name des Unternehmens',
+    proofNote: 'Nachweis',
+    proofHint:
+      'Zum Beispiel Gewerbeanmeldung, Impressum Ihrer Website oder eine Rückrufnummer im Betrieb.',
+    proofRequired: 'Bitte beschreiben Sie Ihren Nachweis in mindestens {{count}} Zeichen.',
+    submit: 'Antrag senden',
+    sent: 'Antrag gesendet',
+    apply: 'Antrag stellen',
+    reapply: 'Neuen Antrag stellen',
+    noneTitle: 'Konto bestätigen lassen',
+    noneMessage:
+      'Entwürfe können Sie sofort anlegen. Zum Veröffentlichen prüfen wir einmalig Ihre Angaben.',
+    openTitle: 'Antrag wird geprüft',
+    openMessage: 'Zu „{{name}}“ melden wir uns per Mitteilung und E-Mail.',
+    rejectedTitle: 'Antrag abgelehnt',
+    rejectedMessage: '{{name}}: „{{reason}}“',
+    approvedTitle: 'Ihr Konto ist bestätigt',
+    approvedMessage: 'Sie können Ihren Betrieb jetzt veröffentlichen.',
+  },
+  overview: {
+    title: 'Mein Betrieb',
+    preview: 'Vorschau für Gäste',
+    openRequests: 'Offene Anfragen',
+    guestsToday: 'Gäste heute',
+    publish: 'Veröffentlichen',
+    published: 'Ihr Betrieb ist jetzt sichtbar',
+    unpublish: 'Nicht mehr anzeigen',
+    unpublishTitle: 'Betrieb nicht mehr anzeigen?',
+    unpublishMessage:
+      'Er wird wieder zum Entwurf, und Gäste finden ihn nicht mehr. Bestehende Buchungen bleiben gültig.',
+    delete: 'Betrieb löschen',
+    deleteMessage:
+      'Alle Inhalte und Fotos werden gelöscht. Künftige Buchungen werden storniert und die Gäste benachrichtigt.',
+  },
+  checklist: {
+    ready: 'Bereit zum Veröffentlichen',
+    remaining_one: 'Noch 1 Schritt bis zur Veröffentlichung',
+    remaining_other: 'Noch {{count}} Schritte bis zur Veröffentlichung',
+    verification: 'Bestätigtes Konto',
+    contact: 'Adresse und Telefon',
+    description: 'Beschreibung',
+    hours: 'Öffnungszeiten',
+    photos: 'Fotos',
+    prices: 'Speisen oder Angebote',
+    done: 'Erledigt',
+    missing: 'Fehlt',
+    recommended: 'Empfohlen',
+  },
+};

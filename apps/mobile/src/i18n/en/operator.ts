@@ -1,3 +1,102 @@
 import type { operator as german } from '../de/operator';
+import { operatorContent } from './operator-content';
+import { operatorVenue } from './operator-venue';
 
-export const operator: typeof german = {};
+export const operator: typeof german = {
+  ...operatorVenue,
+  ...operatorContent,
+  apply: 'Apply',
+  reload: 'Load the latest version',
+  hiddenNotice: 'Hidden by a moderator: “{{reason}}”',
+  status: {
+    draft: 'Draft',
+    published: 'Published',
+    hidden: 'Hidden',
+  },
+  missingEntry: {
+    title: 'Entry not found',
+    message: 'It has since been changed or deleted.',
+  },
+  deletion: {
+    title: 'Delete “{{name}}”?',
+    message: 'This cannot be undone.',
+    done: 'Deleted',
+  },
+  fields: {
+    title: 'Title',
+    titleRequired: 'Please enter a title.',
+    nameRequired: 'Please enter a name.',
+    description: 'Description',
+    optionalDescription: 'Description (optional)',
+    price: 'Price in €',
+    optionalPrice: 'Price in € (optional)',
+    priceInvalid: 'Use a price like 12.50',
+    period: 'When',
+    date: 'Date',
+    start: 'Start',
+    end: 'End',
+    nextDay: 'next day',
+  },
+  console: {
+    title: 'My venues',
+    create: 'Add a venue',
+    emptyTitle: 'No venues yet',
+    emptyMessage: 'A name, an address and a phone number are enough to start.',
+  },
+  application: {
+    title: 'Application',
+    claimTitle: 'Claim this venue',
+    heading: 'Show guests your venue',
+    claimHeading: 'Is this your venue?',
+    introduction:
+      'We check once that you act for the business. You can prepare your listing in the meantime.',
+    claimIntroduction: 'After our review, you manage “{{name}}” yourself and can take bookings.',
+    companyName: 'Company name',
+    proofNote: 'Proof',
+    proofHint:
+      'For example your business registration, your website’s imprint or a number at the venue that we can call.',
+    proofRequired: 'Please describe your proof in at least {{count}} characters.',
+    submit: 'Send application',
+    sent: 'Application sent',
+    apply: 'Apply',
+    reapply: 'Apply again',
+    noneTitle: 'Get verified',
+    noneMessage:
+      'You can create drafts right away. Before you publish, we check your details once.',
+    openTitle: 'Application under review',
+    openMessage: 'We will get back to you about “{{name}}” by notification and e-mail.',
+    rejectedTitle: 'Application rejected',
+    rejectedMessage: '{{name}}: “{{reason}}”',
+    approvedTitle: 'You are verified',
+    approvedMessage: 'You can now publish your venue.',
+  },
+  overview: {
+    title: 'My venue',
+    preview: 'Preview as a guest',
+    openRequests: 'Open requests',
+    guestsToday: 'Guests today',
+    publish: 'Publish',
+    published: 'Your venue is now visible',
+    unpublish: 'Unpublish',
+    unpublishTitle: 'Unpublish this venue?',
+    unpublishMessage:
+      'It becomes a draft again, and guests can no longer find it. Existing bookings remain valid.',
+    delete: 'Delete venue',
+    deleteMessage:
+      'All content and photos are deleted. Future bookings are cancelled and their guests are notified.',
+  },
+  checklist: {
+    ready: 'Ready to publish',
+    remaining_one: '1 step left before publishing',
+    remaining_other: '{{count}} steps left before publishing',
+    verification: 'Verified account',
+    contact: 'Address and phone',
+    description: 'Description',
+    hours: 'Opening hours',
+    photos: 'Photos',
+    prices: 'Dishes or offers',
+    done: 'Done',
+    missing: 'Missing',
+    recommended: 'Recommended',
+  },
+};
