@@ -1,11 +1,8 @@
-import { existsSync } from 'node:fs';
-
 import { defineConfig } from 'vitest/config';
 
-// A variable keeps its first value, so the environment overrides .env, which overrides the defaults.
-for (const file of ['.env', '.env.development']) {
-  if (existsSync(file)) process.loadEnvFile(file);
-}
+import { loadEnvFiles } from './dev/load-env-files';
+
+loadEnvFiles();
 
 export default defineConfig({
   test: {

@@ -13,9 +13,10 @@ import { corridorHandlers, routingHandlers } from '../routing/routing-handlers';
 import { townHandlers } from '../towns/town-handlers';
 import { venueHandlers } from '../venues/venue-handlers';
 import { whatsOnHandlers } from '../whats-on/whats-on-handlers';
+import { publicApi } from './implementers';
 
 /** The implementation of the contract, with the same structure. */
-export const handlers = {
+export const handlers = publicApi.router({
   account: accountHandlers,
   auth: authHandlers,
   bookings: bookingHandlers,
@@ -32,4 +33,4 @@ export const handlers = {
   ...moderationHandlers,
   ...routingHandlers,
   ...whatsOnHandlers,
-};
+});

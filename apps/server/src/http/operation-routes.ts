@@ -1,6 +1,7 @@
 import { StandardBracketNotationSerializer } from '@orpc/openapi-client/standard';
 import { type AnyProcedure, call, isProcedure, traverseContractProcedures } from '@orpc/server';
 import { API_PREFIX } from '@restaurant-finder/domain';
+import type { Type } from 'arktype';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import { ApiError } from '../api/api-error';
@@ -14,18 +15,29 @@ const bracketNotation = new StandardBracketNotationSerializer({
   maxBracketNotationArrayIndex: 100,
 });
 
+function listOptionalKeys(procedure: AnyProcedure): string[] {
+  const schema = procedure['~orpc'].inputSchema as Type<{ optional?: unknown }> | undefined;
+  return schema?.in.props.filter(({ kind }) => kind === 'optional').map(({ key }) => key) ?? [];
+}
+
+/** An optional parameter without a value, as in `?area=&cursor=`, counts as absent. */
+function readQuery(request: FastifyRequest, optionalKeys: string[]): unknown {
+  return bracketNotation.deserialize(
+    Object.entries(request.query as object).filter(
+      ([key, value]) => value !== '' || !optionalKeys.includes(key),
+    ),
+  );
+}
+
 /** Merges the path parameters into the query of a GET request, or the body of any other. */
-function readInput(request: FastifyRequest): object {
-  const data =
-    request.method === 'GET'
-      ? bracketNotation.deserialize(Object.entries(request.query as object))
-      : (request.body ?? {});
+function readInput(request: FastifyRequest, optionalKeys: string[]): object {
+  const data = request.method === 'GET' ? readQuery(request, optionalKeys) : (request.body ?? {});
   if (typeof data !== 'object' || Array.isArray(data)) {
     throw new ApiError('BAD_REQUEST', 'Input must be a JSON object');
   }
-  const input = { ...data, ...(request.params as object) };
-  assertStorable(input);
-  return input;
+  assertStorable(data);
+  assertStorable(request.params);
+  return { ...data, ...(request.params as object) };
 }
 
 function registerOperation(
@@ -34,6 +46,7 @@ function registerOperation(
   procedure: AnyProcedure,
 ): void {
   const { method = 'POST', path = '', successStatus = 200 } = procedure['~orpc'].route;
+  const optionalKeys = method === 'GET' ? listOptionalKeys(procedure) : [];
   app.route({
     method,
     url: API_PREFIX + path.replace(/\{(\w+)\}/g, ':$1'),
@@ -44,7 +57,7 @@ function registerOperation(
         sessionToken: getBearerToken(request),
         clientAddress: request.ip,
       };
-      const output: unknown = await call(procedure, readInput(request), { context });
+      const output: unknown = await call(procedure, readInput(request, optionalKeys), { context });
       return reply.status(successStatus).header('cache-control', 'no-store').send(output);
     },
   });
