@@ -2,13 +2,13 @@ import {
   addDays,
   addMinutes,
   getBerlinDate,
-  getBookingPeriod,
   getDayHours,
   MINUTES_PER_DAY,
   type BookingChange,
   type BookingStatus,
 } from '@restaurant-finder/domain';
 
+import { buildBooking, toRequestValues } from '../../apps/server/src/bookings/build-booking';
 import type { Database } from '../../apps/server/src/database/connection';
 import type { NewRow } from '../../apps/server/src/database/tables';
 import { DEMO_BOOKINGS, type DemoBooking } from './bookings';
@@ -30,31 +30,30 @@ function chooseDate({ type, dayOffset }: DemoBooking, { row }: DemoVenue, now: D
 }
 
 function createBookingRow(booking: DemoBooking, venue: DemoVenue, now: Date): NewRow<'bookings'> {
-  const { guest, venueName: _venueName, dayOffset, nightCount, ...values } = booking;
-  const { id, name, areas, street, postcode, town, phone, lat, lng } = venue.row;
+  const { guest, status, dayOffset, nightCount, reason = null } = booking;
   const date = chooseDate(booking, venue, now);
-  const endDate = nightCount ? addDays(date, nightCount) : null;
-  const createdAt = addMinutes(now, dayOffset > 0 ? -95 : (dayOffset - 3) * MINUTES_PER_DAY);
-  const period = getBookingPeriod({ ...booking, date, endDate }, createdAt);
-  const decidedAt = booking.status === 'expired' ? period.startsAt : addMinutes(createdAt, 40);
-  const history = [...new Set(['pending', booking.status] as const)].map((status) => ({
-    status,
-    actor: ACTORS_BY_STATUS[status],
-    changedAt: status === 'pending' ? createdAt : decidedAt,
-  }));
-  return {
-    reason: null,
-    ...values,
-    ...period,
-    venueId: id,
-    userId: guest.id,
-    venueSnapshot: JSON.stringify({ name, areas, street, postcode, town, phone, lat, lng }),
+  const values = toRequestValues({
+    ...booking,
     date,
-    endDate,
+    endDate: addDays(date, nightCount ?? 0),
     contactName: guest.displayName,
     contactPhone: guest.phone,
+  });
+  const createdAt = addMinutes(now, dayOffset > 0 ? -95 : (dayOffset - 3) * MINUTES_PER_DAY);
+  const row = buildBooking(venue.row, values, createdAt);
+
+  const history = [{ status: 'pending', actor: 'guest', changedAt: createdAt }];
+  if (status !== 'pending') {
+    const changedAt = status === 'expired' ? row.startsAt : addMinutes(createdAt, 40);
+    history.push({ status, actor: ACTORS_BY_STATUS[status], changedAt });
+  }
+  return {
+    ...row,
+    userId: guest.id,
+    status,
+    reason,
     history: JSON.stringify(history),
-    createdAt,
+    remindAt: null,
   };
 }
 

@@ -58,8 +58,8 @@ const { operator, secondOperator, applicant } = DEMO_ACCOUNTS;
 
 const OVERRIDES_BY_NAME: Record<string, Partial<DemoVenue['row']>> = {
   'Zur Alten Kelter': {
-    lat: 49.4105,
-    lng: 8.6985,
+    lat: 49.4102,
+    lng: 8.6964,
     ownerId: operator.id,
     areas: ['restaurant', 'guesthouse'],
     bookingTypes: ['table', 'lodging'],
@@ -73,7 +73,13 @@ const OVERRIDES_BY_NAME: Record<string, Partial<DemoVenue['row']>> = {
   'Alte Druckerei': { ownerId: operator.id },
   Milchschaum: { ownerId: operator.id, status: 'draft', description: '' },
   Kichererbse: { ownerId: applicant.id, status: 'draft' },
-  'Trattoria Lucia': { instantConfirmation: INSTANT_CONFIRMATION },
+  'Café Neckarblick': { postcode: '69117', lat: 49.4116, lng: 8.6952 },
+  'Trattoria Lucia': {
+    postcode: '69117',
+    lat: 49.4087,
+    lng: 8.6971,
+    instantConfirmation: INSTANT_CONFIRMATION,
+  },
   Lotusblatt: { instantConfirmation: INSTANT_CONFIRMATION },
   'Currybude 69': { ownerId: null },
   'Wurstwagen am Ufer': { ownerId: null },

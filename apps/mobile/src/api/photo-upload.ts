@@ -1,0 +1,67 @@
+import { ORPCError } from '@orpc/client';
+import { getPhotoUploadPath, Photo, type PhotoUsage } from '@restaurant-finder/domain';
+import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { type } from 'arktype';
+import { useAdapters } from '@/adapters/context';
+import { useServices } from '@/state/services';
+import { useSessionToken } from '@/state/use-session';
+import { NetworkError } from './errors';
+import { useInvalidateVenues } from './management';
+
+const parseJson = type('string.json.parse');
+const ErrorBody = type({ code: 'string' });
+
+export interface PhotoUploadRequest {
+  venueId: string;
+  usage: PhotoUsage;
+  photoUri: string;
+  onProgress: (fraction: number) => void;
+}
+
+/** Resolves once the cached venue includes the new photo. */
+export function useUploadPhoto(): UseMutationResult<Photo, Error, PhotoUploadRequest> {
+  const { api, config } = useServices();
+  const { uploader } = useAdapters();
+  const token = useSessionToken();
+  const queryClient = useQueryClient();
+  const invalidateVenues = useInvalidateVenues();
+
+  async function uploadPhoto({
+    venueId,
+    usage,
+    photoUri,
+    onProgress,
+  }: PhotoUploadRequest): Promise<Photo> {
+    const url = config.apiUrl + getPhotoUploadPath(venueId, usage);
+    const { status, body } = await uploader
+      .uploadPhoto({ url, headers: { authorization: `Bearer ${token}` }, photoUri, onProgress })
+      .catch((cause: unknown) => {
+        throw new NetworkError('The photo upload got no response', { cause });
+      });
+    const data = parseJson(body);
+    if (status === 200) return Photo.assert(data);
+    throw new ORPCError(ErrorBody.allows(data) ? data.code : 'INTERNAL_SERVER_ERROR', { status });
+  }
+
+  return useMutation({
+    meta: { showsErrorInline: true },
+    mutationFn: uploadPhoto,
+    // Uploads of one scope run in sequence, so the gallery keeps the order of the selection.
+    scope: { id: 'photoUpload' },
+    onSuccess(photo, { venueId, usage }) {
+      if (usage !== 'gallery') return;
+      queryClient.setQueryData(
+        api.venues.getManaged.queryKey({ input: { id: venueId } }),
+        (venue) =>
+          venue && {
+            ...venue,
+            photos: [
+              ...venue.photos.filter(({ id }) => id !== photo.id),
+              { ...photo, hiddenReason: null },
+            ],
+          },
+      );
+      invalidateVenues();
+    },
+  });
+}

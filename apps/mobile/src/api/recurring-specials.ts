@@ -1,0 +1,49 @@
+import type { Page, RecurringSpecial, RecurringSpecialInput } from '@restaurant-finder/domain';
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useServices } from '@/state/services';
+import { useInvalidateVenues } from './management';
+
+export function useRecurringSpecials(venueId: string): UseQueryResult<Page<RecurringSpecial>> {
+  return useQuery(
+    useServices().api.recurringSpecials.list.queryOptions({ input: { venueId }, staleTime: 0 }),
+  );
+}
+
+function useInvalidateRecurringSpecials(): () => void {
+  const { api } = useServices();
+  const queryClient = useQueryClient();
+  const invalidateVenues = useInvalidateVenues();
+  return () => {
+    invalidateVenues();
+    void queryClient.invalidateQueries({ queryKey: api.recurringSpecials.key() });
+  };
+}
+
+/** Updates `savedSpecial`, or creates a recurring special without it. */
+export function useSaveRecurringSpecial(
+  venueId: string,
+  savedSpecial?: RecurringSpecial,
+): UseMutationResult<RecurringSpecial, Error, RecurringSpecialInput> {
+  const { create, update } = useServices().api.recurringSpecials;
+  return useMutation({
+    meta: { showsErrorInline: true },
+    mutationFn: (input: RecurringSpecialInput) =>
+      savedSpecial
+        ? update.call({ ...input, id: savedSpecial.id, version: savedSpecial.version })
+        : create.call({ ...input, venueId }),
+    onSettled: useInvalidateRecurringSpecials(),
+  });
+}
+
+export function useDeleteRecurringSpecial(): UseMutationResult<unknown, Error, { id: string }> {
+  const { api } = useServices();
+  return useMutation(
+    api.recurringSpecials.delete.mutationOptions({ onSettled: useInvalidateRecurringSpecials() }),
+  );
+}

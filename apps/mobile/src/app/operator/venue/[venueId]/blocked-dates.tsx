@@ -1,0 +1,1 @@
+export { BlockedDatesScreen as default } from '@/features/operator/bookings/blocked-dates-screen';

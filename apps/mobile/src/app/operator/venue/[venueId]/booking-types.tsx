@@ -1,0 +1,1 @@
+export { BookingTypesScreen as default } from '@/features/operator/bookings/booking-types-screen';

@@ -1,0 +1,1 @@
+export { DishScreen as default } from '@/features/operator/menu/dish-screen';

@@ -1,0 +1,1 @@
+export { InstantConfirmationScreen as default } from '@/features/operator/bookings/instant-confirmation-screen';

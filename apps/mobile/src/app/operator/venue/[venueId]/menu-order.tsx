@@ -1,0 +1,1 @@
+export { MenuOrderScreen as default } from '@/features/operator/menu/menu-order-screen';

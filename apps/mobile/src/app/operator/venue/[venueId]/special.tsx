@@ -1,0 +1,1 @@
+export { SpecialScreen as default } from '@/features/operator/specials/special-screen';

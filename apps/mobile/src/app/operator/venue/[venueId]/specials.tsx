@@ -1,0 +1,1 @@
+export { SpecialsScreen as default } from '@/features/operator/specials/specials-screen';

@@ -1,0 +1,1 @@
+export { WeeklySpecialScreen as default } from '@/features/operator/specials/weekly-special-screen';

@@ -1,0 +1,91 @@
+import { MAX_REASON_LENGTH } from '@restaurant-finder/domain';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsOffline } from '@/state/use-connection';
+import { Button } from './button';
+import { Chip, ChipGroup } from './chip';
+import { ErrorNotice } from './error-notice';
+import { Sheet } from './sheet';
+import { Text } from './text';
+import { TextField } from './text-field';
+import { useConfirmDiscard } from './use-discard-confirmation';
+
+interface ReasonSheetProps {
+  title: string;
+  /** What the decision is about. */
+  subject: string;
+  label: string;
+  hint: string;
+  suggestions: { label: string; text: string }[];
+  submitLabel: string;
+  mutation: { error: Error | null; isPending: boolean };
+  onSubmit: (reason: string) => void;
+  onClose: () => void;
+}
+
+/** Asks for the reason of a refusal, which is required. */
+export function ReasonSheet({
+  title,
+  subject,
+  label,
+  hint,
+  suggestions,
+  submitLabel,
+  mutation,
+  onSubmit,
+  onClose,
+}: ReasonSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const confirmDiscard = useConfirmDiscard();
+  const isOffline = useIsOffline();
+  const [reason, setReason] = useState('');
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const isReasonMissing = reason.trim() === '';
+
+  function submitReason(): void {
+    setWasSubmitted(true);
+    if (!isReasonMissing) onSubmit(reason.trim());
+  }
+
+  async function closeSheet(): Promise<void> {
+    if (isReasonMissing || (await confirmDiscard())) onClose();
+  }
+
+  const footer = (
+    <>
+      <ErrorNotice error={mutation.error} />
+      <Button
+        label={submitLabel}
+        isBusy={mutation.isPending}
+        isDisabled={isOffline}
+        onPress={submitReason}
+      />
+    </>
+  );
+
+  return (
+    <Sheet title={title} onClose={closeSheet} footer={footer}>
+      <Text color="textSecondary">{subject}</Text>
+      <ChipGroup>
+        {suggestions.map((suggestion) => (
+          <Chip
+            key={suggestion.label}
+            role="radio"
+            label={suggestion.label}
+            isSelected={reason === suggestion.text}
+            onPress={() => setReason(suggestion.text)}
+          />
+        ))}
+      </ChipGroup>
+      <TextField
+        label={label}
+        hint={hint}
+        error={wasSubmitted && isReasonMissing ? t('errors.REASON_REQUIRED') : undefined}
+        value={reason}
+        onChangeText={setReason}
+        multiline
+        maxLength={MAX_REASON_LENGTH}
+      />
+    </Sheet>
+  );
+}

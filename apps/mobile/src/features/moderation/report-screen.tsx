@@ -1,0 +1,112 @@
+import {
+  MAX_DETAILS_LENGTH,
+  REPORT_REASONS,
+  type ReportReason,
+  type VenueDetail,
+} from '@restaurant-finder/domain';
+import { useLocalSearchParams } from 'expo-router';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAdapters } from '@/adapters/context';
+import { useCreateReport } from '@/api/moderation';
+import { useVenue } from '@/api/venues';
+import { Button } from '@/components/button';
+import { ErrorNotice } from '@/components/error-notice';
+import { FieldError } from '@/components/field-error';
+import { FormBody } from '@/components/form-body';
+import { Header } from '@/components/header';
+import { ListGroup, ListRow } from '@/components/list-group';
+import { navigateBack } from '@/components/navigate-back';
+import { QueryView } from '@/components/query-view';
+import { Screen } from '@/components/screen';
+import { Section } from '@/components/section';
+import { CardsSkeleton } from '@/components/skeleton';
+import { Text } from '@/components/text';
+import { TextField } from '@/components/text-field';
+import { useDiscardConfirmation } from '@/components/use-discard-confirmation';
+import { useIsOffline } from '@/state/use-connection';
+import { ReportTargetPicker, type ReportTarget } from './report-target-picker';
+
+function ReportForm({ venue }: { venue: VenueDetail }): ReactElement {
+  const { t } = useTranslation();
+  const { toast } = useAdapters();
+  const isOffline = useIsOffline();
+  const createReport = useCreateReport();
+  const [target, setTarget] = useState<ReportTarget>({ targetType: 'venue', targetId: venue.id });
+  const [selectedReason, setSelectedReason] = useState<ReportReason>();
+  const [note, setNote] = useState('');
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const markSaved = useDiscardConfirmation(note !== '');
+  const reasons = REPORT_REASONS.filter(
+    (option) => option !== 'closed' || target.targetType === 'venue',
+  );
+  const reason = reasons.find((option) => option === selectedReason);
+
+  function confirmAndClose(): void {
+    markSaved();
+    toast.show(t('moderation.report.sent'), 'success');
+    navigateBack();
+  }
+
+  function submit(): void {
+    setWasSubmitted(true);
+    if (reason) createReport.mutate({ ...target, reason, note }, { onSuccess: confirmAndClose });
+  }
+
+  const footer = (
+    <>
+      <FieldError
+        message={wasSubmitted && !reason ? t('moderation.report.reasonRequired') : undefined}
+      />
+      <ErrorNotice error={createReport.error} />
+      <Button
+        label={t('moderation.report.submit')}
+        isBusy={createReport.isPending}
+        isDisabled={isOffline}
+        onPress={submit}
+      />
+    </>
+  );
+
+  return (
+    <FormBody footer={footer}>
+      <Text color="textSecondary">{t('moderation.report.introduction')}</Text>
+      <ReportTargetPicker venue={venue} value={target} onChange={setTarget} />
+      <Section variant="field" title={t('moderation.report.reason')}>
+        <ListGroup>
+          {reasons.map((option) => (
+            <ListRow
+              key={option}
+              label={t(`moderation.reasons.${option}`)}
+              isChecked={option === reason}
+              trailingIcon={option === reason ? CircleCheck : Circle}
+              onPress={() => setSelectedReason(option)}
+            />
+          ))}
+        </ListGroup>
+      </Section>
+      <TextField
+        label={t('moderation.report.note')}
+        value={note}
+        onChangeText={setNote}
+        maxLength={MAX_DETAILS_LENGTH}
+        multiline
+      />
+    </FormBody>
+  );
+}
+
+export function ReportScreen(): ReactElement {
+  const { t } = useTranslation();
+  const query = useVenue(useLocalSearchParams<{ id: string }>().id);
+  return (
+    <Screen>
+      <Header title={t('moderation.report.title')} />
+      <QueryView query={query} skeleton={<CardsSkeleton height={160} />}>
+        {(venue) => <ReportForm venue={venue} />}
+      </QueryView>
+    </Screen>
+  );
+}

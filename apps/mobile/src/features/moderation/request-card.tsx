@@ -1,0 +1,85 @@
+import type { OperatorRequest } from '@restaurant-finder/domain';
+import { router } from 'expo-router';
+import Store from 'lucide-react-native/icons/store';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDecideRequest } from '@/api/moderation';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { ListGroup, ListRow } from '@/components/list-group';
+import { ReasonSheet } from '@/components/reason-sheet';
+import { Column, Row } from '@/components/stack';
+import { Text } from '@/components/text';
+import { joinParts } from '@/i18n/format-dates';
+import { useFormat } from '@/i18n/use-format';
+import { useIsOffline } from '@/state/use-connection';
+
+const SUGGESTIONS = ['proofMissing', 'notReachable'] as const;
+
+export function RequestCard({ request }: { request: OperatorRequest }): ReactElement {
+  const { t } = useTranslation();
+  const { formatInstant } = useFormat();
+  const isOffline = useIsOffline();
+  const decideRequest = useDecideRequest();
+  const [isRejecting, setIsRejecting] = useState(false);
+  const { id, claimedVenue } = request;
+
+  return (
+    <Card>
+      <Column>
+        <Text role="heading" variant="cardTitle">
+          {request.companyName}
+        </Text>
+        <Text variant="secondary" color="textSecondary">
+          {joinParts(request.applicantEmail, formatInstant(request.createdAt))}
+        </Text>
+      </Column>
+      <Text variant="secondary" selectable>
+        {t('common.quote', { text: request.proofNote })}
+      </Text>
+      {claimedVenue && (
+        <ListGroup>
+          <ListRow
+            icon={Store}
+            label={t('moderation.claims', { name: claimedVenue.name })}
+            description={claimedVenue.town}
+            onPress={() => router.push(`/venues/${claimedVenue.id}`)}
+          />
+        </ListGroup>
+      )}
+      <Row gap="sm">
+        <Button
+          variant="secondary"
+          label={t('moderation.reject')}
+          isCompact
+          isFlexible
+          isDisabled={isOffline}
+          onPress={() => setIsRejecting(true)}
+        />
+        <Button
+          label={t('moderation.approve')}
+          isCompact
+          isFlexible
+          isBusy={decideRequest.isPending && !isRejecting}
+          isDisabled={isOffline}
+          onPress={() => decideRequest.mutate({ id, status: 'approved' })}
+        />
+      </Row>
+      {isRejecting && (
+        <ReasonSheet
+          title={t('moderation.rejectTitle')}
+          hint={t('moderation.rejectHint')}
+          subject={request.companyName}
+          label={t('moderation.reasonLabel')}
+          suggestions={SUGGESTIONS.map((key) =>
+            t(`moderation.suggestions.${key}`, { returnObjects: true }),
+          )}
+          submitLabel={t('moderation.reject')}
+          mutation={decideRequest}
+          onSubmit={(reason) => decideRequest.mutate({ id, status: 'rejected', reason })}
+          onClose={() => setIsRejecting(false)}
+        />
+      )}
+    </Card>
+  );
+}

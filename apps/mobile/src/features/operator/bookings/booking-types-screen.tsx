@@ -1,0 +1,82 @@
+import { BOOKING_TYPES, type BookingType, type ManagedVenue } from '@restaurant-finder/domain';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import Zap from 'lucide-react-native/icons/zap';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useBookingSettings } from '@/api/booking-settings';
+import { useSetBookingTypes } from '@/api/management';
+import { ErrorNotice } from '@/components/error-notice';
+import { toggleItem } from '@/components/filter/toggle-item';
+import { ListGroup, ListRow } from '@/components/list-group';
+import { ScrollBody } from '@/components/scroll-body';
+import { Text } from '@/components/text';
+import { useIsOffline } from '@/state/use-connection';
+import { ToggleRow } from '../editor/toggle';
+import { openVenuePage } from '../editor/venue-routes';
+import { VenueScreen } from '../editor/venue-screen';
+
+function BookingTypeSettings({ venue }: { venue: ManagedVenue }): ReactElement {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const setBookingTypes = useSetBookingTypes();
+  const settings = useBookingSettings(venue.id).data;
+  // The switches move at once, and return if the server refuses the change.
+  const { bookingTypes } = setBookingTypes.isPending ? setBookingTypes.variables : venue;
+
+  function toggleBookingType(bookingType: BookingType): void {
+    if (setBookingTypes.isPending) return;
+    setBookingTypes.mutate({
+      venueId: venue.id,
+      version: venue.version,
+      bookingTypes: toggleItem(bookingTypes, bookingType) ?? [],
+    });
+  }
+
+  return (
+    <ScrollBody>
+      <Text color="textSecondary">{t('operator.bookingTypes.introduction')}</Text>
+      <ErrorNotice error={setBookingTypes.error} />
+      {BOOKING_TYPES.map((bookingType) => (
+        <ToggleRow
+          key={bookingType}
+          label={t(`booking.types.${bookingType}`)}
+          description={t(`operator.bookingTypes.descriptions.${bookingType}`)}
+          isOn={bookingTypes.includes(bookingType)}
+          isDisabled={isOffline}
+          onChange={() => toggleBookingType(bookingType)}
+        />
+      ))}
+      <ListGroup>
+        <ListRow
+          icon={Zap}
+          label={t('operator.instant.title')}
+          value={
+            settings &&
+            t(settings.instantConfirmation ? 'operator.instant.on' : 'operator.instant.off')
+          }
+          isDisabled={!bookingTypes.includes('table')}
+          onPress={() => openVenuePage(venue.id, 'instant-confirmation')}
+        />
+        <ListRow
+          icon={CalendarOff}
+          label={t('operator.blockedDates.title')}
+          value={
+            settings?.blockedDates.length
+              ? t('operator.blockedDates.count', { count: settings.blockedDates.length })
+              : undefined
+          }
+          onPress={() => openVenuePage(venue.id, 'blocked-dates')}
+        />
+      </ListGroup>
+    </ScrollBody>
+  );
+}
+
+export function BookingTypesScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <VenueScreen title={t('operator.bookingTypes.title')}>
+      {(venue) => <BookingTypeSettings venue={venue} />}
+    </VenueScreen>
+  );
+}

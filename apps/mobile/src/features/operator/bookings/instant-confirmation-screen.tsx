@@ -1,0 +1,87 @@
+import type { InstantConfirmation } from '@restaurant-finder/domain';
+import Info from 'lucide-react-native/icons/info';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSetInstantConfirmation } from '@/api/booking-settings';
+import { Divider } from '@/components/divider';
+import { FormBody } from '@/components/form-body';
+import { Notice } from '@/components/notice';
+import { Stepper } from '@/components/stepper';
+import { Text } from '@/components/text';
+import { SaveFooter } from '../editor/save-footer';
+import { ToggleRow } from '../editor/toggle';
+import { useFinishEditing } from '../editor/use-finish-editing';
+import { SettingsScreen } from './settings-screen';
+
+const DEFAULT_SETTINGS: InstantConfirmation = {
+  seatCount: 20,
+  durationMinutes: 120,
+  maxPartySize: 6,
+  leadMinutes: 60,
+};
+
+const STEPPER_RANGES = [
+  { name: 'seatCount', min: 1, max: 2000, step: 1 },
+  { name: 'maxPartySize', min: 1, max: 50, step: 1 },
+  { name: 'durationMinutes', min: 30, max: 480, step: 30 },
+  { name: 'leadMinutes', min: 0, max: 10080, step: 30 },
+] as const;
+
+function InstantConfirmationForm({
+  venueId,
+  savedSettings,
+}: {
+  venueId: string;
+  savedSettings: InstantConfirmation | null;
+}): ReactElement {
+  const { t } = useTranslation();
+  const saveSettings = useSetInstantConfirmation();
+  const [changedSettings, setChangedSettings] = useState<InstantConfirmation | null>();
+  const settings = changedSettings === undefined ? savedSettings : changedSettings;
+  const finishEditing = useFinishEditing(changedSettings !== undefined);
+
+  function save(): void {
+    saveSettings.mutate(
+      { venueId, instantConfirmation: settings },
+      { onSuccess: () => finishEditing() },
+    );
+  }
+
+  return (
+    <FormBody footer={<SaveFooter mutation={saveSettings} onSave={save} />}>
+      <Text color="textSecondary">{t('operator.instant.introduction')}</Text>
+      <ToggleRow
+        label={t('operator.instant.isEnabled')}
+        isOn={settings !== null}
+        onChange={(isOn) => setChangedSettings(isOn ? (savedSettings ?? DEFAULT_SETTINGS) : null)}
+      />
+      {settings && (
+        <>
+          <Divider />
+          {STEPPER_RANGES.map(({ name, ...range }) => (
+            <Stepper
+              key={name}
+              {...range}
+              label={t(`operator.instant.labels.${name}`)}
+              description={t(`operator.instant.descriptions.${name}`)}
+              value={settings[name]}
+              onChange={(value) => setChangedSettings({ ...settings, [name]: value })}
+            />
+          ))}
+          <Notice tone="neutral" icon={Info} message={t('operator.instant.hint')} />
+        </>
+      )}
+    </FormBody>
+  );
+}
+
+export function InstantConfirmationScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <SettingsScreen title={t('operator.instant.title')}>
+      {(settings, venueId) => (
+        <InstantConfirmationForm venueId={venueId} savedSettings={settings.instantConfirmation} />
+      )}
+    </SettingsScreen>
+  );
+}

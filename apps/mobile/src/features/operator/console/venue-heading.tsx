@@ -1,0 +1,37 @@
+import type { ManagedVenueSummary } from '@restaurant-finder/domain';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '@/components/badge';
+import { Column, Row } from '@/components/stack';
+import { Text } from '@/components/text';
+import { VenuePicture } from '@/components/venue/venue-picture';
+
+const STATUS_APPEARANCES = {
+  draft: { tone: 'warning', icon: PencilLine },
+  published: { tone: 'success', icon: CircleCheck },
+  hidden: { tone: 'danger', icon: EyeOff },
+} as const;
+
+/** The picture, name, address and status of a venue. It fills the width of a row. */
+export function VenueHeading({ venue }: { venue: ManagedVenueSummary }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row gap="md" isFlexible>
+      <VenuePicture venue={venue} size={76} isRestricted />
+      <Column gap="xs" isFlexible>
+        <Column>
+          <Text variant="cardTitle" numberOfLines={2}>
+            {venue.name}
+          </Text>
+          <Text variant="secondary" color="textSecondary" numberOfLines={1}>
+            {[venue.street, venue.town].filter(Boolean).join(', ')}
+          </Text>
+        </Column>
+        <Badge {...STATUS_APPEARANCES[venue.status]} label={t(`operator.status.${venue.status}`)} />
+      </Column>
+    </Row>
+  );
+}

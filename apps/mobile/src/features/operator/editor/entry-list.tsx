@@ -1,0 +1,55 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Button } from '@/components/button';
+import { EmptyState } from '@/components/empty-state';
+import { Footer } from '@/components/footer';
+import { ScrollBody } from '@/components/scroll-body';
+import { Row } from '@/components/stack';
+import { TextButton } from '@/components/text-button';
+import { useIsOffline } from '@/state/use-connection';
+import type { IllustrationName } from '@/theme/illustrations';
+
+interface EntryListProps {
+  isEmpty: boolean;
+  isFull?: boolean;
+  emptyState: { illustration: IllustrationName; title: string; message: string };
+  addLabel: string;
+  onAdd: () => void;
+  /** Shown below the button of the empty state, and beside that of the footer. */
+  secondaryAction?: { label: string; onPress: () => void };
+  children: ReactNode;
+}
+
+/** A list of entries above the button that adds one, or its empty state. */
+export function EntryList({
+  isEmpty,
+  isFull,
+  emptyState,
+  addLabel,
+  onAdd,
+  secondaryAction,
+  children,
+}: EntryListProps): ReactElement {
+  const isDisabled = useIsOffline();
+  if (isEmpty) {
+    return (
+      <ScrollBody isInset={false}>
+        <EmptyState {...emptyState} action={{ label: addLabel, onPress: onAdd, isDisabled }}>
+          {secondaryAction && <TextButton {...secondaryAction} isDisabled={isDisabled} />}
+        </EmptyState>
+      </ScrollBody>
+    );
+  }
+  return (
+    <>
+      {children}
+      <Footer>
+        <Row gap="sm" align="stretch">
+          {secondaryAction && (
+            <Button {...secondaryAction} variant="secondary" isFlexible isDisabled={isDisabled} />
+          )}
+          <Button label={addLabel} isFlexible isDisabled={isDisabled || isFull} onPress={onAdd} />
+        </Row>
+      </Footer>
+    </>
+  );
+}

@@ -1,0 +1,154 @@
+import { addDays, getBerlinDate } from '@restaurant-finder/domain';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Calendar } from '@/components/calendar';
+import { Chip, ChipGroup } from '@/components/chip';
+import { Sheet } from '@/components/sheet';
+import { Column, Row } from '@/components/stack';
+import { Text } from '@/components/text';
+import { TimeField } from '@/components/time-field';
+import { Touchable } from '@/components/touchable';
+import { useFormat } from '@/i18n/use-format';
+import { useNow } from '@/state/use-now';
+import { radius, spacing, TOUCH_TARGET_SIZE } from '@/theme/tokens';
+import { createStyles } from '@/theme/use-theme';
+
+const MAX_PLANNING_DAYS = 730;
+const FULL_HOURS = Array.from({ length: 24 }, (_, hour) => `${String(hour).padStart(2, '0')}:00`);
+
+interface PickerRowProps {
+  label: string;
+  value: string;
+  onChange: (value: string) => void;
+}
+
+function LabelledRow({
+  label,
+  description,
+  children,
+}: {
+  label: string;
+  description?: string;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <Row gap="md">
+      <Column isFlexible>
+        <Text variant="button">{label}</Text>
+        {description !== undefined && (
+          <Text variant="secondary" color="textSecondary">
+            {description}
+          </Text>
+        )}
+      </Column>
+      {children}
+    </Row>
+  );
+}
+
+/** A labelled value that opens a sheet. */
+function SheetRow({
+  label,
+  valueLabel,
+  children,
+}: {
+  label: string;
+  valueLabel: string;
+  children: (closeSheet: () => void) => ReactNode;
+}): ReactElement {
+  const styles = useStyles();
+  const [isOpen, setIsOpen] = useState(false);
+  const closeSheet = (): void => setIsOpen(false);
+  return (
+    <LabelledRow label={label}>
+      <Touchable
+        aria-label={`${label}, ${valueLabel}`}
+        onPress={() => setIsOpen(true)}
+        style={styles.value}
+      >
+        <Text variant="bodyStrong" isTabular>
+          {valueLabel}
+        </Text>
+      </Touchable>
+      {isOpen && (
+        <Sheet title={label} onClose={closeSheet}>
+          {children(closeSheet)}
+        </Sheet>
+      )}
+    </LabelledRow>
+  );
+}
+
+/** The dates that an operator can plan for. */
+export function usePlanningRange(): { minDate: string; maxDate: string } {
+  const today = getBerlinDate(useNow());
+  return { minDate: today, maxDate: addDays(today, MAX_PLANNING_DAYS) };
+}
+
+export function DateRow({ label, value, onChange }: PickerRowProps): ReactElement {
+  const { formatDay } = useFormat();
+  const planningRange = usePlanningRange();
+  return (
+    <SheetRow label={label} valueLabel={formatDay(value)}>
+      {(closeSheet) => (
+        <Calendar
+          {...planningRange}
+          startDate={value}
+          onSelect={(date) => {
+            closeSheet();
+            onChange(date);
+          }}
+        />
+      )}
+    </SheetRow>
+  );
+}
+
+/** The system's time pickers cannot be limited to full hours. */
+export function HourRow({ label, value, onChange }: PickerRowProps): ReactElement {
+  return (
+    <SheetRow label={label} valueLabel={value}>
+      {(closeSheet) => (
+        <ChipGroup>
+          {FULL_HOURS.map((time) => (
+            <Chip
+              key={time}
+              role="radio"
+              label={time}
+              isSelected={time === value}
+              onPress={() => {
+                closeSheet();
+                onChange(time);
+              }}
+            />
+          ))}
+        </ChipGroup>
+      )}
+    </SheetRow>
+  );
+}
+
+export function TimeRow({
+  isNextDay,
+  ...props
+}: PickerRowProps & { isNextDay?: boolean }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <LabelledRow
+      label={props.label}
+      description={isNextDay ? t('operator.fields.nextDay') : undefined}
+    >
+      <TimeField {...props} />
+    </LabelledRow>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  value: {
+    minHeight: TOUCH_TARGET_SIZE,
+    paddingHorizontal: spacing.lg,
+    justifyContent: 'center',
+    borderRadius: radius.small,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,70 @@
+import type { HoursException } from '@restaurant-finder/domain';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/button';
+import { Calendar } from '@/components/calendar';
+import { Sheet } from '@/components/sheet';
+import { Column, Row } from '@/components/stack';
+import { Text } from '@/components/text';
+import { usePlanningRange } from '../editor/picker-rows';
+import { IntervalFields } from './interval-fields';
+
+interface ExceptionSheetProps {
+  exception: HoursException | undefined;
+  /** Receives null when the exception is deleted. */
+  onChange: (exception: HoursException | null) => void;
+  onClose: () => void;
+}
+
+export function ExceptionSheet({
+  exception,
+  onChange,
+  onClose,
+}: ExceptionSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const planningRange = usePlanningRange();
+  const [range, setRange] = useState<Omit<HoursException, 'intervals'> | undefined>(exception);
+  const [intervals, setIntervals] = useState(exception?.intervals ?? []);
+
+  /** A later date extends a single day to a range; any other date starts a new selection. */
+  function selectDate(date: string): void {
+    const isExtension = range && range.startDate === range.endDate && date > range.startDate;
+    setRange({ startDate: isExtension ? range.startDate : date, endDate: date });
+  }
+
+  const footer = (
+    <Row gap="sm">
+      {exception && (
+        <Button
+          variant="danger"
+          label={t('common.delete')}
+          isFlexible
+          onPress={() => onChange(null)}
+        />
+      )}
+      <Button
+        label={t('operator.apply')}
+        isFlexible
+        isDisabled={!range}
+        onPress={() => range && onChange({ ...range, intervals })}
+      />
+    </Row>
+  );
+
+  return (
+    <Sheet title={t('operator.hours.exception')} onClose={onClose} footer={footer}>
+      <Column gap="xs">
+        <Text variant="secondary" color="textSecondary">
+          {t('operator.hours.exceptionHint')}
+        </Text>
+        <Calendar
+          {...planningRange}
+          startDate={range?.startDate ?? null}
+          endDate={range?.endDate}
+          onSelect={selectDate}
+        />
+      </Column>
+      <IntervalFields intervals={intervals} onChange={setIntervals} />
+    </Sheet>
+  );
+}

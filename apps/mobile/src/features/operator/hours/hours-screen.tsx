@@ -1,0 +1,45 @@
+import { hasKnownHours, type ManagedVenue } from '@restaurant-finder/domain';
+import Info from 'lucide-react-native/icons/info';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSetSchedule } from '@/api/management';
+import { FormBody } from '@/components/form-body';
+import { Notice } from '@/components/notice';
+import { EditorScreen } from '../editor/editor-screen';
+import { SaveFooter } from '../editor/save-footer';
+import { useFinishEditing } from '../editor/use-finish-editing';
+import { ExceptionRows } from './exception-rows';
+import { WeekdayRows } from './weekday-rows';
+
+function HoursForm({ venue }: { venue: ManagedVenue }): ReactElement {
+  const { t } = useTranslation();
+  const saveSchedule = useSetSchedule();
+  const [schedule, setSchedule] = useState(venue.schedule);
+  const finishEditing = useFinishEditing(schedule !== venue.schedule);
+
+  function save(): void {
+    saveSchedule.mutate(
+      { venueId: venue.id, version: venue.version, schedule },
+      { onSuccess: () => finishEditing() },
+    );
+  }
+
+  return (
+    <FormBody footer={<SaveFooter mutation={saveSchedule} onSave={save} />}>
+      {!hasKnownHours(venue.schedule) && (
+        <Notice tone="neutral" icon={Info} message={t('operator.hours.unknownHint')} />
+      )}
+      <WeekdayRows schedule={schedule} onChange={setSchedule} />
+      <ExceptionRows schedule={schedule} onChange={setSchedule} />
+    </FormBody>
+  );
+}
+
+export function HoursScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <EditorScreen title={t('operator.hours.title')}>
+      {(venue) => <HoursForm venue={venue} />}
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,170 @@
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import {
+  addDays,
+  addMinutes,
+  findSpecialPeriodIssue,
+  getBerlinDateTime,
+  isSkippedTime,
+  MAX_DETAILS_LENGTH,
+  MAX_TITLE_LENGTH,
+  SpecialInput,
+  toBerlinInstant,
+  type Locale,
+  type ManagedSpecial,
+  type ManagedVenue,
+} from '@restaurant-finder/domain';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useDeleteSpecial, useUpsertSpecial } from '@/api/management';
+import { ErrorNotice } from '@/components/error-notice';
+import { FieldError } from '@/components/field-error';
+import { FormBody } from '@/components/form-body';
+import { FormTextField } from '@/components/form-text-field';
+import { Section } from '@/components/section';
+import { useLocale } from '@/i18n/use-locale';
+import { useNow } from '@/state/use-now';
+import { DeleteRow } from '../editor/delete-row';
+import { EntryEditorScreen } from '../editor/editor-screen';
+import { HiddenNotice } from '../editor/hidden-content';
+import { DateRow, HourRow, TimeRow } from '../editor/picker-rows';
+import { OptionalPriceText, PriceField, toPriceText } from '../editor/price-field';
+import { SaveFooter } from '../editor/save-footer';
+import { useFinishEditing } from '../editor/use-finish-editing';
+
+const DEFAULT_DURATION_MINUTES = 120;
+
+const SpecialValues = SpecialInput.pick('title', 'details').merge({
+  priceCents: OptionalPriceText,
+  date: 'string',
+  startTime: 'string',
+  endTime: 'string',
+});
+
+/** A new special starts at the next full hour. */
+function toSpecialValues(
+  special: ManagedSpecial | undefined,
+  now: Date,
+  locale: Locale,
+): typeof SpecialValues.inferIn {
+  const nextHour = addMinutes(now, 60 - now.getUTCMinutes());
+  const start = getBerlinDateTime(special?.startsAt ?? nextHour);
+  return {
+    title: special?.title ?? '',
+    details: special?.details ?? '',
+    priceCents: toPriceText(special?.priceCents, locale),
+    date: start.date,
+    startTime: start.time,
+    endTime: getBerlinDateTime(special?.endsAt ?? addMinutes(nextHour, DEFAULT_DURATION_MINUTES))
+      .time,
+  };
+}
+
+function SpecialForm({
+  venue,
+  special,
+}: {
+  venue: ManagedVenue;
+  special?: ManagedSpecial;
+}): ReactElement {
+  const { t } = useTranslation();
+  const now = useNow();
+  const locale = useLocale();
+  const upsertSpecial = useUpsertSpecial();
+  const deleteSpecial = useDeleteSpecial();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: standardSchemaResolver(SpecialValues),
+    defaultValues: toSpecialValues(special, now, locale),
+  });
+  const finishEditing = useFinishEditing(formState.isDirty);
+  const { field: date } = useController({ control, name: 'date' });
+  const { field: startTime } = useController({ control, name: 'startTime' });
+  const { field: endTime } = useController({ control, name: 'endTime' });
+
+  const endsNextDay = endTime.value <= startTime.value;
+  const start = { date: date.value, time: startTime.value };
+  const end = { date: addDays(date.value, endsNextDay ? 1 : 0), time: endTime.value };
+  const period = { startsAt: toBerlinInstant(start), endsAt: toBerlinInstant(end) };
+  const periodError = [start, end].some(isSkippedTime)
+    ? 'TIME_SKIPPED'
+    : findSpecialPeriodIssue(period, now, special && new Date(special.startsAt))?.code;
+
+  const submit = handleSubmit(({ title, details, priceCents }) => {
+    if (periodError) return;
+    upsertSpecial.mutate(
+      {
+        venueId: venue.id,
+        version: venue.version,
+        ...(special && { id: special.id }),
+        title,
+        details,
+        priceCents,
+        startsAt: period.startsAt.toISOString(),
+        endsAt: period.endsAt.toISOString(),
+      },
+      { onSuccess: () => finishEditing() },
+    );
+  });
+
+  return (
+    <FormBody footer={<SaveFooter mutation={upsertSpecial} onSave={submit} />}>
+      <HiddenNotice hiddenReason={special?.hiddenReason} />
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('operator.fields.title')}
+        placeholder={t('operator.specials.titlePlaceholder')}
+        invalidMessage={t('operator.fields.titleRequired')}
+        maxLength={MAX_TITLE_LENGTH}
+      />
+      <FormTextField
+        control={control}
+        name="details"
+        label={t('operator.fields.optionalDescription')}
+        maxLength={MAX_DETAILS_LENGTH}
+      />
+      <PriceField control={control} name="priceCents" isOptional />
+      <Section title={t('operator.fields.period')}>
+        <DateRow label={t('operator.fields.date')} value={date.value} onChange={date.onChange} />
+        <HourRow
+          label={t('operator.fields.start')}
+          value={startTime.value}
+          onChange={startTime.onChange}
+        />
+        <TimeRow
+          label={t('operator.fields.end')}
+          value={endTime.value}
+          isNextDay={endsNextDay}
+          onChange={endTime.onChange}
+        />
+        <FieldError message={periodError && t(`errors.${periodError}`)} />
+      </Section>
+      {special && (
+        <DeleteRow
+          label={t('operator.specials.delete')}
+          name={special.title}
+          isBusy={deleteSpecial.isPending}
+          onDelete={() =>
+            deleteSpecial.mutate(
+              { venueId: venue.id, id: special.id },
+              { onSuccess: () => finishEditing() },
+            )
+          }
+        />
+      )}
+      <ErrorNotice error={deleteSpecial.error} />
+    </FormBody>
+  );
+}
+
+export function SpecialScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <EntryEditorScreen
+      titles={{ add: t('operator.specials.add'), edit: t('operator.specials.edit') }}
+      listEntries={(venue) => venue.specials}
+    >
+      {(venue, special) => <SpecialForm venue={venue} special={special} />}
+    </EntryEditorScreen>
+  );
+}

@@ -1,0 +1,171 @@
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import {
+  defineText,
+  MAX_TITLE_LENGTH,
+  RecurringSpecialInput,
+  Weekday,
+  type Locale,
+  type RecurringSpecial,
+} from '@restaurant-finder/domain';
+import { type } from 'arktype';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  useDeleteRecurringSpecial,
+  useRecurringSpecials,
+  useSaveRecurringSpecial,
+} from '@/api/recurring-specials';
+import { FormBody } from '@/components/form-body';
+import { FormTextField } from '@/components/form-text-field';
+import { QueryView } from '@/components/query-view';
+import { Section } from '@/components/section';
+import { Column, Row } from '@/components/stack';
+import { Text } from '@/components/text';
+import { useFormat } from '@/i18n/use-format';
+import { useLocale } from '@/i18n/use-locale';
+import { DeleteRow } from '../editor/delete-row';
+import { MissingEntryState, Snapshot } from '../editor/editor-screen';
+import { HourRow, TimeRow } from '../editor/picker-rows';
+import { OptionalPriceText, PriceField, toPriceText } from '../editor/price-field';
+import { SaveFooter } from '../editor/save-footer';
+import { useFinishEditing } from '../editor/use-finish-editing';
+import { useVenueParameters } from '../editor/venue-routes';
+import { FormSkeleton, OperatorScreen } from '../editor/venue-screen';
+import { WEEKDAYS } from '../hours/schedule-edits';
+
+const WeeklyValues = RecurringSpecialInput.merge({
+  days: type({
+    weekday: Weekday,
+    dish: defineText(0, MAX_TITLE_LENGTH),
+    priceCents: OptionalPriceText,
+  }).array(),
+});
+
+function toWeeklyValues(
+  special: RecurringSpecial | undefined,
+  defaultTitle: string,
+  locale: Locale,
+): typeof WeeklyValues.inferIn {
+  return {
+    title: special?.title ?? defaultTitle,
+    startTime: special?.startTime ?? '12:00',
+    endTime: special?.endTime ?? '14:00',
+    days: WEEKDAYS.map((weekday) => {
+      const day = special?.days.find((savedDay) => savedDay.weekday === weekday);
+      return { weekday, dish: day?.dish ?? '', priceCents: toPriceText(day?.priceCents, locale) };
+    }),
+  };
+}
+
+function WeeklySpecialForm({
+  venueId,
+  special,
+}: {
+  venueId: string;
+  special?: RecurringSpecial;
+}): ReactElement {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const { formatWeekday } = useFormat();
+  const saveSpecial = useSaveRecurringSpecial(venueId, special);
+  const deleteSpecial = useDeleteRecurringSpecial();
+  const { control, handleSubmit, setError, formState } = useForm({
+    resolver: standardSchemaResolver(WeeklyValues),
+    defaultValues: toWeeklyValues(special, t('operator.weekly.defaultTitle'), locale),
+  });
+  const finishEditing = useFinishEditing(formState.isDirty);
+  const { field: startTime } = useController({ control, name: 'startTime' });
+  const { field: endTime } = useController({ control, name: 'endTime' });
+
+  const submit = handleSubmit((values) => {
+    const days = values.days.filter(({ dish }) => dish !== '');
+    if (days.length === 0) setError('days.0.dish', { type: 'required' }, { shouldFocus: true });
+    else saveSpecial.mutate({ ...values, days }, { onSuccess: () => finishEditing() });
+  });
+
+  return (
+    <FormBody footer={<SaveFooter mutation={saveSpecial} onSave={submit} />}>
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('operator.fields.title')}
+        invalidMessage={t('operator.fields.titleRequired')}
+        maxLength={MAX_TITLE_LENGTH}
+      />
+      <Column gap="md">
+        <HourRow
+          label={t('operator.fields.start')}
+          value={startTime.value}
+          onChange={startTime.onChange}
+        />
+        <TimeRow
+          label={t('operator.fields.end')}
+          value={endTime.value}
+          isNextDay={endTime.value <= startTime.value}
+          onChange={endTime.onChange}
+        />
+      </Column>
+      <Section title={t('operator.weekly.dishes')}>
+        <Text variant="secondary" color="textSecondary">
+          {t('operator.weekly.hint')}
+        </Text>
+        {WEEKDAYS.map((weekday) => (
+          <Row key={weekday} gap="sm" align="flex-start">
+            <Column style={{ flex: 5 }}>
+              <FormTextField
+                control={control}
+                name={`days.${weekday}.dish`}
+                label={formatWeekday(weekday, 'long')}
+                placeholder={t('operator.weekly.noDish')}
+                invalidMessage={t('operator.weekly.dishRequired')}
+                maxLength={MAX_TITLE_LENGTH}
+              />
+            </Column>
+            <Column style={{ flex: 2 }}>
+              <PriceField control={control} name={`days.${weekday}.priceCents`} />
+            </Column>
+          </Row>
+        ))}
+      </Section>
+      {special && (
+        <DeleteRow
+          label={t('operator.specials.delete')}
+          name={special.title}
+          isBusy={deleteSpecial.isPending}
+          onDelete={() =>
+            deleteSpecial.mutate({ id: special.id }, { onSuccess: () => finishEditing() })
+          }
+        />
+      )}
+    </FormBody>
+  );
+}
+
+function WeeklySpecialContent(): ReactElement {
+  const { venueId, entryId } = useVenueParameters();
+
+  function renderForm(specials: RecurringSpecial[]): ReactElement {
+    const special = specials.find(({ id }) => id === entryId);
+    return entryId && !special ? (
+      <MissingEntryState />
+    ) : (
+      <WeeklySpecialForm venueId={venueId} special={special} />
+    );
+  }
+
+  return (
+    <QueryView query={useRecurringSpecials(venueId)} skeleton={<FormSkeleton />}>
+      {({ items }) => <Snapshot data={items}>{renderForm}</Snapshot>}
+    </QueryView>
+  );
+}
+
+export function WeeklySpecialScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <OperatorScreen title={t('operator.weekly.title')}>
+      <WeeklySpecialContent />
+    </OperatorScreen>
+  );
+}

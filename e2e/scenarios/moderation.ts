@@ -1,0 +1,60 @@
+import { getDemoVenueId } from '../../dev/demo-data/demo-id';
+import { addNetworkStates, type Scenario, type ScenarioContext } from '../screenshots/scenario';
+
+function openReports({ page, texts }: ScenarioContext): Promise<void> {
+  return page.getByRole('tab', { name: texts.moderation.tabs.reports }).tap();
+}
+
+async function openHideSheet(context: ScenarioContext): Promise<void> {
+  await openReports(context);
+  await context.page.getByRole('button', { name: context.texts.moderation.hide }).first().tap();
+}
+
+async function hideContent(context: ScenarioContext): Promise<void> {
+  const { page, texts } = context;
+  await openHideSheet(context);
+  await page.getByRole('radio', { name: texts.moderation.suggestions.incorrect.label }).tap();
+  await page.getByRole('button', { name: texts.moderation.hide }).last().tap();
+  await page.getByRole('radio', { name: texts.moderation.reportStatuses.hidden }).tap();
+}
+
+const panel: Scenario = { screen: 'moderation', path: '/moderation', account: 'moderator' };
+const reports: Scenario = { ...panel, screen: 'moderation-reports' };
+const report: Scenario = {
+  screen: 'report',
+  path: `/venues/${getDemoVenueId('Zur Alten Kelter')}/report`,
+};
+
+export const scenarios: Scenario[] = [
+  ...addNetworkStates(panel),
+  {
+    ...panel,
+    state: 'empty',
+    prepare: ({ server }) => server.database.deleteFrom('operatorRequests').execute(),
+  },
+  { ...panel, state: 'forbidden', account: 'guest' },
+  { ...panel, state: 'signed-out', account: undefined },
+  { ...reports, interact: openReports },
+  { ...reports, state: 'reason', interact: openHideSheet },
+  { ...reports, state: 'hidden', interact: hideContent },
+  {
+    ...panel,
+    screen: 'moderation-feedback',
+    interact: ({ page, texts }) =>
+      page.getByRole('tab', { name: texts.moderation.tabs.feedback }).tap(),
+  },
+
+  ...addNetworkStates(report),
+  {
+    ...report,
+    state: 'target',
+    interact: ({ page, texts }) =>
+      page.getByRole('button', { name: texts.moderation.report.wholeVenue }).tap(),
+  },
+  {
+    ...report,
+    state: 'invalid',
+    interact: ({ page, texts }) =>
+      page.getByRole('button', { name: texts.moderation.report.submit }).tap(),
+  },
+];
