@@ -31,6 +31,7 @@ export function useOwnBookings(period: 'upcoming' | 'past'): PagedQuery<Booking>
     api.bookings.listForCurrentUser.infiniteOptions({
       ...CURSOR_PAGING,
       input: (cursor: string | undefined) => ({ period, cursor }),
+      enabled: useUser() !== null,
     }),
   );
 }

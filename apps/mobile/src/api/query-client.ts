@@ -33,7 +33,10 @@ export function createQueryClient({ toast, clock }: Adapters, i18n: I18n): Query
   let lastQueryToastTime = -Infinity;
 
   function showErrorToast(error: unknown): void {
-    toast.show(i18n.t(`errors.${getFailureCode(error)}`), 'error');
+    const code = getFailureCode(error);
+    const key =
+      code === 'INTERNAL_SERVER_ERROR' ? 'common.error.title' : (`errors.${code}` as const);
+    toast.show(i18n.t(key), 'error');
   }
 
   return new QueryClient({

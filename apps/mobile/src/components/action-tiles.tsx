@@ -1,11 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { radius, spacing } from '@/theme/tokens';
+import { useWindowDimensions } from 'react-native';
+import { radius, spacing, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 import { createStyles } from '@/theme/use-theme';
 import { Icon } from './icon';
 import { Row } from './stack';
 import { Text } from './text';
 import { Touchable } from './touchable';
+
+const NARROW_SCREEN_WIDTH = 360;
 
 /** A row of `ActionTile`s, which wraps where their labels need the width. */
 export function ActionTiles({ children }: { children: ReactNode }): ReactElement {
@@ -24,8 +27,10 @@ interface ActionTileProps {
 
 export function ActionTile({ icon, label, onPress }: ActionTileProps): ReactElement {
   const styles = useStyles();
+  // Equal widths where four tiles have room; on a narrow phone each follows its label.
+  const minWidth = useWindowDimensions().width < NARROW_SCREEN_WIDTH ? TOUCH_TARGET_SIZE : '22%';
   return (
-    <Touchable onPress={onPress} style={styles.tile}>
+    <Touchable onPress={onPress} style={[styles.tile, { minWidth }]}>
       <Icon icon={icon} />
       <Text variant="label">{label}</Text>
     </Touchable>
@@ -35,7 +40,6 @@ export function ActionTile({ icon, label, onPress }: ActionTileProps): ReactElem
 const useStyles = createStyles((colors) => ({
   tile: {
     flexGrow: 1,
-    minWidth: 58,
     minHeight: 62,
     padding: spacing.xs,
     alignItems: 'center',

@@ -28,7 +28,7 @@ export function EmptyState({
   return (
     <View style={styles.container}>
       <View style={styles.circle}>
-        <Illustration name={illustration} size={84} />
+        <Illustration name={illustration} size={76} />
       </View>
       <Text role="heading" variant="section" isCentered>
         {title}
@@ -49,12 +49,12 @@ const useStyles = createStyles((colors) => ({
     justifyContent: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.screen,
-    paddingVertical: spacing.xxl,
+    paddingVertical: spacing.lg,
   },
   circle: {
-    width: 148,
-    height: 148,
-    marginBottom: spacing.lg,
+    width: 128,
+    height: 128,
+    marginBottom: spacing.sm,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.full,

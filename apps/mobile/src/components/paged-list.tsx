@@ -1,14 +1,14 @@
 import { LegendList } from '@legendapp/list/react-native';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { flattenPages, type PagedQuery } from '@/api/paging';
-import { useIsOffline } from '@/state/use-connection';
 import { spacing } from '@/theme/tokens';
 import { useColors } from '@/theme/use-theme';
 import { Button } from './button';
 import { QueryFallback } from './query-view';
 import { useBottomInset } from './use-bottom-inset';
+import { useRefreshControl } from './use-refresh-control';
 
 interface PagedListProps<Item> {
   query: PagedQuery<Item>;
@@ -39,17 +39,12 @@ export function PagedList<Item extends { id: string }>({
   const { t } = useTranslation();
   const colors = useColors();
   const bottomInset = useBottomInset();
-  const isOffline = useIsOffline();
-  const [isPulled, setIsPulled] = useState(false);
   const items = useMemo(() => flattenPages(query.data), [query.data]);
 
-  async function refreshList(): Promise<void> {
-    if (isOffline) return;
-    setIsPulled(true);
+  const refreshControl = useRefreshControl(() => {
     onRefresh?.();
-    await query.refetch();
-    setIsPulled(false);
-  }
+    return query.refetch();
+  });
 
   function loadNextPage(): void {
     if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
@@ -71,15 +66,7 @@ export function PagedList<Item extends { id: string }>({
       onEndReachedThreshold={2}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      refreshControl={
-        <RefreshControl
-          refreshing={isPulled && !isOffline}
-          onRefresh={refreshList}
-          tintColor={colors.textSecondary}
-          colors={[colors.accent]}
-          progressBackgroundColor={colors.raised}
-        />
-      }
+      refreshControl={refreshControl}
       ListHeaderComponent={header}
       ListEmptyComponent={query.data ? empty : <QueryFallback query={query} skeleton={skeleton} />}
       ListFooterComponent={
@@ -93,11 +80,13 @@ export function PagedList<Item extends { id: string }>({
         </View>
       }
       style={styles.list}
+      contentContainerStyle={items.length === 0 ? styles.emptyContent : undefined}
     />
   );
 }
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
+  emptyContent: { flexGrow: 1 },
   row: { paddingHorizontal: spacing.screen },
 });

@@ -41,10 +41,13 @@ export function formatWeekday(weekday: number, length: 'long' | 'short', locale:
   return formatDate(addDays(KNOWN_MONDAY, weekday), style, locale).replace('.', '');
 }
 
-/** "22. Jan. – 24. Jan.", or one date if both are equal. */
+/** "22.–24. Jan.", "30. Jan. – 2. Feb.", or one date if both are equal. */
 export function formatDateRange(startDate: string, endDate: string, locale: Locale): string {
-  const dates = startDate === endDate ? [startDate] : [startDate, endDate];
-  return dates.map((date) => formatDate(date, 'short', locale)).join(' – ');
+  const end = formatDate(endDate, 'short', locale);
+  if (startDate === endDate) return end;
+  const isSameMonth = startDate.slice(0, 7) === endDate.slice(0, 7);
+  if (!isSameMonth) return `${formatDate(startDate, 'short', locale)} – ${end}`;
+  return `${Number(startDate.slice(8))}${locale === 'de' ? '.' : ''}–${end}`;
 }
 
 /** "11:30–14:00" */

@@ -6,7 +6,7 @@ import { useSetBookingStatus } from '@/api/bookings';
 import { Button } from '@/components/button';
 import { Row } from '@/components/stack';
 import { useIsOffline } from '@/state/use-connection';
-import { ReasonSheet } from './reason-sheet';
+import { BookingReasonSheet } from './booking-reason-sheet';
 
 /** An operator's Decline and Confirm for a pending request. */
 export function AnswerButtons({
@@ -45,7 +45,11 @@ export function AnswerButtons({
         onPress={() => setStatus.mutate({ id: booking.id, status: 'confirmed' })}
       />
       {isDeclining && (
-        <ReasonSheet booking={booking} status="declined" onClose={() => setIsDeclining(false)} />
+        <BookingReasonSheet
+          booking={booking}
+          status="declined"
+          onClose={() => setIsDeclining(false)}
+        />
       )}
     </Row>
   );

@@ -24,13 +24,13 @@ export function BookingCard({ booking }: { booking: Booking }): ReactElement {
   const { t } = useTranslation();
   const links = useLinks();
   const addToCalendar = useAddToCalendar(booking);
-  const { period, scope } = useBookingLabels(booking);
+  const { period, rooms, party } = useBookingLabels(booking);
   const hasEnded = new Date(booking.endsAt) <= useNow();
   return (
     <Card>
       <Touchable role="link" onPress={() => router.push(`/bookings/${booking.id}`)}>
         <Column gap="md">
-          <BookedVenueHeader venue={booking.venue} description={joinParts(period, scope)}>
+          <BookedVenueHeader venue={booking.venue} description={joinParts(period, rooms || party)}>
             <BookingStatusBadge booking={booking} />
           </BookedVenueHeader>
           {booking.reason !== null && <Quotation text={booking.reason} />}

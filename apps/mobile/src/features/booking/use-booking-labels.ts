@@ -8,37 +8,39 @@ type BookingValues = Pick<
   'type' | 'date' | 'endDate' | 'time' | 'endTime' | 'partySize' | 'rooms'
 >;
 
+/** A label that does not apply to the booking's type, or is not yet selected, is empty. */
 interface BookingLabels {
-  /** "Tomorrow, 19:00" or "22 Jan – 24 Jan"; empty while no date is selected. */
-  period: string;
-  /** "19:00" or "18:00–02:00"; empty for a type without a time. */
+  /** "Tomorrow" or "22–24 Jan" */
+  days: string;
+  /** "19:00" or "18:00–02:00" */
   times: string;
-  /** "4 people" or "2 nights · 1 room · 2 guests" */
+  /** `days` and `times` */
+  period: string;
+  nights: string;
+  rooms: string;
+  party: string;
+  /** `nights`, `rooms` and `party` */
   scope: string;
 }
 
 /** Describes a booking, or the values of its form. */
-export function useBookingLabels({
-  type,
-  date,
-  endDate,
-  time,
-  endTime,
-  partySize,
-  rooms,
-}: BookingValues): BookingLabels {
+export function useBookingLabels(values: BookingValues): BookingLabels {
   const { t } = useTranslation();
   const { formatDay, formatDateRange } = useFormat();
-  const times = [time, endTime].filter(Boolean).join('–');
+  const { type, date, endDate, time, endTime, partySize } = values;
   const nightCount = date && endDate ? countDaysBetween(date, endDate) : 0;
   const days = date && (endDate ? formatDateRange(date, endDate) : formatDay(date));
+  const times = [time, endTime].filter(Boolean).join('–');
+  const nights = nightCount > 0 ? t('booking.nights', { count: nightCount }) : '';
+  const rooms = values.rooms ? t('booking.rooms', { count: values.rooms }) : '';
+  const party = t(type === 'table' ? 'booking.people' : 'booking.guests', { count: partySize });
   return {
-    period: days ? [days, times].filter(Boolean).join(', ') : '',
+    days: days ?? '',
     times,
-    scope: joinParts(
-      nightCount > 0 && t('booking.nights', { count: nightCount }),
-      typeof rooms === 'number' && t('booking.rooms', { count: rooms }),
-      t(type === 'table' ? 'booking.people' : 'booking.guests', { count: partySize }),
-    ),
+    period: [days, times].filter(Boolean).join(', '),
+    nights,
+    rooms,
+    party,
+    scope: joinParts(nights, rooms, party),
   };
 }

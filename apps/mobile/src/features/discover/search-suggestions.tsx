@@ -75,7 +75,7 @@ export function SearchSuggestions({
 const useStyles = createStyles((colors) => ({
   idea: {
     flexGrow: 1,
-    minWidth: '45%',
+    flexBasis: '45%',
     minHeight: 56,
     paddingHorizontal: 10,
     flexDirection: 'row',

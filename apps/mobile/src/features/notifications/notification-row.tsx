@@ -46,6 +46,12 @@ const TONE_ICONS: Record<Tone, LucideIcon> = {
   neutral: Hourglass,
 };
 
+function getTargetPath({ kind, bookingId, venueId }: UserNotification): string {
+  if (bookingId) return `/bookings/${bookingId}`;
+  // After a rejected claim the venue is not the user's.
+  return venueId && kind !== 'claim_rejected' ? `/operator/venue/${venueId}` : '/operator';
+}
+
 export function NotificationRow({
   notification,
 }: {
@@ -57,12 +63,12 @@ export function NotificationRow({
   const { formatInstant } = useFormat();
   const markRead = useMarkNotificationsRead();
   const isOffline = useIsOffline();
-  const { id, kind, title, body, bookingId, isRead, createdAt } = notification;
+  const { id, kind, title, body, isRead, createdAt } = notification;
   const tone = KIND_TONES[kind];
 
   function openNotification(): void {
     if (!isRead && !isOffline) markRead.mutate({ ids: [id] });
-    router.push(bookingId ? `/bookings/${bookingId}` : '/operator');
+    router.push(getTargetPath(notification));
   }
 
   return (

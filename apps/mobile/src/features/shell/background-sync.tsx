@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { useAdapters } from '@/adapters/context';
 import { useAccountSync } from '@/api/account';
+import { useOwnBookings } from '@/api/bookings';
 import { useFavouritesSync } from '@/api/favourites';
 import { useLiveUpdates } from '@/api/live-updates';
 import { usePushRegistration } from '@/api/push-registration';
@@ -45,8 +46,11 @@ function useNavigateOnPushTap(): void {
 
 /** Runs what no screen owns. As a component of its own, its updates re-render no screen. */
 export function BackgroundSync(): null {
+  const isSignedIn = useUser() !== null;
   useAccountSync();
-  useFavouritesSync({ isEnabled: useUser() !== null });
+  useFavouritesSync({ isEnabled: isSignedIn });
+  // Keeps upcoming bookings in the offline cache, even if their tab was not opened.
+  useOwnBookings('upcoming');
   usePreferredTownsSync();
   useLiveUpdates();
   usePushRegistration();

@@ -5,9 +5,10 @@ import { useVenue } from '@/api/venues';
 import { Header } from '@/components/header';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
-import { CardsSkeleton } from '@/components/skeleton';
+
 import { BookingFooter } from './booking-footer';
 import { MenuList } from './menu-list';
+import { MenuSkeleton } from './venue-skeleton';
 
 export function MenuScreen(): ReactElement {
   const { t } = useTranslation();
@@ -15,7 +16,7 @@ export function MenuScreen(): ReactElement {
   return (
     <Screen>
       <Header title={query.data?.name ?? t('venue.menu')} />
-      <QueryView query={query} skeleton={<CardsSkeleton height={68} cardCount={6} />}>
+      <QueryView query={query} skeleton={<MenuSkeleton />}>
         {(venue) => (
           <>
             <MenuList menu={venue.menu} />

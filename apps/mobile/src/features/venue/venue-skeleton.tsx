@@ -26,3 +26,22 @@ export function VenueSkeleton({ hasHeading = false }: { hasHeading?: boolean }):
     </Skeleton>
   );
 }
+
+export function MenuSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      <SkeletonBlock height={38} />
+      <SkeletonBlock width="40%" height={22} />
+      {[0, 1, 2, 3, 4].map((index) => (
+        <Column key={index} gap="md">
+          <Row justify="space-between">
+            <SkeletonBlock width="50%" height={16} />
+            <SkeletonBlock width={56} height={16} />
+          </Row>
+          <SkeletonBlock width="75%" height={12} />
+          <SkeletonBlock width="35%" height={12} />
+        </Column>
+      ))}
+    </Skeleton>
+  );
+}

@@ -31,7 +31,7 @@ export function VenueSourceNote({ venue }: { venue: VenueDetail }): ReactElement
             icon={Flag}
             label={t('venue.report')}
             isDisabled={isOffline}
-            onPress={() => router.push(`/report?targetType=venue&targetId=${venue.id}`)}
+            onPress={() => router.push(`/venues/${venue.id}/report`)}
           />
         </ListGroup>
       )}

@@ -14,7 +14,7 @@ export const discover = {
   location: {
     title: 'Was gibt es in Ihrer Nähe?',
     message:
-      'Mit Ihrem Standort zeigen wir Ihnen Lokale nach Entfernung. Unser Server speichert ihn nicht.',
+      'Mit Ihrem Standort sortieren wir Lokale nach Entfernung. Er wird auf unserem Server nicht gespeichert.',
     allow: 'Standort verwenden',
   },
   noOrigin: {
@@ -25,7 +25,7 @@ export const discover = {
     noVenuesTitle: 'Noch keine Lokale eingetragen',
     filterMessage: 'Zu diesen Filtern passt hier kein Lokal.',
     queryMessage: 'Zu „{{query}}“ gibt es in diesem Umkreis keinen Treffer.',
-    regionMessage: 'In diesem Umkreis haben wir dazu noch nichts.',
+    regionMessage: 'In diesem Umkreis ist dazu noch nichts bei uns eingetragen.',
     resetFilters: 'Filter zurücksetzen',
     widen: 'Im Umkreis von {{radius}} suchen',
     showTown: '{{town}} ansehen',

@@ -1,5 +1,5 @@
 export const errors = {
-  NETWORK_ERROR: 'Der Server ist nicht erreichbar. Bitte versuchen Sie es erneut.',
+  NETWORK_ERROR: 'Der Server ist nicht erreichbar.',
   BAD_REQUEST: 'Bitte prüfen Sie Ihre Eingaben.',
   UNAUTHORIZED: 'Bitte melden Sie sich erneut an.',
   FORBIDDEN: 'Dafür fehlt Ihrem Konto die Berechtigung.',

@@ -43,8 +43,7 @@ export const inbox = {
   empty: {
     open: {
       title: 'Alles beantwortet',
-      message:
-        'Neue Anfragen erscheinen hier sofort. Sie erhalten auch eine Mitteilung und eine E-Mail.',
+      message: 'Neue Anfragen erscheinen hier sofort. Wir benachrichtigen Sie außerdem.',
     },
     confirmed: {
       title: 'Keine bestätigten Buchungen',

@@ -15,7 +15,7 @@ export const discover: typeof german = {
   sortedFromCenter: 'Distance from the centre of {{town}}',
   location: {
     title: 'What’s around you?',
-    message: 'With your location we show venues by distance. Our server never stores it.',
+    message: 'With your location we sort venues by distance. It is never stored on our server.',
     allow: 'Use my location',
   },
   noOrigin: {
@@ -26,7 +26,7 @@ export const discover: typeof german = {
     noVenuesTitle: 'No venues listed yet',
     filterMessage: 'No venue here matches these filters.',
     queryMessage: 'Nothing in this area matches “{{query}}”.',
-    regionMessage: 'We have nothing in this area yet.',
+    regionMessage: 'Nothing is listed in this area yet.',
     resetFilters: 'Reset filters',
     widen: 'Search within {{radius}}',
     showTown: 'Show {{town}}',

@@ -1,7 +1,7 @@
 import type { errors as german } from '../de/errors';
 
 export const errors: typeof german = {
-  NETWORK_ERROR: 'We can’t reach the server. Please try again.',
+  NETWORK_ERROR: 'We can’t reach the server.',
   BAD_REQUEST: 'Please check what you entered.',
   UNAUTHORIZED: 'Please sign in again.',
   FORBIDDEN: 'Your account isn’t allowed to do this.',

@@ -45,7 +45,7 @@ export const inbox: typeof german = {
   empty: {
     open: {
       title: 'All caught up',
-      message: 'New requests appear here at once. You also get a notification and an email.',
+      message: 'New requests appear here at once, and we notify you too.',
     },
     confirmed: {
       title: 'No confirmed bookings',

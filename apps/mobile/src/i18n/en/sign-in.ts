@@ -4,7 +4,7 @@ export const signIn: typeof german = {
   action: 'Sign in',
   title: 'Sign in',
   message:
-    'We’ll email you a code. You don’t need a password, and we create your account if you are new.',
+    'We’ll email you a code, so you don’t need a password. If you are new here, this creates your account.',
   email: 'Email address',
   emailInvalid: 'Please enter a valid email address.',
   sendCode: 'Send code',

@@ -7,14 +7,14 @@ import { Header } from '@/components/header';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { SignInGate } from '@/components/sign-in-gate';
-import { CardsSkeleton } from '@/components/skeleton';
+import { BookingSkeleton } from '../booking-skeleton';
 import { BookingDetails } from './booking-details';
 import { BookingStatusActions } from './booking-status-actions';
 
 function BookingView({ id }: { id: string }): ReactElement {
   useMarkBookingNotificationsRead(id);
   return (
-    <QueryView query={useBooking(id)} skeleton={<CardsSkeleton height={120} />}>
+    <QueryView query={useBooking(id)} skeleton={<BookingSkeleton />}>
       {(booking) => (
         <>
           <BookingDetails booking={booking} />

@@ -10,7 +10,7 @@ import { Row } from '@/components/stack';
 import { useIsOffline } from '@/state/use-connection';
 import { useNow } from '@/state/use-now';
 import { AnswerButtons } from '../answer-buttons';
-import { ReasonSheet } from '../reason-sheet';
+import { BookingReasonSheet } from '../booking-reason-sheet';
 
 function GuestActions({
   booking,
@@ -77,7 +77,11 @@ function OperatorCancelButton({ booking }: { booking: Booking }): ReactElement {
         onPress={() => setIsCancelling(true)}
       />
       {isCancelling && (
-        <ReasonSheet booking={booking} status="cancelled" onClose={() => setIsCancelling(false)} />
+        <BookingReasonSheet
+          booking={booking}
+          status="cancelled"
+          onClose={() => setIsCancelling(false)}
+        />
       )}
     </>
   );

@@ -8,7 +8,7 @@ import { Header } from '@/components/header';
 import { navigateBack } from '@/components/navigate-back';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
-import { CardsSkeleton } from '@/components/skeleton';
+import { BookingSkeleton } from '../booking-skeleton';
 import { BookingForm } from './booking-form';
 
 export function BookingFormScreen(): ReactElement {
@@ -19,10 +19,7 @@ export function BookingFormScreen(): ReactElement {
   return (
     <Screen>
       <Header title={t(`booking.request.${type}`)} dismissal="close" />
-      <QueryView
-        query={useVenue(parameters.id)}
-        skeleton={<CardsSkeleton height={76} cardCount={5} />}
-      >
+      <QueryView query={useVenue(parameters.id)} skeleton={<BookingSkeleton />}>
         {(venue) =>
           venue.bookingTypes.includes(type) ? (
             <BookingForm venue={venue} type={type} partySize={partySize} />

@@ -5,6 +5,7 @@ import { isTransientFailure } from '@/api/errors';
 import { Button } from '@/components/button';
 import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
+import { joinParts } from '@/i18n/format-dates';
 import { useIsOffline } from '@/state/use-connection';
 import { spacing } from '@/theme/tokens';
 import { useBookingLabels } from '../use-booking-labels';
@@ -23,17 +24,21 @@ export function SubmitBar({ venue, isBusy, error, onSubmit }: SubmitBarProps): R
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const { values } = useBookingFields();
-  const { period, scope } = useBookingLabels(values);
+  const { days, times, period, nights, party } = useBookingLabels(values);
+  // An event room's two times do not fit on the first line.
+  const [title, subtitle] = values.endTime
+    ? [days, joinParts(times, party)]
+    : [period, joinParts(nights, party)];
   const isInstant = useInstantTimes(venue, values).some((time) => time === values.time);
   const submitLabel = t(isInstant ? 'booking.form.submitInstant' : 'booking.form.submit');
   return (
     <Row gap="md">
       <Column accessible isFlexible>
         <Text variant="button" maxFontSizeMultiplier={1.3}>
-          {period || t('booking.form.chooseDate')}
+          {title || t('booking.form.chooseDate')}
         </Text>
         <Text variant="secondary" color="textSecondary" maxFontSizeMultiplier={1.3}>
-          {scope}
+          {subtitle}
         </Text>
       </Column>
       <Button

@@ -53,12 +53,17 @@ export function TimeSlots({
                 {isInstant && (
                   <Icon
                     icon={Zap}
-                    size={12}
+                    size={10}
                     color={isSelected ? 'background' : 'success'}
                     isFilled
                   />
                 )}
-                <Text variant="bodyStrong" color={isSelected ? 'background' : 'text'} isTabular>
+                <Text
+                  variant="bodyStrong"
+                  style={styles.time}
+                  color={isSelected ? 'background' : 'text'}
+                  isTabular
+                >
                   {time}
                 </Text>
               </ChoiceTile>
@@ -81,5 +86,6 @@ export function TimeSlots({
 const styles = StyleSheet.create({
   grid: { margin: -spacing.xs },
   cell: { padding: spacing.xs },
+  time: { fontSize: 15 },
   slot: { flexDirection: 'row', gap: 3 },
 });

@@ -36,7 +36,7 @@ export function useBookingForm(
     return { values: {}, errors };
   }
 
-  const form = useForm({ defaultValues, resolver: resolveValues });
+  const form = useForm({ defaultValues, resolver: resolveValues, shouldFocusError: false });
 
   // After a sign-in, the profile fills the contact fields that are still empty.
   useEffect(() => {

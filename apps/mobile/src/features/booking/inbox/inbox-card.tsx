@@ -18,17 +18,17 @@ import { useBookingLabels } from '../use-booking-labels';
 
 export const INBOX_CARD_HEIGHT = 144;
 
-export function InboxCard({
-  booking,
-  showsVenue,
-}: {
+interface InboxCardProps {
   booking: Booking;
   showsVenue: boolean;
-}): ReactElement {
+  showsStatus: boolean;
+}
+
+export function InboxCard({ booking, showsVenue, showsStatus }: InboxCardProps): ReactElement {
   const { t } = useTranslation();
   const links = useLinks();
-  const { times, scope } = useBookingLabels(booking);
-  const isPending = getEffectiveStatus(booking, useNow()) === 'pending';
+  const { times, nights, rooms, party } = useBookingLabels(booking);
+  const status = getEffectiveStatus(booking, useNow());
   const { contactPhone, note } = booking;
   const guestName = booking.contactName ?? t('booking.detail.deletedGuest');
   return (
@@ -42,14 +42,17 @@ export function InboxCard({
           <Row gap="md">
             <DateTile date={booking.date} caption="shortWeekday" />
             <Column isFlexible>
-              <Text variant="cardTitle">{joinParts(times, scope)}</Text>
-              <Text variant="secondary" color="textSecondary">
-                {joinParts(
-                  t(`booking.types.${booking.type}`),
-                  guestName,
-                  showsVenue && booking.venue.name,
-                )}
+              <Text variant="cardTitle">
+                {nights ? joinParts(nights, rooms) : joinParts(times, party)}
               </Text>
+              <Text variant="secondary" color="textSecondary">
+                {joinParts(nights ? party : t(`booking.types.${booking.type}`), guestName)}
+              </Text>
+              {showsVenue && (
+                <Text variant="caption" color="textSecondary" numberOfLines={1}>
+                  {booking.venue.name}
+                </Text>
+              )}
             </Column>
           </Row>
         </Touchable>
@@ -63,11 +66,8 @@ export function InboxCard({
         )}
       </Row>
       {note !== null && <Text variant="secondary">{t('common.quote', { text: note })}</Text>}
-      {isPending ? (
-        <AnswerButtons booking={booking} isCompact />
-      ) : (
-        <BookingStatusBadge booking={booking} />
-      )}
+      {status === 'pending' && <AnswerButtons booking={booking} isCompact />}
+      {showsStatus && <BookingStatusBadge booking={booking} />}
     </Card>
   );
 }

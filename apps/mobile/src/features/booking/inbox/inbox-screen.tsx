@@ -51,7 +51,11 @@ function Inbox(): ReactElement {
             {formatDay(booking.date)}
           </Text>
         )}
-        <InboxCard booking={booking} showsVenue={venues.length > 1 && !filter.venueId} />
+        <InboxCard
+          booking={booking}
+          showsStatus={section === 'done'}
+          showsVenue={venues.length > 1 && !filter.venueId}
+        />
       </Column>
     );
   }

@@ -1,0 +1,49 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import type { FakeDevice } from './fakes/fake-device';
+import { renderApp } from './render-app';
+import { server } from './server';
+
+export function renderEnglishApp(options: Parameters<typeof renderApp>[0] = {}) {
+  return renderApp({ languageTag: 'en-GB', ...options });
+}
+
+/** Waits for the control and presses it. */
+export async function pressControl(role: string, name: string | RegExp) {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+export function pressButton(name: string | RegExp) {
+  return pressControl('button', name);
+}
+
+/** Each tab is a button whose label is its title. */
+export async function openTab(name: string) {
+  fireEvent.press(await screen.findByLabelText(name));
+}
+
+export async function enterText(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export function waitUntilAbsent(text: string | RegExp) {
+  return waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
+}
+
+export function waitForToast(device: FakeDevice, message: string) {
+  return waitFor(() => expect(device.toast.show).toHaveBeenCalledWith(message, expect.any(String)));
+}
+
+/** Starts on the English sign-in screen, and ends on its code step. */
+export async function requestSignInCode(email: string) {
+  await enterText('Email address', email);
+  await pressButton('Send code');
+  await screen.findByText('Enter your code');
+}
+
+/** Starts on the English sign-in screen, and ends on the screen that opened it. */
+export async function completeSignIn(email: string) {
+  await requestSignInCode(email);
+  await enterText('Six-digit code', await server.getSignInCode(email.trim().toLowerCase()));
+  await waitUntilAbsent('Enter your code');
+}
