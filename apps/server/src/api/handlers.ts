@@ -1,3 +1,6 @@
+import type { Router } from '@orpc/server';
+import type { contract } from '@restaurant-finder/domain';
+
 import { accountHandlers, feedbackHandlers, legalHandlers } from '../account/account-handlers';
 import { authHandlers } from '../auth/auth-handlers';
 import { bookingSettingHandlers } from '../booking-settings/booking-setting-handlers';
@@ -13,10 +16,10 @@ import { corridorHandlers, routingHandlers } from '../routing/routing-handlers';
 import { townHandlers } from '../towns/town-handlers';
 import { venueHandlers } from '../venues/venue-handlers';
 import { whatsOnHandlers } from '../whats-on/whats-on-handlers';
-import { publicApi } from './implementers';
+import type { RequestContext } from './implementers';
 
 /** The implementation of the contract, with the same structure. */
-export const handlers = publicApi.router({
+export const handlers = {
   account: accountHandlers,
   auth: authHandlers,
   bookings: bookingHandlers,
@@ -33,4 +36,4 @@ export const handlers = publicApi.router({
   ...moderationHandlers,
   ...routingHandlers,
   ...whatsOnHandlers,
-});
+} satisfies Router<typeof contract, RequestContext>;
