@@ -15,7 +15,8 @@ export function useRequestPushPermission(): () => Promise<void> {
   return useCallback(async () => {
     if ((await push.getPermission()).status !== 'undetermined') return;
     await push.requestPermission(t('notifications.channelName'));
-    await queryClient.invalidateQueries({ queryKey: PUSH_REGISTRATION_KEY });
+    // Unlike an invalidation, a reset also restarts a first run that read the old permission.
+    await queryClient.resetQueries({ queryKey: PUSH_REGISTRATION_KEY });
   }, [push, queryClient, t]);
 }
 

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import type { ReactTestInstance } from 'react-test-renderer';
 
 import type { FakeDevice } from './fakes/fake-device';
 import { renderApp } from './render-app';
@@ -8,9 +9,18 @@ export function renderEnglishApp(options: Parameters<typeof renderApp>[0] = {}) 
   return renderApp({ languageTag: 'en-GB', ...options });
 }
 
-/** Waits for the control and presses it. */
+function receivesTouches(element: ReactTestInstance | null): boolean {
+  return !element || (element.props.pointerEvents !== 'none' && receivesTouches(element.parent));
+}
+
+/** Waits for the control and presses it. A list ignores touches until its rows are laid out. */
 export async function pressControl(role: string, name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  const control = await waitFor(() => {
+    const element = screen.getByRole(role, { name });
+    expect(receivesTouches(element)).toBe(true);
+    return element;
+  });
+  fireEvent.press(control);
 }
 
 export function pressButton(name: string | RegExp) {
