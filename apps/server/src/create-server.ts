@@ -1,5 +1,4 @@
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { type FastifyInstance } from 'fastify';
 
@@ -8,6 +7,7 @@ import type { Dependencies } from './dependencies';
 import { handleError } from './http/error-handler';
 import { createLoggerOptions, type LogOptions } from './http/logging';
 import { registerOperationRoutes } from './http/operation-routes';
+import { addSecurityHeaders } from './http/security-headers';
 import { registerSystemRoutes } from './http/system-routes';
 import { startJobRunner } from './jobs/job-runner';
 import { registerPhotoRoutes } from './photos/photo-routes';
@@ -49,7 +49,7 @@ export async function createServer(
     throw new ApiError('NOT_FOUND', 'No route matches the method and path');
   });
 
-  await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
+  addSecurityHeaders(app);
   await app.register(rateLimit, {
     max: options.requestsPerMinute ?? DEFAULT_REQUESTS_PER_MINUTE,
     timeWindow: '1 minute',

@@ -7,6 +7,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { ApiError } from '../api/api-error';
 import { handlers } from '../api/handlers';
 import type { RequestContext } from '../api/implementers';
+import { SerializedOutput } from '../api/serialized-output';
 import { getBearerToken } from '../auth/sessions';
 import type { Dependencies } from '../dependencies';
 import { assertStorable } from './assert-storable';
@@ -58,7 +59,10 @@ function registerOperation(
         clientAddress: request.ip,
       };
       const output: unknown = await call(procedure, readInput(request, optionalKeys), { context });
-      return reply.status(successStatus).header('cache-control', 'no-store').send(output);
+      reply.status(successStatus).header('cache-control', 'no-store');
+      if (output instanceof SerializedOutput)
+        return reply.type('application/json').send(output.json);
+      return reply.send(output);
     },
   });
 }

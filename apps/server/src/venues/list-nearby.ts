@@ -4,12 +4,12 @@ import {
   type NearbyQuery,
   type NearbyVenue,
   type Page,
-  type VenueSummary,
 } from '@restaurant-finder/domain';
 import { type } from 'arktype';
 import { sql } from 'kysely';
 
 import { decodeCursor, PAGE_SIZE, toPage } from '../api/paging';
+import { appendJsonFields, serializePage } from '../api/serialized-output';
 import type { Dependencies } from '../dependencies';
 import { executeFiltered } from '../listings/execute-filtered';
 import { buildChordDistance, buildRegionFilter, toDistanceMeters } from '../listings/geometry';
@@ -18,15 +18,17 @@ import { buildMatchedDish, buildVenueFilter } from '../listings/venue-filter';
 const DistanceCursor = type(['0 <= number <= 20000000', Id]);
 
 interface NearbyRow {
-  summary: VenueSummary;
+  id: string;
+  summary: string;
   chord: number;
   dish: MatchedDish | null;
 }
 
-function toNearbyVenue({ summary, chord, dish }: NearbyRow): NearbyVenue {
-  const venue: NearbyVenue = { ...summary, distanceMeters: toDistanceMeters(chord) };
-  if (dish) venue.matchedDish = dish;
-  return venue;
+function serializeVenue({ summary, chord, dish }: NearbyRow): string {
+  return appendJsonFields(summary, {
+    distanceMeters: toDistanceMeters(chord),
+    matchedDish: dish ?? undefined,
+  });
 }
 
 export async function listNearbyVenues(
@@ -41,7 +43,7 @@ export async function listNearbyVenues(
   // Ordering by chord and id at once would disable the index scan. The inner query therefore keeps
   // all venues that tie with its last row, and the outer one orders them.
   const statement = sql<NearbyRow>`
-    select summary, chord, ${buildMatchedDish(query, now)} as dish
+    select id, summary::text, chord, ${buildMatchedDish(query, now)} as dish
     from (
       select id, summary, ${chord} as chord
       from venue_listings
@@ -54,5 +56,5 @@ export async function listNearbyVenues(
     limit ${rowLimit}`;
 
   const rows = await executeFiltered(dependencies, query, statement);
-  return toPage(rows, toNearbyVenue, (row) => [row.chord, row.summary.id]);
+  return serializePage(toPage(rows, serializeVenue, (row) => [row.chord, row.id]));
 }
