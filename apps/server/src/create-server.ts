@@ -4,6 +4,7 @@ import Fastify, { type FastifyInstance } from 'fastify';
 
 import { ApiError } from './api/api-error';
 import type { Dependencies } from './dependencies';
+import { closeConnectionsWhenDrained } from './http/drain-connections';
 import { handleError } from './http/error-handler';
 import { createLoggerOptions, type LogOptions } from './http/logging';
 import { registerOperationRoutes } from './http/operation-routes';
@@ -50,6 +51,7 @@ export async function createServer(
   });
 
   addSecurityHeaders(app);
+  closeConnectionsWhenDrained(app);
   await app.register(rateLimit, {
     max: options.requestsPerMinute ?? DEFAULT_REQUESTS_PER_MINUTE,
     timeWindow: '1 minute',
