@@ -53,7 +53,7 @@ export function useSendFeedback(): UseMutationResult<unknown, Error, string> {
 }
 
 export function useLegalLinks(): UseQueryResult<LegalLinks> {
-  return useQuery(useServices().api.legal.getLinks.queryOptions());
+  return useQuery(useServices().api.legal.getLinks.queryOptions({ meta: { isPublic: true } }));
 }
 
 /** Fetches all of the user's data, and offers it as a JSON file in the share sheet. */

@@ -20,6 +20,7 @@ import {
 } from '@tanstack/react-query';
 import { useServices } from '@/state/services';
 import { useUser } from '@/state/use-session';
+import { isTransientFailure } from './errors';
 import { CURSOR_PAGING, flattenPages, type PagedQuery } from './paging';
 import { TRANSIENT_QUERY_OPTIONS } from './query-client';
 
@@ -96,7 +97,10 @@ export function useCreateBooking(): UseMutationResult<Booking, Error, BookingCre
     api.bookings.create.mutationOptions({
       meta: { showsErrorInline: true },
       // A refusal may come from hours or stopped dates that have changed.
-      onError: () => void queryClient.invalidateQueries({ queryKey: api.venues.get.key() }),
+      onError(error) {
+        if (!isTransientFailure(error))
+          void queryClient.invalidateQueries({ queryKey: api.venues.get.key() });
+      },
       onSuccess(booking) {
         queryClient.setQueryData(api.bookings.get.queryKey({ input: { id: booking.id } }), booking);
         void queryClient.invalidateQueries({ queryKey: api.bookings.key() });

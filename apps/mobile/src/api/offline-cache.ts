@@ -1,5 +1,6 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { QueryClient } from '@tanstack/react-query';
+import { VenueDetail } from '@restaurant-finder/domain';
+import type { Query, QueryClient } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
@@ -32,6 +33,13 @@ function serializeCache(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries: savedQueries } });
 }
 
+/** Only its owner and moderators can load a venue that is not published. */
+function isPrivateQuery({ meta, state }: Query): boolean {
+  if (meta?.isVenueDetail)
+    return VenueDetail.allows(state.data) && state.data.status !== 'published';
+  return !meta?.isPublic;
+}
+
 export function createOfflineCache(
   storage: KeyValueStorage,
   queryClient: QueryClient,
@@ -59,7 +67,7 @@ export function createOfflineCache(
         },
       }),
     removePrivateData() {
-      queryClient.removeQueries({ predicate: (query) => !query.meta?.isPublic });
+      queryClient.removeQueries({ predicate: isPrivateQuery });
       void persister.removeClient();
     },
   };

@@ -12,6 +12,8 @@ declare module '@tanstack/react-query' {
       isSilent?: boolean;
       /** The result is the same for every user, so it survives a sign-out. */
       isPublic?: boolean;
+      /** Survives a sign-out if the venue is published, so that its open form is not reset. */
+      isVenueDetail?: boolean;
       /** The key omits the guest's position, so a new position invalidates the query. */
       dependsOnPosition?: boolean;
     };

@@ -29,7 +29,8 @@ export async function sendRequest(
       body: (await request.text()) || undefined,
       signal: controller.signal,
     });
-    connection.setState({ isServerResponsive: response.status < 500 });
+    if (response.status < 500) connection.setState({ isServerResponsive: true });
+    else markUnresponsive();
     return response;
   } catch (cause) {
     markUnresponsive();

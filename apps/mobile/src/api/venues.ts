@@ -21,6 +21,8 @@ import type { SearchFilter } from '@/state/stores';
 import { CURSOR_PAGING, type PagedQuery } from './paging';
 import { TRANSIENT_QUERY_OPTIONS } from './query-client';
 
+const VENUE_DETAIL_META = { isVenueDetail: true };
+
 export function useNearbyVenues(
   origin: SearchOrigin | null,
   filter: SearchFilter,
@@ -47,7 +49,9 @@ export function useNearbyVenues(
 }
 
 export function useVenue(id: string): UseQueryResult<VenueDetail> {
-  return useQuery(useServices().api.venues.get.queryOptions({ input: { id } }));
+  return useQuery(
+    useServices().api.venues.get.queryOptions({ input: { id }, meta: VENUE_DETAIL_META }),
+  );
 }
 
 function getSummaryKey(id: string): string[] {
@@ -70,7 +74,9 @@ export function usePrefetchVenue(): (venue: VenueSummary) => void {
       initialData: venue,
       ...TRANSIENT_QUERY_OPTIONS,
     });
-    void queryClient.prefetchQuery(api.venues.get.queryOptions({ input: { id: venue.id } }));
+    void queryClient.prefetchQuery(
+      api.venues.get.queryOptions({ input: { id: venue.id }, meta: VENUE_DETAIL_META }),
+    );
   };
 }
 

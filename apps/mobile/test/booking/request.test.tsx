@@ -145,6 +145,17 @@ describe('failure', () => {
     expect((await guest.api.bookings.listForCurrentUser({})).items).toHaveLength(1);
   });
 
+  test('keeps the values when the session has ended', async () => {
+    const { guest } = await openForm('table');
+    await selectTomorrowAtSeven();
+    await guest.api.auth.signOut();
+
+    await pressButton('Send request');
+
+    await screen.findByText(/Please sign in again|Email address/);
+    expect(screen.getByRole('radio', { name: '19:00', includeHiddenElements: true })).toBeChecked();
+  });
+
   test('keeps the form when the guest does not confirm discarding it', async () => {
     const { device } = await openForm('table');
     await selectTomorrowAtSeven();

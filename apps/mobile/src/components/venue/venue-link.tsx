@@ -21,6 +21,8 @@ export function VenueLink({ venue, onOpen, ...props }: VenueLinkProps): ReactEle
       unstable_pressDelay={PRESS_DELAY_MS}
       onPressIn={() => prefetchVenue(venue)}
       onPress={() => {
+        // A screen reader activates the link without a press-in event.
+        prefetchVenue(venue);
         onOpen?.();
         router.push(`/venues/${venue.id}`);
       }}

@@ -11,7 +11,7 @@ import { Text } from '@/components/text';
 import { useIsSyncBlocked } from '@/state/use-connection';
 import { useSearchOrigin } from '@/state/use-location';
 import { NearMeRow } from './near-me-row';
-import { TownRow } from './town-row';
+import { SavedTownRow } from './town-row';
 
 export function SavedTowns({
   onSelect,
@@ -43,7 +43,7 @@ export function SavedTowns({
         >
           <Column>
             {items.map((town) => (
-              <TownRow
+              <SavedTownRow
                 key={town.id}
                 town={town}
                 isActive={town.id === selectedTownId}

@@ -2,6 +2,7 @@ import type { TownWithVenueCount } from '@restaurant-finder/domain';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useTownSearch } from '@/api/towns';
 import { joinParts } from '@/i18n/format-dates';
 import { LocationRow, type LocationRowProps } from './location-row';
 
@@ -21,4 +22,10 @@ export function TownRow({ town, ...props }: TownRowProps): ReactElement {
       {...props}
     />
   );
+}
+
+/** A town that had no venues when it was saved may have some by now. */
+export function SavedTownRow({ town, ...props }: TownRowProps): ReactElement {
+  const matches = useTownSearch(town.venueCount === 0 ? town.name : '').data?.items;
+  return <TownRow town={matches?.find(({ id }) => id === town.id) ?? town} {...props} />;
 }

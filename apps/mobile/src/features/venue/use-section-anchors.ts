@@ -1,11 +1,12 @@
 import { useRef, useState, type RefObject } from 'react';
-import type { LayoutChangeEvent, NativeScrollEvent, ScrollView } from 'react-native';
+import type { LayoutChangeEvent, ScrollView } from 'react-native';
 
 interface SectionAnchors<Name> {
   activeSection: Name | undefined;
   measureSection: (name: Name, event: LayoutChangeEvent) => void;
   scrollToSection: (name: Name) => void;
-  trackScroll: (event: NativeScrollEvent) => void;
+  /** `isAtEnd` activates the last section, which is too short to reach the top. */
+  trackScroll: (offset: number, isAtEnd: boolean) => void;
 }
 
 const ACTIVATION_TOLERANCE = 24;
@@ -25,13 +26,10 @@ export function useSectionAnchors<Name>(
     measureSection: (name, { nativeEvent }) => positionsRef.current.set(name, nativeEvent.layout.y),
     scrollToSection: (name) =>
       scrollRef.current?.scrollTo({ y: (positionsRef.current.get(name) ?? 0) + sectionOffset }),
-    trackScroll({ contentOffset, contentSize, layoutMeasurement }) {
-      // The last sections are too short to reach the top.
-      const isAtEnd = contentOffset.y + layoutMeasurement.height >= contentSize.height - 1;
+    trackScroll(offset, isAtEnd) {
       const reachedSections = [...positionsRef.current]
         .filter(
-          ([, position]) =>
-            isAtEnd || position + sectionOffset <= contentOffset.y + ACTIVATION_TOLERANCE,
+          ([, position]) => isAtEnd || position + sectionOffset <= offset + ACTIVATION_TOLERANCE,
         )
         .sort(([, first], [, second]) => second - first);
       setActiveSection(reachedSections[0]?.[0]);

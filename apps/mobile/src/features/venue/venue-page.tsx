@@ -1,9 +1,10 @@
 import type { VenueDetail, VenueSummary } from '@restaurant-finder/domain';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type NativeScrollEvent } from 'react-native';
-import Animated, { useAnimatedRef, useScrollOffset } from 'react-native-reanimated';
+import { View } from 'react-native';
+import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
 import { radius, spacing } from '@/theme/tokens';
 import { createStyles } from '@/theme/use-theme';
 import { BookingFooter } from './booking-footer';
@@ -27,17 +28,25 @@ export function VenuePage({ summary, venue, fallback }: VenuePageProps): ReactEl
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const scrollOffset = useScrollOffset(scrollRef);
+  const scrollRef = useRef<Animated.ScrollView>(null);
+  const scrollOffset = useSharedValue(0);
   const collapseOffset = PHOTO_HEIGHT - radius.sheet - COLLAPSED_HEADER_HEIGHT;
   const anchors = useSectionAnchors<SectionName>(scrollRef, collapseOffset - spacing.lg);
   const [isCollapsed, setIsCollapsed] = useState(false);
   const sectionNames = venue ? getSectionNames(venue) : [];
 
-  function handleScroll(event: NativeScrollEvent): void {
-    setIsCollapsed(event.contentOffset.y >= collapseOffset);
-    anchors.trackScroll(event);
+  function updateHeader(offset: number, isAtEnd: boolean): void {
+    setIsCollapsed(offset >= collapseOffset);
+    anchors.trackScroll(offset, isAtEnd);
   }
+
+  const handleScroll = useAnimatedScrollHandler(
+    ({ contentOffset, contentSize, layoutMeasurement }) => {
+      scrollOffset.set(contentOffset.y);
+      const isAtEnd = contentOffset.y + layoutMeasurement.height >= contentSize.height - 1;
+      scheduleOnRN(updateHeader, contentOffset.y, isAtEnd);
+    },
+  );
 
   return (
     <View style={styles.page}>
@@ -53,7 +62,7 @@ export function VenuePage({ summary, venue, fallback }: VenuePageProps): ReactEl
       </VenueHeader>
       <Animated.ScrollView
         ref={scrollRef}
-        onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
+        onScroll={handleScroll}
         scrollEventThrottle={16}
         showsVerticalScrollIndicator={false}
       >
