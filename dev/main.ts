@@ -1,11 +1,10 @@
-import { existsSync } from 'node:fs';
-
 import concurrently from 'concurrently';
 
 import { createValhallaRouter } from '../apps/server/src/routing/valhalla-router';
 import { DEMO_ACCOUNTS } from './demo-data/accounts';
 import { seedDemoData } from './demo-data/seed-demo-data';
 import { createFakeMailer } from './fakes/fake-mailer';
+import { loadEnvFiles } from './load-env-files';
 import { getReachableHost, readDevSettings, type DevSettings } from './server/dev-settings';
 import { startDevServer } from './server/start-dev-server';
 
@@ -58,8 +57,7 @@ async function runBundlers(settings: DevSettings, host: string): Promise<void> {
 }
 
 async function runDevelopment(): Promise<void> {
-  // A variable keeps its first value, so the environment overrides both files.
-  for (const file of ['.env', '.env.development'].filter(existsSync)) process.loadEnvFile(file);
+  loadEnvFiles();
   const settings = readDevSettings(process.env);
 
   const server = await startDevServer({

@@ -14,7 +14,7 @@ async function hideContent(context: ScenarioContext): Promise<void> {
   const { page, texts } = context;
   await openHideSheet(context);
   await page.getByRole('radio', { name: texts.moderation.suggestions.incorrect.label }).tap();
-  await page.getByRole('button', { name: texts.moderation.hide }).last().tap();
+  await page.getByRole('button', { name: texts.moderation.hideSubmit }).tap();
   await page.getByRole('radio', { name: texts.moderation.reportStatuses.hidden }).tap();
 }
 

@@ -37,7 +37,9 @@ function runSteps(...steps: Step[]): Step {
 
 const scrollToEnd: Step = ({ page }) =>
   page.evaluate(() =>
-    document.querySelectorAll('div').forEach((element) => element.scrollTo(0, 9999)),
+    document
+      .querySelectorAll('div')
+      .forEach((element) => (element.scrollTop = element.scrollHeight)),
   );
 
 function previewMenu(text: string): Step {

@@ -14,10 +14,13 @@ import {
   useMutation,
   useQuery,
   useQueryClient,
+  type QueryClient,
+  type QueryKey,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useServices } from '@/state/services';
+import { getFailureCode } from './errors';
 import { TRANSIENT_QUERY_OPTIONS } from './query-client';
 
 type InputOf<Operation extends (input: never) => unknown> = Parameters<Operation>[0];
@@ -53,18 +56,29 @@ export function useInvalidateVenues(): () => void {
   };
 }
 
+/** A mutation that returns this stays pending until the editor can load the latest version. */
+export async function refetchIfStale(
+  queryClient: QueryClient,
+  error: Error,
+  queryKey: QueryKey,
+): Promise<void> {
+  if (getFailureCode(error) === 'STALE_VERSION') await queryClient.invalidateQueries({ queryKey });
+}
+
 function useVenueMutation<Input>(
   callOperation: (input: Input) => Promise<ManagedVenue>,
 ): VenueMutation<Input> {
   const { api } = useServices();
   const queryClient = useQueryClient();
+  const invalidateVenues = useInvalidateVenues();
   return useMutation({
     meta: { showsErrorInline: true },
     mutationFn: (input: Input) => callOperation(input),
     onSuccess(venue) {
       queryClient.setQueryData(api.venues.getManaged.queryKey({ input: { id: venue.id } }), venue);
+      invalidateVenues();
     },
-    onSettled: useInvalidateVenues(),
+    onError: (error) => refetchIfStale(queryClient, error, api.venues.getManaged.key()),
   });
 }
 

@@ -7,7 +7,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useServices } from '@/state/services';
-import { useInvalidateVenues } from './management';
+import { refetchIfStale, useInvalidateVenues } from './management';
 
 export function useRecurringSpecials(venueId: string): UseQueryResult<Page<RecurringSpecial>> {
   return useQuery(
@@ -30,14 +30,16 @@ export function useSaveRecurringSpecial(
   venueId: string,
   savedSpecial?: RecurringSpecial,
 ): UseMutationResult<RecurringSpecial, Error, RecurringSpecialInput> {
-  const { create, update } = useServices().api.recurringSpecials;
+  const { create, update, list } = useServices().api.recurringSpecials;
+  const queryClient = useQueryClient();
   return useMutation({
     meta: { showsErrorInline: true },
     mutationFn: (input: RecurringSpecialInput) =>
       savedSpecial
         ? update.call({ ...input, id: savedSpecial.id, version: savedSpecial.version })
         : create.call({ ...input, venueId }),
-    onSettled: useInvalidateRecurringSpecials(),
+    onSuccess: useInvalidateRecurringSpecials(),
+    onError: (error) => refetchIfStale(queryClient, error, list.key()),
   });
 }
 

@@ -5,3 +5,5 @@ export * from './test-server';
 export * from './user-factories';
 export * from './venue-factories';
 export * from './venue-values';
+export * from './create-venues';
+export * from './management-factories';

@@ -114,7 +114,7 @@ export function ReportCard({ report }: { report: ContentReport }): ReactElement 
           suggestions={SUGGESTIONS.map((key) =>
             t(`moderation.suggestions.${key}`, { returnObjects: true }),
           )}
-          submitLabel={t('moderation.hide')}
+          submitLabel={t('moderation.hideSubmit')}
           mutation={decideReport}
           onSubmit={(reason) => decideReport.mutate({ id, action: 'hide', reason })}
           onClose={() => setIsHiding(false)}

@@ -74,7 +74,7 @@ export function RequestCard({ request }: { request: OperatorRequest }): ReactEle
           suggestions={SUGGESTIONS.map((key) =>
             t(`moderation.suggestions.${key}`, { returnObjects: true }),
           )}
-          submitLabel={t('moderation.reject')}
+          submitLabel={t('moderation.rejectSubmit')}
           mutation={decideRequest}
           onSubmit={(reason) => decideRequest.mutate({ id, status: 'rejected', reason })}
           onClose={() => setIsRejecting(false)}

@@ -4,6 +4,8 @@ export const moderation = {
   refresh: 'Aktualisieren',
   approve: 'Bestätigen',
   reject: 'Ablehnen',
+  rejectSubmit: 'Ablehnung senden',
+  hideSubmit: 'Jetzt ausblenden',
   rejectTitle: 'Antrag ablehnen',
   rejectHint: 'Die Person erhält diesen Text und kann einen neuen Antrag stellen.',
   claims: 'Übernahme von „{{name}}“',

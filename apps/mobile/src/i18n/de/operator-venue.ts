@@ -9,7 +9,7 @@ export const operatorVenue = {
     street: 'Straße und Hausnummer',
     streetRequired: 'Bitte geben Sie die Straße an.',
     postcode: 'PLZ',
-    postcodeInvalid: '5 Ziffern',
+    postcodeInvalid: 'Bitte 5 Ziffern.',
     town: 'Ort',
     townRequired: 'Bitte geben Sie den Ort an.',
     contact: 'Kontakt',

@@ -19,7 +19,6 @@ export const operator = {
   deletion: {
     title: '„{{name}}“ löschen?',
     message: 'Das lässt sich nicht rückgängig machen.',
-    done: 'Gelöscht',
   },
   fields: {
     title: 'Titel',
@@ -29,7 +28,7 @@ export const operator = {
     optionalDescription: 'Beschreibung (optional)',
     price: 'Preis in €',
     optionalPrice: 'Preis in € (optional)',
-    priceInvalid: 'Preis wie 12,50',
+    priceInvalid: 'Bitte einen Preis wie 12,50 angeben.',
     period: 'Zeitraum',
     date: 'Datum',
     start: 'Beginn',

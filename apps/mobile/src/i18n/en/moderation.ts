@@ -6,6 +6,8 @@ export const moderation: typeof german = {
   refresh: 'Refresh',
   approve: 'Approve',
   reject: 'Reject',
+  rejectSubmit: 'Send rejection',
+  hideSubmit: 'Hide now',
   rejectTitle: 'Reject application',
   rejectHint: 'The applicant receives this text and can apply again.',
   claims: 'Claims “{{name}}”',

@@ -11,7 +11,7 @@ export const operatorVenue: typeof german = {
     street: 'Street and number',
     streetRequired: 'Please enter the street.',
     postcode: 'Postcode',
-    postcodeInvalid: '5 digits',
+    postcodeInvalid: 'Enter 5 digits.',
     town: 'Town',
     townRequired: 'Please enter the town.',
     contact: 'Contact',

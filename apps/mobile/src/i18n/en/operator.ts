@@ -20,7 +20,6 @@ export const operator: typeof german = {
   deletion: {
     title: 'Delete “{{name}}”?',
     message: 'This cannot be undone.',
-    done: 'Deleted',
   },
   fields: {
     title: 'Title',
@@ -30,7 +29,7 @@ export const operator: typeof german = {
     optionalDescription: 'Description (optional)',
     price: 'Price in €',
     optionalPrice: 'Price in € (optional)',
-    priceInvalid: 'Use a price like 12.50',
+    priceInvalid: 'Enter a price such as 12.50.',
     period: 'When',
     date: 'Date',
     start: 'Start',

@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { Chip, ChipGroup } from '@/components/chip';
 import { toggleItem } from '@/components/filter/toggle-item';
@@ -6,6 +7,7 @@ interface ChoiceChipsProps<Value extends string | number> {
   options: readonly Value[];
   selectedValues: Value[];
   getLabel: (value: Value) => string;
+  getIcon?: (value: Value) => LucideIcon | undefined;
   onChange: (values: Value[]) => void;
 }
 
@@ -14,6 +16,7 @@ export function ChoiceChips<Value extends string | number>({
   options,
   selectedValues,
   getLabel,
+  getIcon,
   onChange,
 }: ChoiceChipsProps<Value>): ReactElement {
   return (
@@ -22,6 +25,7 @@ export function ChoiceChips<Value extends string | number>({
         <Chip
           key={option}
           label={getLabel(option)}
+          icon={getIcon?.(option)}
           isSelected={selectedValues.includes(option)}
           onPress={() => onChange(toggleItem(selectedValues, option) ?? [])}
         />

@@ -25,6 +25,8 @@ interface PriceFieldProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
   isOptional?: boolean;
+  /** Replaces the label for screen readers, where a form has several prices. */
+  'aria-label'?: string;
 }
 
 export function PriceField<Values extends FieldValues, Output>({

@@ -2,6 +2,7 @@ import { countMenuItems, MAX_MENU_ITEMS } from '@restaurant-finder/domain';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useManagedVenue } from '@/api/management';
 import { IconButton } from '@/components/icon-button';
 import { EntryList } from '../editor/entry-list';
 import { openVenuePage, useVenueParameters } from '../editor/venue-routes';
@@ -11,15 +12,18 @@ import { DishList } from './dish-list';
 export function MenuScreen(): ReactElement {
   const { t } = useTranslation();
   const { venueId } = useVenueParameters();
+  const hasMenu = Boolean(useManagedVenue(venueId).data?.menu.length);
   return (
     <VenueScreen
       title={t('operator.menu.title')}
       action={
-        <IconButton
-          icon={ArrowUpDown}
-          label={t('operator.menu.arrange')}
-          onPress={() => openVenuePage(venueId, 'menu-order')}
-        />
+        hasMenu && (
+          <IconButton
+            icon={ArrowUpDown}
+            label={t('operator.menu.arrange')}
+            onPress={() => openVenuePage(venueId, 'menu-order')}
+          />
+        )
       }
     >
       {({ menu }) => (

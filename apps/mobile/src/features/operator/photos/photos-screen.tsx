@@ -57,6 +57,17 @@ function Gallery({ venue }: { venue: ManagedVenue }): ReactElement {
           {t('operator.photos.hint', { count: photos.length, maxCount: MAX_VENUE_PHOTOS })}
         </Text>
         <View style={styles.grid}>
+          {pendingUris.map((photoUri) => (
+            <View key={photoUri} style={styles.tile}>
+              <UploadTile
+                venueId={venue.id}
+                usage="gallery"
+                photoUri={photoUri}
+                onUploaded={() => removePending(photoUri)}
+                onDiscard={() => removePending(photoUri)}
+              />
+            </View>
+          ))}
           {photos.map((photo, index) => (
             <Touchable
               key={photo.id}
@@ -77,17 +88,6 @@ function Gallery({ venue }: { venue: ManagedVenue }): ReactElement {
                 <HiddenBadge hiddenReason={photo.hiddenReason} />
               </View>
             </Touchable>
-          ))}
-          {pendingUris.map((photoUri) => (
-            <View key={photoUri} style={styles.tile}>
-              <UploadTile
-                venueId={venue.id}
-                usage="gallery"
-                photoUri={photoUri}
-                onUploaded={() => removePending(photoUri)}
-                onDiscard={() => removePending(photoUri)}
-              />
-            </View>
           ))}
         </View>
       </ScrollBody>

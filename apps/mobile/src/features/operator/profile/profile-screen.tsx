@@ -10,6 +10,7 @@ import {
   type ManagedVenue,
   type Property,
 } from '@restaurant-finder/domain';
+import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -19,6 +20,8 @@ import { FieldError } from '@/components/field-error';
 import { FormBody } from '@/components/form-body';
 import { FormTextField } from '@/components/form-text-field';
 import { Section } from '@/components/section';
+import { amenityIcons } from '@/theme/amenity-icons';
+import { areaIcons } from '@/theme/area-icons';
 import { ChoiceChips } from '../editor/choice-chips';
 import { EditorScreen } from '../editor/editor-screen';
 import { SaveFooter } from '../editor/save-footer';
@@ -27,6 +30,8 @@ import { getOverviewPath } from '../editor/venue-routes';
 import { OperatorScreen } from '../editor/venue-screen';
 import { AddressFields } from './address-fields';
 import { ProfileValues, toProfileValues } from './profile-values';
+
+const PROPERTY_ICONS: Partial<Record<Property, LucideIcon>> = amenityIcons;
 
 function ProfileForm({ venue }: { venue?: ManagedVenue }): ReactElement {
   const { t } = useTranslation();
@@ -78,6 +83,7 @@ function ProfileForm({ venue }: { venue?: ManagedVenue }): ReactElement {
               options={AREAS}
               selectedValues={field.value}
               getLabel={(area) => t(`areas.${area}`)}
+              getIcon={(area) => areaIcons[area]}
               onChange={field.onChange}
             />
             <FieldError
@@ -145,6 +151,7 @@ function ProfileForm({ venue }: { venue?: ManagedVenue }): ReactElement {
                   options={group === 'amenities' ? AMENITIES : CUISINES}
                   selectedValues={field.value}
                   getLabel={(property) => t(`properties.${property}`)}
+                  getIcon={(property) => PROPERTY_ICONS[property]}
                   onChange={field.onChange}
                 />
               </Section>

@@ -123,7 +123,11 @@ function WeeklySpecialForm({
               />
             </Column>
             <Column style={{ flex: 2 }}>
-              <PriceField control={control} name={`days.${weekday}.priceCents`} />
+              <PriceField
+                control={control}
+                name={`days.${weekday}.priceCents`}
+                aria-label={`${formatWeekday(weekday, 'long')}, ${t('operator.fields.price')}`}
+              />
             </Column>
           </Row>
         ))}

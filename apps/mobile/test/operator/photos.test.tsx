@@ -1,0 +1,60 @@
+import { screen } from '@testing-library/react-native';
+import { join } from 'node:path';
+
+import { server } from '../support';
+import { enterText, pressButton, waitForToast, waitUntilAbsent } from '../support/interactions';
+import { renderEditor } from './render-editor';
+
+const PNG_PHOTO = { uri: join(__dirname, '../../assets/icon.png') };
+
+test('a failed upload can be retried', async () => {
+  const { device, getSavedVenue } = await renderEditor('photos');
+  device.photoPicker.pickPhotos.mockResolvedValue([PNG_PHOTO]);
+  const removeFault = device.network.addFault(/photos\/gallery/, 'network_error');
+  await pressButton('Add photos');
+  await screen.findByText('Upload failed');
+  removeFault();
+
+  await pressButton('Try again');
+
+  await screen.findByText('Cover');
+  expect((await getSavedVenue()).photos).toHaveLength(1);
+});
+
+test('a file that is no photo shows the reason', async () => {
+  const { device } = await renderEditor('photos');
+  device.photoPicker.pickPhotos.mockResolvedValue([{ uri: __filename }]);
+
+  await pressButton('Add photos');
+
+  expect(await screen.findByText('Please choose a JPEG or PNG photo.')).toBeOnTheScreen();
+});
+
+test('any photo can become the cover', async () => {
+  const { getSavedVenue } = await renderEditor('photos', {
+    async prepareVenue(venueId) {
+      await server.createPhoto(venueId, { sortOrder: 0 });
+      await server.createPhoto(venueId, { sortOrder: 1 });
+    },
+  });
+  const secondPhoto = (await getSavedVenue()).photos[1];
+  await pressButton('Photo 2');
+
+  await pressButton('Use as cover');
+
+  await waitUntilAbsent('Use as cover');
+  expect((await getSavedVenue()).coverPhoto?.id).toBe(secondPhoto?.id);
+});
+
+test('an event is saved with its photo', async () => {
+  const { device, getSavedVenue } = await renderEditor('event');
+  device.photoPicker.pickPhotos.mockResolvedValue([PNG_PHOTO]);
+  await enterText('Title', 'Wine tasting');
+  await pressButton('Add a photo');
+  await screen.findByLabelText('Remove photo');
+
+  await pressButton('Save');
+
+  await waitForToast(device, 'Saved');
+  expect((await getSavedVenue()).events[0]?.photo).not.toBeNull();
+});

@@ -1,0 +1,172 @@
+import { readdir, rm } from 'node:fs/promises';
+import path from 'node:path';
+
+import {
+  getPhotoPath,
+  MAX_PHOTO_BYTES,
+  MAX_VENUE_PHOTOS,
+  type PhotoSize,
+} from '@restaurant-finder/domain';
+import sharp from 'sharp';
+import { beforeEach, expect, test } from 'vitest';
+
+import { setUpServer } from '../set-up-server';
+import { createImage, createOwnedVenue, uploadPhoto } from '../support';
+import { countOutcomes } from '../support/inspection';
+
+const server = await setUpServer();
+
+/** The `ftyp` box with which an iPhone's HEIC file starts. */
+const HEIC_HEADER = Buffer.from('00000018667479706865696300000000' + '6d69663168656963', 'hex');
+
+async function listStoredFiles() {
+  const paths = await readdir(server.photoDirectory, { recursive: true });
+  return paths.filter((filePath) => filePath.endsWith('.jpg'));
+}
+
+function downloadPhoto(id: string, size: PhotoSize, token?: string) {
+  return fetch(server.url + getPhotoPath(id, size), {
+    headers: token ? { authorization: `Bearer ${token}` } : {},
+  });
+}
+
+beforeEach(async () => {
+  for (const filePath of await listStoredFiles())
+    await rm(path.join(server.photoDirectory, filePath));
+});
+
+test('serves a rotated camera photo upright, at 1600 px and without metadata', async () => {
+  const { operator, edit } = await createOwnedVenue(server);
+  const bytes = await createImage(4000, 3000)
+    .withMetadata({ orientation: 6 })
+    .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '49/1 24/1 34/1' } })
+    .jpeg()
+    .toBuffer();
+
+  const { id } = await uploadPhoto(server, operator.token, { ...edit, bytes });
+
+  const response = await downloadPhoto(id, 'full');
+  const { width, height, exif, orientation } = await sharp(await response.arrayBuffer()).metadata();
+  expect({ width, height, exif, orientation }).toEqual({ width: 1200, height: 1600 });
+});
+
+test('accepts a greyscale PNG with transparency', async () => {
+  const { operator, edit } = await createOwnedVenue(server);
+  const bytes = await createImage().toColourspace('b-w').ensureAlpha(0.5).png().toBuffer();
+
+  const photo = await uploadPhoto(server, operator.token, { ...edit, bytes });
+
+  expect((await server.api.venues.get({ id: edit.venueId })).coverPhoto).toEqual(photo);
+});
+
+test('lets any cache keep the thumbnail of a published venue', async () => {
+  const { operator, edit } = await createOwnedVenue(server);
+  const { id } = await uploadPhoto(server, operator.token, edit);
+
+  const { headers } = await downloadPhoto(id, 'thumbnail');
+
+  expect(headers.get('cache-control')).toBe('public, max-age=31536000, immutable');
+});
+
+test("serves a draft's photo privately to its owner", async () => {
+  const { operator, edit } = await createOwnedVenue(server, { status: 'draft' });
+  const { id } = await uploadPhoto(server, operator.token, edit);
+
+  const { headers } = await downloadPhoto(id, 'full', operator.token);
+
+  expect(headers.get('cache-control')).toMatch(/^private/);
+});
+
+test.each([
+  ['HEIC bytes', 'PHOTO_FORMAT_UNSUPPORTED', async () => HEIC_HEADER],
+  ['a WebP image', 'PHOTO_FORMAT_UNSUPPORTED', () => createImage().webp().toBuffer()],
+  ['an empty file', 'PHOTO_FORMAT_UNSUPPORTED', async () => Buffer.alloc(0)],
+  [
+    'a truncated PNG',
+    'PHOTO_FORMAT_UNSUPPORTED',
+    async () => (await createImage(800, 600).png().toBuffer()).subarray(0, 500),
+  ],
+  ['a file over 10 MB', 'PHOTO_TOO_LARGE', async () => Buffer.alloc(MAX_PHOTO_BYTES + 1)],
+  [
+    'an image over 50 megapixels',
+    'PHOTO_TOO_LARGE',
+    () => createImage(7100, 7100).jpeg().toBuffer(),
+  ],
+])('refuses %s with %s, and stores nothing', async (_name, code, createBytes) => {
+  const { operator, edit } = await createOwnedVenue(server);
+
+  const response = uploadPhoto(server, operator.token, { ...edit, bytes: await createBytes() });
+
+  await expect(response).rejects.toMatchObject({ code });
+  expect(await listStoredFiles()).toEqual([]);
+});
+
+test('keeps at most 12 of concurrent uploads', async () => {
+  const { operator, edit } = await createOwnedVenue(server);
+
+  const outcomes = await countOutcomes(
+    Array.from({ length: 14 }, () => uploadPhoto(server, operator.token, edit)),
+  );
+
+  expect(outcomes).toEqual({ fulfilled: MAX_VENUE_PHOTOS, PHOTO_LIMIT_REACHED: 2 });
+  expect(await listStoredFiles()).toHaveLength(2 * MAX_VENUE_PHOTOS);
+});
+
+test('makes the first photo of a new order the cover', async () => {
+  const { operator, edit } = await createOwnedVenue(server);
+  const first = await uploadPhoto(server, operator.token, edit);
+  const second = await uploadPhoto(server, operator.token, edit);
+
+  await operator.api.photos.reorder({ ...edit, photoIds: [second.id, first.id] });
+
+  expect((await server.api.venues.get({ id: edit.venueId })).photos).toEqual([second, first]);
+});
+
+test('refuses an order that omits a photo', async () => {
+  const { operator, edit } = await createOwnedVenue(server);
+  const first = await uploadPhoto(server, operator.token, edit);
+  await uploadPhoto(server, operator.token, edit);
+
+  const response = operator.api.photos.reorder({ ...edit, photoIds: [first.id, first.id] });
+
+  await expect(response).rejects.toMatchObject({ code: 'STALE_VERSION' });
+});
+
+test('removes the files of a deleted photo', async () => {
+  const { operator, edit } = await createOwnedVenue(server);
+  const { id } = await uploadPhoto(server, operator.token, edit);
+
+  await operator.api.photos.delete({ venueId: edit.venueId, id });
+  await server.runJobs();
+
+  expect(await listStoredFiles()).toEqual([]);
+});
+
+test('removes the photo files of a deleted venue', async () => {
+  const { operator, edit } = await createOwnedVenue(server);
+  await uploadPhoto(server, operator.token, edit);
+
+  await operator.api.venues.delete({ id: edit.venueId });
+  await server.runJobs();
+
+  expect(await listStoredFiles()).toEqual([]);
+});
+
+test('removes the photo files of a deleted event', async () => {
+  const { operator, edit } = await createOwnedVenue(server);
+  const photo = await uploadPhoto(server, operator.token, { ...edit, usage: 'event' });
+  const { events } = await operator.api.managedEvents.upsert({
+    ...edit,
+    title: 'Weinprobe',
+    description: '',
+    priceCents: null,
+    startsAt: '2027-01-20T18:00:00Z',
+    endsAt: null,
+    photoId: photo.id,
+  });
+
+  await operator.api.managedEvents.delete({ venueId: edit.venueId, id: events[0]!.id });
+  await server.runJobs();
+
+  expect(await listStoredFiles()).toEqual([]);
+});
