@@ -17,7 +17,11 @@ function getRefreshDueAt(source: ListingSource, hours: OpeningHours, now: Date):
   return dueTimes.sort((first, second) => first.getTime() - second.getTime())[0] ?? null;
 }
 
-export function buildListing(source: ListingSource, now: Date): Row<'venueListings'> {
+export function buildListing(
+  source: ListingSource,
+  entries: Row<'searchEntries'>[],
+  now: Date,
+): Row<'venueListings'> {
   const { id, name, town, areas, properties, lat, lng } = source;
   const hours = getVenueHours(source, now);
   const coverPhoto = source.photos[0] ?? null;
@@ -33,6 +37,7 @@ export function buildListing(source: ListingSource, now: Date): Row<'venueListin
     properties,
     ...deriveOpenMinutes(hours, now),
     refreshDueAt: getRefreshDueAt(source, hours, now),
+    searchText: [...new Set(entries.flatMap((entry) => entry.searchText.split(' ')))].join(' '),
     summary: { id, name, town, areas, properties, lat, lng, coverPhoto, hours, specials },
   };
 }

@@ -2,6 +2,7 @@ import type { Database } from '../database/connection';
 import { isAnyOf } from '../database/expressions';
 import { insertRows } from '../database/insert-rows';
 import { materializeOccurrences } from '../recurring-specials/materialize-occurrences';
+import { insertWhatsOnEntries } from '../whats-on/insert-whats-on-entries';
 import { buildListing } from './build-listing';
 import { buildSearchEntries } from './build-search-entries';
 import { loadListingSources } from './listing-sources';
@@ -21,12 +22,21 @@ async function refreshBatch(transaction: Database, venueIds: string[], now: Date
   const sources = await loadListingSources(transaction, venueIds, now);
 
   await transaction.deleteFrom('venueListings').where(isAnyOf('id', venueIds)).execute();
+  const listings = sources.map((source) => {
+    const entries = buildSearchEntries(source);
+    return { entries, row: buildListing(source, entries, now) };
+  });
   await insertRows(
     transaction,
     'venueListings',
-    sources.map((source) => buildListing(source, now)),
+    listings.map(({ row }) => row),
   );
-  await insertRows(transaction, 'searchEntries', sources.flatMap(buildSearchEntries));
+  await insertRows(
+    transaction,
+    'searchEntries',
+    listings.flatMap(({ entries }) => entries),
+  );
+  await insertWhatsOnEntries(transaction, venueIds);
 }
 
 /**

@@ -22,6 +22,12 @@ function getSearchWords({ query }: VenueFilter): string[] {
   return query ? toSearchWords(query).slice(0, MAX_SEARCH_WORDS) : [];
 }
 
+function buildWordConditions(table: string, filter: VenueFilter): RawBuilder<SqlBool>[] {
+  return getSearchWords(filter).map(
+    (word) => sql`${sql.table(table)}.search_text like ${`%${word}%`}`,
+  );
+}
+
 /** The best plan of a search depends on its words, so do not run it as a prepared statement. */
 export function isSearch(filter: VenueFilter): boolean {
   return Boolean(filter.query?.trim()) || hasDishConditions(filter);
@@ -30,14 +36,13 @@ export function isSearch(filter: VenueFilter): boolean {
 /** Selects the venue's rows of `search_entries` that satisfy the query and all dish conditions. */
 function buildEntryFilter(filter: VenueFilter, now: Date): RawBuilder<SqlBool> {
   const { query, maxPriceCents, diet, withoutAllergens = [] } = filter;
-  const words = getSearchWords(filter);
   const tomorrow = toBerlinInstant({ date: addDays(getBerlinDate(now), 1), time: '00:00' });
   const conditions = [
     sql`venue_id = venue_listings.id`,
     sql`(ends_at is null or (ends_at > ${now} and starts_at < ${tomorrow}))`,
-    ...words.map((word) => sql`search_text like ${`%${word}%`}`),
+    ...buildWordConditions('search_entries', filter),
   ];
-  if (query?.trim() && words.length === 0) conditions.push(sql`false`);
+  if (query?.trim() && getSearchWords(filter).length === 0) conditions.push(sql`false`);
   if (maxPriceCents !== undefined) conditions.push(sql`price_cents <= ${maxPriceCents}`);
   if (diet) conditions.push(sql`diet = any(${getSuitableDiets(diet)})`);
   // Undeclared allergens are null, for which this condition is not true.
@@ -54,8 +59,10 @@ export function buildVenueFilter(filter: VenueFilter, now: Date): RawBuilder<Sql
   if (properties.length > 0) conditions.push(sql`venue_listings.properties @> ${properties}`);
   if (openNow) conditions.push(buildOpenFilter(now));
   if (isSearch(filter)) {
+    // `offset 0` prevents a join, so that entries are read only for venues that have the words.
     conditions.push(
-      sql`exists (select from search_entries where ${buildEntryFilter(filter, now)})`,
+      ...buildWordConditions('venue_listings', filter),
+      sql`exists (select from search_entries where ${buildEntryFilter(filter, now)} offset 0)`,
     );
   }
   return joinConditions(conditions);

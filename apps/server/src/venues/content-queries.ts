@@ -12,7 +12,7 @@ import { type RawBuilder, sql, type SqlBool } from 'kysely';
 // Each `select…` function returns a JSON array of what guests see of the current row of `venues`.
 
 /** An event without an end counts as running for this long. */
-const DEFAULT_EVENT_MINUTES = 180;
+export const DEFAULT_EVENT_MINUTES = 180;
 
 export function formatTimestamp(column: string): RawBuilder<string> {
   return sql.raw(`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`);

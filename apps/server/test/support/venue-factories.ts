@@ -119,12 +119,12 @@ export async function createSpecial(
 }
 
 /** Defaults to 20:00 on the Saturday after `TEST_START_TIME`. */
-export function createEvent(
+export async function createEvent(
   server: FactoryContext,
   venueId: string,
   values: Partial<NewRow<'events'>> = {},
 ): Promise<Row<'events'>> {
-  return server.database
+  const event = await server.database
     .insertInto('events')
     .values({
       venueId,
@@ -134,6 +134,8 @@ export function createEvent(
     })
     .returningAll()
     .executeTakeFirstOrThrow();
+  await refreshListing(server, venueId);
+  return event;
 }
 
 /** Creates the row of a gallery photo, without its files. */

@@ -5,6 +5,7 @@ import { expect, test } from 'vitest';
 import { toSearchText, toSearchWords } from '../../src/listings/search-text';
 import { setUpServer } from '../set-up-server';
 import { createMenu, createOffer, createSpecial, createVenue, HEIDELBERG } from '../support';
+import { listAllPages } from '../support/inspection';
 
 const server = await setUpServer();
 
@@ -131,6 +132,17 @@ test('applies dish filters as the domain rule does', async () => {
     );
     expect(items.map((venue) => venue.id)).toEqual(expectedIds.toSorted());
   }
+});
+
+test('pages through the venues that match a query', async () => {
+  for (let index = 0; index < 25; index++) await createVenueWithMenu([{ name: 'Schnitzel' }]);
+  await createVenueWithMenu([{ name: 'Salat' }]);
+
+  const venues = await listAllPages((cursor) =>
+    server.api.venues.listNearby({ ...HEIDELBERG, query: 'schnitzel', cursor }),
+  );
+
+  expect(new Set(venues.map((venue) => venue.id)).size).toBe(25);
 });
 
 test('finds any text by the text itself', () => {

@@ -22,10 +22,12 @@ export const listingsMigration = `
     irregular_minutes int4multirange not null,
     irregular_open_minutes int4multirange not null,
     refresh_due_at timestamptz,
-    summary json not null
+    summary json not null,
+    search_text text not null
   );
   create index venue_listings_location_index on venue_listings using gist (location);
   create index venue_listings_point_index on venue_listings using gist (point(lng, lat));
+  create index venue_listings_search_index on venue_listings using gin (search_text gin_trgm_ops);
   create index on venue_listings (refresh_due_at) where refresh_due_at is not null;
   ${areaIndexes}
 
@@ -41,5 +43,4 @@ export const listingsMigration = `
     ends_at timestamptz
   );
   create index on search_entries (venue_id);
-  create index search_entries_text_index on search_entries using gin (search_text gin_trgm_ops);
 `;

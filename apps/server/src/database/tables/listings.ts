@@ -25,6 +25,8 @@ export interface ListingTables {
     irregularOpenMinutes: string;
     /** When the passing of time requires the next refresh; null if it never does. */
     refreshDueAt: Date | null;
+    /** The words of all the venue's search entries. */
+    searchText: string;
     summary: JSONColumnType<VenueSummary>;
   };
   searchEntries: {
