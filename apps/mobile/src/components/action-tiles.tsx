@@ -1,14 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { radius, spacing, TOUCH_TARGET_SIZE } from '@/theme/tokens';
+import { NARROW_SCREEN_WIDTH, radius, spacing, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 import { createStyles } from '@/theme/use-theme';
 import { Icon } from './icon';
 import { Row } from './stack';
 import { Text } from './text';
 import { Touchable } from './touchable';
-
-const NARROW_SCREEN_WIDTH = 360;
 
 /** A row of `ActionTile`s, which wraps where their labels need the width. */
 export function ActionTiles({ children }: { children: ReactNode }): ReactElement {

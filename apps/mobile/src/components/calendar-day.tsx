@@ -5,6 +5,8 @@ import { createStyles } from '@/theme/use-theme';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
+const CIRCLE_SIZE = 40;
+
 interface CalendarDayProps {
   date: string;
   label: string;
@@ -57,11 +59,10 @@ export function CalendarDay({
 }
 
 const useStyles = createStyles((colors) => ({
-  cell: { flex: 1, height: TOUCH_TARGET_SIZE, alignItems: 'center' },
+  cell: { flex: 1, height: TOUCH_TARGET_SIZE, alignItems: 'center', justifyContent: 'center' },
   range: {
     position: 'absolute',
-    top: 0,
-    bottom: 0,
+    height: CIRCLE_SIZE,
     left: 0,
     right: 0,
     backgroundColor: colors.surface,
@@ -69,8 +70,8 @@ const useStyles = createStyles((colors) => ({
   rangeStart: { left: '50%' },
   rangeEnd: { right: '50%' },
   circle: {
-    width: TOUCH_TARGET_SIZE,
-    height: TOUCH_TARGET_SIZE,
+    width: CIRCLE_SIZE,
+    height: CIRCLE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.full,

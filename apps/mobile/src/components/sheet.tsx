@@ -71,7 +71,7 @@ const useStyles = createStyles((colors) => ({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.background,
-    overflow: 'hidden',
+    boxShadow: `0 -1px 0 ${colors.border}`,
   },
   header: {
     paddingLeft: spacing.screen,

@@ -15,6 +15,7 @@ import party from '@lobehub/fluent-emoji-3d/assets/1f389.webp';
 import pan from '@lobehub/fluent-emoji-3d/assets/1f958.webp';
 import champagne from '@lobehub/fluent-emoji-3d/assets/1f942.webp';
 import ticket from '@lobehub/fluent-emoji-3d/assets/1f39f-fe0f.webp';
+import camera from '@lobehub/fluent-emoji-3d/assets/1f4f7.webp';
 import heart from '@lobehub/fluent-emoji-3d/assets/2764-fe0f.webp';
 import search from '@lobehub/fluent-emoji-3d/assets/1f50d.webp';
 import serviceBell from '@lobehub/fluent-emoji-3d/assets/1f6ce-fe0f.webp';
@@ -84,6 +85,7 @@ export const illustrations = {
   pan,
   champagne,
   ticket,
+  camera,
   heart,
   search,
   serviceBell,

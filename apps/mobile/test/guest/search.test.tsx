@@ -9,7 +9,7 @@ import {
   waitUntilAbsent,
 } from '../support/interactions';
 
-const PLACEHOLDER = 'Dish, venue or cuisine';
+const PLACEHOLDER = 'Dish or venue';
 
 beforeEach(async () => {
   const inn = await server.createVenue({ name: 'Linde' });
@@ -23,7 +23,7 @@ beforeEach(async () => {
 
 test('a result shows the matching dish and its price', async () => {
   await renderEnglishApp();
-  await pressButton(PLACEHOLDER);
+  await pressButton('Dish, venue or cuisine');
 
   await enterText(PLACEHOLDER, 'schnitzel');
 
@@ -35,7 +35,7 @@ test('a result shows the matching dish and its price', async () => {
 test('finds an umlaut by its other spelling, in German', async () => {
   await renderApp({ path: '/search' });
 
-  await enterText('Gericht, Lokal oder Küche', 'doener');
+  await enterText('Gericht oder Lokal', 'doener');
 
   expect(await screen.findByRole('link', { name: /Grand Hotel/ })).toHaveTextContent(
     /Döner Deluxe9,00\s€/,

@@ -62,7 +62,7 @@ test('plurals work without Intl.PluralRules, as on Hermes', async () => {
   const texts = [1, 2].map((count) => i18n.t('booking.nights', { count }));
 
   replacement.restore();
-  expect(texts).toEqual(['1 Nacht', '2 Nächte']);
+  expect(texts).toEqual(['1\u00a0Nacht', '2\u00a0Nächte']);
 });
 
 test('a venue name that looks like a placeholder stays text', async () => {

@@ -50,7 +50,7 @@ export function SearchScreen(): ReactElement {
         <Column isFlexible>
           <SearchField
             autoFocus
-            placeholder={t('discover.searchPlaceholder')}
+            placeholder={t('discover.search.placeholder')}
             value={text}
             onChangeText={setText}
             onSubmitEditing={() => addRecentSearch(text.trim())}

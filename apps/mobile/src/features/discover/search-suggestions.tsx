@@ -77,7 +77,7 @@ const useStyles = createStyles((colors) => ({
     flexGrow: 1,
     flexBasis: '45%',
     minHeight: 56,
-    paddingHorizontal: 10,
+    paddingHorizontal: spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

@@ -6,9 +6,11 @@ import Compass from 'lucide-react-native/icons/compass';
 import Heart from 'lucide-react-native/icons/heart';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useInboxSummary } from '@/api/bookings';
 import { Icon } from '@/components/icon';
+import { NARROW_SCREEN_WIDTH } from '@/theme/tokens';
 import { fontFamilies } from '@/theme/typography';
 import { useColors } from '@/theme/use-theme';
 
@@ -26,6 +28,7 @@ export function TabsLayout(): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
   const openRequestCount = useInboxSummary().data?.openCount ?? 0;
   return (
     <Tabs
@@ -37,9 +40,8 @@ export function TabsLayout(): ReactElement {
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: {
           fontFamily: fontFamilies.semiBold,
-          fontSize: 11,
+          fontSize: isNarrow ? 10 : 11,
           lineHeight: 14,
-          marginHorizontal: -5,
         },
         tabBarBadgeStyle: {
           fontFamily: fontFamilies.bold,

@@ -76,8 +76,9 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radius.button,
     borderWidth: 1.5,
     borderColor: colors.border,
+    backgroundColor: colors.surface,
   },
-  current: { borderColor: colors.text },
+  current: { borderColor: colors.text, backgroundColor: colors.background },
   invalid: { borderColor: colors.danger },
   dimmed: { opacity: 0.4 },
   // iOS delivers no touches to a view whose opacity is below 0.01.

@@ -31,6 +31,7 @@ export const discover = {
     showTown: '{{town}} ansehen',
   },
   search: {
+    placeholder: 'Gericht oder Lokal',
     recent: 'Zuletzt gesucht',
     clearRecent: 'Verlauf löschen',
     suggestions: 'Worauf haben Sie Lust?',

@@ -32,6 +32,7 @@ export const discover: typeof german = {
     showTown: 'Show {{town}}',
   },
   search: {
+    placeholder: 'Dish or venue',
     recent: 'Recent searches',
     clearRecent: 'Clear history',
     suggestions: 'What do you fancy?',
