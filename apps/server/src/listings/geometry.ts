@@ -1,4 +1,4 @@
-import type { BoundingBox, Coordinates, SearchRegion } from '@restaurant-finder/domain';
+import type { Coordinates, SearchRegion } from '@restaurant-finder/domain';
 import { DEFAULT_RADIUS_KM, getDistanceMeters } from '@restaurant-finder/domain';
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
 
@@ -31,14 +31,6 @@ export function buildChordDistance(origin: Coordinates): RawBuilder<number> {
   return sql`(venue_listings.location <-> ${toCubePoint(origin)}::cube)`;
 }
 
-export function formatBox([south, north, west, east]: BoundingBox): string {
-  return `(${west},${south}),(${east},${north})`;
-}
-
-export function buildBoundsFilter(bbox: BoundingBox): RawBuilder<SqlBool> {
-  return sql`point(venue_listings.lng, venue_listings.lat) <@ ${formatBox(bbox)}::box`;
-}
-
 /** The index condition is the enclosing cube, which also ends a nearest-first scan. */
 function buildEnclosingCubeFilter(centre: Coordinates, chordMeters: number): RawBuilder<SqlBool> {
   return sql`venue_listings.location <@ cube_enlarge(${toCubePoint(centre)}::cube, ${chordMeters}, 3)`;
@@ -53,9 +45,13 @@ export function buildRegionFilter(region: SearchRegion): RawBuilder<SqlBool> {
       getDistanceMeters(centre, { lat: south, lng: west }),
       getDistanceMeters(centre, { lat: north, lng: west }),
     );
-    return sql`${buildEnclosingCubeFilter(centre, cornerMeters + 1)}
-      and venue_listings.lat between ${south} and ${north}
-      and venue_listings.lng between ${west} and ${east}`;
+    // `coalesce` hides the comparisons from the planner, which would otherwise expect one venue in
+    // a city and sort all of them instead of scanning nearest first.
+    return sql`${buildEnclosingCubeFilter(centre, cornerMeters + 1)} and coalesce(
+      venue_listings.lat between ${south} and ${north}
+        and venue_listings.lng between ${west} and ${east},
+      false
+    )`;
   }
   // Half a metre includes the venues whose rounded distance equals the radius.
   const chordMeters = toChordMeters((region.radiusKm ?? DEFAULT_RADIUS_KM) * 1000 + 0.5);

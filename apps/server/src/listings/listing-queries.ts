@@ -10,7 +10,7 @@ import { sql } from 'kysely';
 
 import { executePrepared } from '../database/prepared-statement';
 import type { Dependencies } from '../dependencies';
-import { buildChordDistance, formatBox } from './geometry';
+import { buildChordDistance } from './geometry';
 import { buildVenueFilter } from './venue-filter';
 
 export async function addVenueCounts(
@@ -22,11 +22,13 @@ export async function addVenueCounts(
     sql<{ count: number }>`
       select (
         select count(*) from (
-          select from venue_listings where point(lng, lat) <@ town.bounds::box
+          select from venue_listings
+          where lat between (bbox ->> 0)::float8 and (bbox ->> 1)::float8
+            and lng between (bbox ->> 2)::float8 and (bbox ->> 3)::float8
           limit ${sql.lit(MAX_TOWN_VENUE_COUNT)}
         ) venue
       )
-      from unnest(${towns.map((town) => formatBox(town.bbox))}::text[]) with ordinality town(bounds, index)
+      from jsonb_array_elements(${JSON.stringify(towns.map((town) => town.bbox))}) with ordinality town(bbox, index)
       order by index`,
   );
   return towns.map((town, index) => ({ ...town, venueCount: rows[index]?.count ?? 0 }));

@@ -28,7 +28,7 @@ const COLORS = {
 function renderDetail([label, value]: [string, string]): string {
   const cellStyle = `padding:12px 0;border-top:1px solid ${COLORS.border};vertical-align:top`;
   return `<tr>
-    <td style="${cellStyle};width:96px;padding-right:12px;color:${COLORS.secondary}">${escapeHtml(label)}</td>
+    <td style="${cellStyle};width:72px;padding-right:12px;color:${COLORS.secondary}">${escapeHtml(label)}</td>
     <td style="${cellStyle};font-weight:600;overflow-wrap:anywhere">${escapeHtml(value).replaceAll('\n', '<br>')}</td>
   </tr>`;
 }
@@ -78,7 +78,7 @@ function renderText({
     heading,
     introduction,
     code,
-    details.map(([label, value]) => `${label}: ${value}`).join('\n'),
+    details.map(([label, value]) => `${label}: ${value.replaceAll('\n', ', ')}`).join('\n'),
     action && `${action.label}: ${action.url}`,
     `${footer}\n${PRODUCT_NAME}`,
   ];

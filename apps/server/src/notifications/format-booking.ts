@@ -22,16 +22,18 @@ function formatDate(date: string, languageTag: string): string {
   return format.format(new Date(date));
 }
 
+/** `separator` precedes the times or the number of nights. */
 export function formatBookingDate(
   { date, endDate, time, endTime }: BookingRow,
   texts: NotificationTexts,
+  separator = ', ',
 ): string {
   const startText = formatDate(date, texts.languageTag);
   if (endDate) {
     const nights = texts.formatNights(countDaysBetween(date, endDate));
-    return `${startText} – ${formatDate(endDate, texts.languageTag)} (${nights})`;
+    return `${startText} – ${formatDate(endDate, texts.languageTag)}${separator}${nights}`;
   }
-  return time ? `${startText}, ${[time, endTime].filter(Boolean).join('–')}` : startText;
+  return time ? startText + separator + [time, endTime].filter(Boolean).join('–') : startText;
 }
 
 export function formatParty({ partySize, rooms }: BookingRow, texts: NotificationTexts): string {

@@ -38,7 +38,7 @@ function listBookingDetails(
       ];
   return [
     [labels.type, texts.bookingTypes[booking.type]],
-    [labels.date, formatBookingDate(booking, texts)],
+    [labels.date, formatBookingDate(booking, texts, '\n')],
     [labels.party, formatParty(booking, texts)],
     ...contactDetails,
   ];

@@ -67,7 +67,7 @@ test("mails a decline with its reason in the guest's language", async () => {
 
   const mail = server.mailer.sentMails.find(({ to }) => to === guest.email);
   expect(mail.subject).toMatch(
-    /^Request declined: Zur Alten Kelter, Sat,? 27 Mar 2027 – Mon,? 29 Mar 2027 \(2 nights\)$/,
+    /^Request declined: Zur Alten Kelter, Sat,? 27 Mar 2027 – Mon,? 29 Mar 2027, 2 nights$/,
   );
   expect(mail.text).toContain('Reason: Fully booked');
 });

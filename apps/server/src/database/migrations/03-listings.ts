@@ -26,7 +26,6 @@ export const listingsMigration = `
     search_text text not null
   );
   create index venue_listings_location_index on venue_listings using gist (location);
-  create index venue_listings_point_index on venue_listings using gist (point(lng, lat));
   create index venue_listings_search_index on venue_listings using gin (search_text gin_trgm_ops);
   create index on venue_listings (refresh_due_at) where refresh_due_at is not null;
   ${areaIndexes}
