@@ -138,11 +138,13 @@ export function useDeleteVenue(): UseMutationResult<unknown, Error, { id: string
   );
 }
 
-export function useMenuImport(): UseMutationResult<
+export type MenuImportMutation = UseMutationResult<
   MenuImportPreview,
   Error,
   InputOf<ApiClient['menus']['import']>
-> {
+>;
+
+export function useMenuImport(): MenuImportMutation {
   return useMutation(
     useServices().api.menus.import.mutationOptions({ meta: { showsErrorInline: true } }),
   );

@@ -66,6 +66,15 @@ export function ReasonSheet({
   return (
     <Sheet title={title} onClose={closeSheet} footer={footer}>
       <Text color="textSecondary">{subject}</Text>
+      <TextField
+        label={label}
+        hint={hint}
+        error={wasSubmitted && isReasonMissing ? t('errors.REASON_REQUIRED') : undefined}
+        value={reason}
+        onChangeText={setReason}
+        multiline
+        maxLength={MAX_REASON_LENGTH}
+      />
       <ChipGroup>
         {suggestions.map((suggestion) => (
           <Chip
@@ -77,15 +86,6 @@ export function ReasonSheet({
           />
         ))}
       </ChipGroup>
-      <TextField
-        label={label}
-        hint={hint}
-        error={wasSubmitted && isReasonMissing ? t('errors.REASON_REQUIRED') : undefined}
-        value={reason}
-        onChangeText={setReason}
-        multiline
-        maxLength={MAX_REASON_LENGTH}
-      />
     </Sheet>
   );
 }

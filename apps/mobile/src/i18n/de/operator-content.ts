@@ -119,7 +119,7 @@ export const operatorContent = {
     dishes: 'Gerichte',
     hint: 'Gilt jede Woche. Tage ohne Gericht und Tage, an denen Sie geschlossen haben, entfallen.',
     noDish: 'Kein Gericht',
-    dishRequired: 'Bitte tragen Sie mindestens ein Gericht ein.',
+    dishRequired: 'Bitte tragen Sie ein Gericht ein.',
   },
   events: {
     title: 'Events',

@@ -18,7 +18,6 @@ export const operatorVenue = {
     websiteInvalid: 'Bitte geben Sie eine Adresse wie example.org an.',
     amenities: 'Ausstattung',
     cuisines: 'Küche',
-    checkFields: 'Bitte prüfen Sie die markierten Angaben.',
     saveDraft: 'Als Entwurf speichern',
   },
   pin: {
@@ -89,6 +88,7 @@ export const operatorVenue = {
   },
   instant: {
     title: 'Sofortbestätigung',
+    heading: 'Zusage ohne Wartezeit',
     on: 'An',
     off: 'Aus',
     introduction:

@@ -5,6 +5,7 @@ export const operator = {
   ...operatorVenue,
   ...operatorContent,
   apply: 'Übernehmen',
+  checkFields: 'Bitte prüfen Sie die markierten Angaben.',
   reload: 'Aktuellen Stand laden',
   hiddenNotice: 'Von der Moderation ausgeblendet: „{{reason}}“',
   status: {

@@ -118,7 +118,7 @@ export const operatorContent: typeof german = {
     dishes: 'Dishes',
     hint: 'Repeats every week. Days without a dish and days on which you are closed are skipped.',
     noDish: 'No dish',
-    dishRequired: 'Please enter at least one dish.',
+    dishRequired: 'Please enter a dish.',
   },
   events: {
     title: 'Events',

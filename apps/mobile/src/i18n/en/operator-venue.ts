@@ -20,7 +20,6 @@ export const operatorVenue: typeof german = {
     websiteInvalid: 'Please enter an address such as example.org.',
     amenities: 'Amenities',
     cuisines: 'Cuisine',
-    checkFields: 'Please check the marked fields.',
     saveDraft: 'Save as draft',
   },
   pin: {
@@ -90,6 +89,7 @@ export const operatorVenue: typeof german = {
   },
   instant: {
     title: 'Instant confirmation',
+    heading: 'No waiting for an answer',
     on: 'On',
     off: 'Off',
     introduction: 'While seats are free, guests get their confirmation without waiting for you.',

@@ -6,6 +6,7 @@ export const operator: typeof german = {
   ...operatorVenue,
   ...operatorContent,
   apply: 'Apply',
+  checkFields: 'Please check the marked fields.',
   reload: 'Load the latest version',
   hiddenNotice: 'Hidden by a moderator: “{{reason}}”',
   status: {

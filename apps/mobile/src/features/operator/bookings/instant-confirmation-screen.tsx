@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { useSetInstantConfirmation } from '@/api/booking-settings';
 import { Divider } from '@/components/divider';
 import { FormBody } from '@/components/form-body';
+import { Intro } from '@/components/intro';
 import { Notice } from '@/components/notice';
 import { Stepper } from '@/components/stepper';
-import { Text } from '@/components/text';
 import { SaveFooter } from '../editor/save-footer';
 import { ToggleRow } from '../editor/toggle';
 import { useFinishEditing } from '../editor/use-finish-editing';
@@ -49,7 +49,11 @@ function InstantConfirmationForm({
 
   return (
     <FormBody footer={<SaveFooter mutation={saveSettings} onSave={save} />}>
-      <Text color="textSecondary">{t('operator.instant.introduction')}</Text>
+      <Intro
+        illustration="serviceBell"
+        title={t('operator.instant.heading')}
+        message={t('operator.instant.introduction')}
+      />
       <ToggleRow
         label={t('operator.instant.isEnabled')}
         isOn={settings !== null}

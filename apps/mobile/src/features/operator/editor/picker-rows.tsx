@@ -2,7 +2,6 @@ import { addDays, getBerlinDate } from '@restaurant-finder/domain';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Calendar } from '@/components/calendar';
-import { Chip, ChipGroup } from '@/components/chip';
 import { Sheet } from '@/components/sheet';
 import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
@@ -106,23 +105,28 @@ export function DateRow({ label, value, onChange }: PickerRowProps): ReactElemen
 
 /** The system's time pickers cannot be limited to full hours. */
 export function HourRow({ label, value, onChange }: PickerRowProps): ReactElement {
+  const styles = useStyles();
   return (
     <SheetRow label={label} valueLabel={value}>
       {(closeSheet) => (
-        <ChipGroup>
+        <Row gap="sm" isWrapping>
           {FULL_HOURS.map((time) => (
-            <Chip
+            <Touchable
               key={time}
               role="radio"
-              label={time}
-              isSelected={time === value}
+              aria-checked={time === value}
               onPress={() => {
                 closeSheet();
                 onChange(time);
               }}
-            />
+              style={[styles.hour, time === value && styles.selectedHour]}
+            >
+              <Text variant="bodyStrong" color={time === value ? 'background' : 'text'} isTabular>
+                {time}
+              </Text>
+            </Touchable>
           ))}
-        </ChipGroup>
+        </Row>
       )}
     </SheetRow>
   );
@@ -151,4 +155,15 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radius.small,
     backgroundColor: colors.surface,
   },
+  hour: {
+    flexGrow: 1,
+    minWidth: '22%',
+    minHeight: TOUCH_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.small,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+  selectedHour: { borderColor: colors.text, backgroundColor: colors.text },
 }));

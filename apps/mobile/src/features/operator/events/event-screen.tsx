@@ -67,7 +67,12 @@ function EventForm({ venue, event }: { venue: ManagedVenue; event?: ManagedEvent
   return (
     <FormBody
       footer={
-        <SaveFooter mutation={upsertEvent} isDisabled={pendingUri !== null} onSave={submit} />
+        <SaveFooter
+          hasFieldErrors={formState.isSubmitted && periodError !== undefined}
+          mutation={upsertEvent}
+          isDisabled={pendingUri !== null}
+          onSave={submit}
+        />
       }
     >
       <HiddenNotice hiddenReason={event?.hiddenReason} />

@@ -38,7 +38,6 @@ export function ExceptionRows({ schedule, onChange }: ScheduleEditorProps): Reac
       ...schedule,
       exceptions: exception ? [...otherExceptions, exception] : otherExceptions,
     });
-    closeSheet();
   }
 
   return (

@@ -1,12 +1,11 @@
 import type { HoursException } from '@restaurant-finder/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/button';
 import { Calendar } from '@/components/calendar';
-import { Sheet } from '@/components/sheet';
-import { Column, Row } from '@/components/stack';
+import { Column } from '@/components/stack';
 import { Text } from '@/components/text';
 import { usePlanningRange } from '../editor/picker-rows';
+import { DraftSheet } from './draft-sheet';
 import { IntervalFields } from './interval-fields';
 
 interface ExceptionSheetProps {
@@ -24,7 +23,8 @@ export function ExceptionSheet({
   const { t } = useTranslation();
   const planningRange = usePlanningRange();
   const [range, setRange] = useState<Omit<HoursException, 'intervals'> | undefined>(exception);
-  const [intervals, setIntervals] = useState(exception?.intervals ?? []);
+  const [initialIntervals] = useState(exception?.intervals ?? []);
+  const [intervals, setIntervals] = useState(initialIntervals);
 
   /** A later date extends a single day to a range; any other date starts a new selection. */
   function selectDate(date: string): void {
@@ -32,27 +32,14 @@ export function ExceptionSheet({
     setRange({ startDate: isExtension ? range.startDate : date, endDate: date });
   }
 
-  const footer = (
-    <Row gap="sm">
-      {exception && (
-        <Button
-          variant="danger"
-          label={t('common.delete')}
-          isFlexible
-          onPress={() => onChange(null)}
-        />
-      )}
-      <Button
-        label={t('operator.apply')}
-        isFlexible
-        isDisabled={!range}
-        onPress={() => range && onChange({ ...range, intervals })}
-      />
-    </Row>
-  );
-
   return (
-    <Sheet title={t('operator.hours.exception')} onClose={onClose} footer={footer}>
+    <DraftSheet
+      title={t('operator.hours.exception')}
+      hasChanges={range !== exception || intervals !== initialIntervals}
+      onApply={range && (() => onChange({ ...range, intervals }))}
+      onDelete={exception && (() => onChange(null))}
+      onClose={onClose}
+    >
       <Column gap="xs">
         <Text variant="secondary" color="textSecondary">
           {t('operator.hours.exceptionHint')}
@@ -65,6 +52,6 @@ export function ExceptionSheet({
         />
       </Column>
       <IntervalFields intervals={intervals} onChange={setIntervals} />
-    </Sheet>
+    </DraftSheet>
   );
 }

@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/button';
 import { Chip, ChipGroup } from '@/components/chip';
-import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
+import { DraftSheet } from './draft-sheet';
 import { IntervalFields } from './interval-fields';
 import { suggestIntervals, type ScheduleEditorProps } from './schedule-edits';
 
@@ -15,16 +14,12 @@ export function HolidaySheet({
   const { t } = useTranslation();
   const [holiday, setHoliday] = useState(schedule.holiday);
 
-  function applyHoliday(): void {
-    onChange({ ...schedule, holiday });
-    onClose();
-  }
-
   return (
-    <Sheet
+    <DraftSheet
       title={t('operator.hours.holidays')}
+      hasChanges={holiday !== schedule.holiday}
+      onApply={() => onChange({ ...schedule, holiday })}
       onClose={onClose}
-      footer={<Button label={t('operator.apply')} onPress={applyHoliday} />}
     >
       <Text color="textSecondary">{t('operator.hours.holidayHint')}</Text>
       <ChipGroup>
@@ -50,6 +45,6 @@ export function HolidaySheet({
       {holiday !== null && holiday.length > 0 && (
         <IntervalFields intervals={holiday} onChange={setHoliday} />
       )}
-    </Sheet>
+    </DraftSheet>
   );
 }

@@ -1,11 +1,10 @@
 import { getWeekdayIntervals } from '@restaurant-finder/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/button';
 import { Section } from '@/components/section';
-import { Sheet } from '@/components/sheet';
 import { useFormat } from '@/i18n/use-format';
 import { ChoiceChips } from '../editor/choice-chips';
+import { DraftSheet } from './draft-sheet';
 import { IntervalFields } from './interval-fields';
 import {
   setWeekdayIntervals,
@@ -22,22 +21,21 @@ export function WeekdaySheet({
 }: ScheduleEditorProps & { weekday: number; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const { formatWeekday } = useFormat();
-  const savedIntervals = getWeekdayIntervals(schedule, weekday);
-  const [intervals, setIntervals] = useState(
-    savedIntervals.length > 0 ? savedIntervals : suggestIntervals(schedule, weekday),
-  );
+  const [initialIntervals] = useState(() => {
+    const savedIntervals = getWeekdayIntervals(schedule, weekday);
+    return savedIntervals.length > 0 ? savedIntervals : suggestIntervals(schedule, weekday);
+  });
+  const [intervals, setIntervals] = useState(initialIntervals);
   const [otherWeekdays, setOtherWeekdays] = useState<number[]>([]);
 
-  function applyIntervals(): void {
-    onChange(setWeekdayIntervals(schedule, [weekday, ...otherWeekdays], intervals));
-    onClose();
-  }
-
   return (
-    <Sheet
+    <DraftSheet
       title={formatWeekday(weekday, 'long')}
+      hasChanges={intervals !== initialIntervals || otherWeekdays.length > 0}
+      onApply={() =>
+        onChange(setWeekdayIntervals(schedule, [weekday, ...otherWeekdays], intervals))
+      }
       onClose={onClose}
-      footer={<Button label={t('operator.apply')} onPress={applyIntervals} />}
     >
       <IntervalFields intervals={intervals} onChange={setIntervals} />
       <Section variant="field" title={t('operator.hours.copyTo')}>
@@ -48,6 +46,6 @@ export function WeekdaySheet({
           onChange={setOtherWeekdays}
         />
       </Section>
-    </Sheet>
+    </DraftSheet>
   );
 }

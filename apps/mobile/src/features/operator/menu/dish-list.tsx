@@ -23,7 +23,7 @@ function DishRow({ dish, onPress }: { dish: MenuItemInput; onPress?: () => void 
   const { formatPrice } = useFormat();
   const { name, description, variants, diet, allergens } = dish;
   const prices = variants.map(({ label, priceCents }) =>
-    [label, formatPrice(priceCents)].filter(Boolean).join(' '),
+    [label, formatPrice(priceCents)].filter(Boolean).join(': '),
   );
   const hasVariants = variants.some((variant) => variant.label);
   const allergenNames = allergens?.map((allergen) => t(`dishes.allergens.${allergen}`)).join(', ');

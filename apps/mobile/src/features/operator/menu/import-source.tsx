@@ -1,9 +1,11 @@
 import { MAX_MENU_FILE_BYTES } from '@restaurant-finder/domain';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useAdapters } from '@/adapters/context';
-import { useMenuImport } from '@/api/management';
+import type { MenuImportMutation } from '@/api/management';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { FieldError } from '@/components/field-error';
@@ -18,7 +20,7 @@ import { ImportErrors } from './import-errors';
 const EXAMPLE_ROWS = ['header', 'first', 'second'] as const;
 
 interface ImportSourceProps {
-  menuImport: ReturnType<typeof useMenuImport>;
+  menuImport: MenuImportMutation;
   pastedText: string;
   onChangeText: (text: string) => void;
 }
@@ -61,6 +63,16 @@ export function ImportSource({
   const { files } = useAdapters();
   const isOffline = useIsOffline();
   const [fileError, setFileError] = useState<string>();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+
+  function parseContent(content: string, encoding: 'text' | 'base64'): void {
+    Keyboard.dismiss();
+    // The errors appear at the top.
+    menuImport.mutate(
+      { content, encoding },
+      { onSuccess: () => scrollRef.current?.scrollTo({ y: 0 }) },
+    );
+  }
 
   async function importFile(): Promise<void> {
     setFileError(undefined);
@@ -69,7 +81,7 @@ export function ImportSource({
       if (!file) return;
       if (file.sizeBytes > MAX_MENU_FILE_BYTES)
         setFileError(t('operator.import.fileTooLarge', { kilobytes: MAX_MENU_FILE_BYTES / 1000 }));
-      else menuImport.mutate({ content: encodeBase64(await file.readBytes()), encoding: 'base64' });
+      else parseContent(encodeBase64(await file.readBytes()), 'base64');
     } catch {
       setFileError(t('operator.import.fileUnreadable'));
     }
@@ -77,11 +89,12 @@ export function ImportSource({
 
   return (
     <FormBody
+      scrollRef={scrollRef}
       footer={
         <SaveFooter
           mutation={menuImport}
           label={t('operator.import.showPreview')}
-          onSave={() => menuImport.mutate({ content: pastedText, encoding: 'text' })}
+          onSave={() => parseContent(pastedText, 'text')}
         />
       }
     >

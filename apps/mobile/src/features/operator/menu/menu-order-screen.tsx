@@ -23,8 +23,10 @@ function MenuOrderForm({ venue }: { venue: ManagedVenue }): ReactElement {
   const [sections, setSections] = useState(venue.menu);
   const finishEditing = useFinishEditing(sections !== venue.menu);
 
+  const isNameMissing = sections.some(({ name }) => name.trim() === '');
+
   function save(): void {
-    if (sections.some(({ name }) => name.trim() === '')) return;
+    if (isNameMissing) return;
     replaceMenu.mutate(
       { venueId: venue.id, version: venue.version, sections },
       { onSuccess: () => finishEditing() },
@@ -32,7 +34,9 @@ function MenuOrderForm({ venue }: { venue: ManagedVenue }): ReactElement {
   }
 
   return (
-    <FormBody footer={<SaveFooter mutation={replaceMenu} onSave={save} />}>
+    <FormBody
+      footer={<SaveFooter hasFieldErrors={isNameMissing} mutation={replaceMenu} onSave={save} />}
+    >
       <Text color="textSecondary">
         {t(sections.length > 0 ? 'operator.menu.arrangeHint' : 'operator.menu.emptyTitle')}
       </Text>

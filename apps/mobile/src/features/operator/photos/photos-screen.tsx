@@ -45,7 +45,7 @@ function Gallery({ venue }: { venue: ManagedVenue }): ReactElement {
       isEmpty={freeCount === MAX_VENUE_PHOTOS}
       isFull={freeCount <= 0}
       emptyState={{
-        illustration: 'sunflower',
+        illustration: 'camera',
         title: t('operator.photos.emptyTitle'),
         message: t('operator.photos.emptyMessage'),
       }}

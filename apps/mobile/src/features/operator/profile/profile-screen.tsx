@@ -50,18 +50,12 @@ function ProfileForm({ venue }: { venue?: ManagedVenue }): ReactElement {
   );
 
   const footer = (
-    <>
-      <FieldError
-        message={
-          Object.keys(formState.errors).length > 0 ? t('operator.profile.checkFields') : undefined
-        }
-      />
-      <SaveFooter
-        mutation={upsertVenue}
-        label={venue ? undefined : t('operator.profile.saveDraft')}
-        onSave={submit}
-      />
-    </>
+    <SaveFooter
+      mutation={upsertVenue}
+      label={venue ? undefined : t('operator.profile.saveDraft')}
+      onSave={submit}
+      hasFieldErrors={Object.keys(formState.errors).length > 0}
+    />
   );
 
   return (

@@ -107,7 +107,15 @@ function SpecialForm({
   });
 
   return (
-    <FormBody footer={<SaveFooter mutation={upsertSpecial} onSave={submit} />}>
+    <FormBody
+      footer={
+        <SaveFooter
+          hasFieldErrors={formState.isSubmitted && periodError !== undefined}
+          mutation={upsertSpecial}
+          onSave={submit}
+        />
+      }
+    >
       <HiddenNotice hiddenReason={special?.hiddenReason} />
       <FormTextField
         control={control}

@@ -12,8 +12,8 @@ import { Badge } from '@/components/badge';
 import { QueryView } from '@/components/query-view';
 import { ScrollBody } from '@/components/scroll-body';
 import { Section } from '@/components/section';
-import { Column } from '@/components/stack';
-import { joinParts } from '@/i18n/format-dates';
+import { Column, Row } from '@/components/stack';
+import { Text } from '@/components/text';
 import { useFormat } from '@/i18n/use-format';
 import { useNow } from '@/state/use-now';
 import { EntryList } from '../editor/entry-list';
@@ -75,12 +75,27 @@ function SpecialList({
               <EntryRow
                 key={specialId}
                 title={title}
-                description={joinParts(
-                  days.map(({ weekday }) => formatWeekday(weekday, 'short')).join(', '),
-                  `${startTime}–${endTime}`,
-                )}
+                description={`${startTime}–${endTime}`}
                 onPress={() => openVenuePage(id, 'weekly-special', specialId)}
-              />
+              >
+                {days.map(({ weekday, dish, priceCents }) => (
+                  <Row key={weekday} gap="sm">
+                    <Text variant="secondaryStrong" style={{ minWidth: 32 }}>
+                      {formatWeekday(weekday, 'short')}
+                    </Text>
+                    <Column isFlexible>
+                      <Text variant="secondary" numberOfLines={1}>
+                        {dish}
+                      </Text>
+                    </Column>
+                    {priceCents !== null && (
+                      <Text variant="secondary" isTabular>
+                        {formatPrice(priceCents)}
+                      </Text>
+                    )}
+                  </Row>
+                ))}
+              </EntryRow>
             ))}
           </Column>
         )}

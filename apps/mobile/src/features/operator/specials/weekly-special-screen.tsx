@@ -80,7 +80,11 @@ function WeeklySpecialForm({
 
   const submit = handleSubmit((values) => {
     const days = values.days.filter(({ dish }) => dish !== '');
-    if (days.length === 0) setError('days.0.dish', { type: 'required' }, { shouldFocus: true });
+    const dayWithoutDish = values.days.find(
+      ({ dish, priceCents }) => dish === '' && (priceCents !== null || days.length === 0),
+    );
+    if (dayWithoutDish)
+      setError(`days.${dayWithoutDish.weekday}.dish`, { type: 'required' }, { shouldFocus: true });
     else saveSpecial.mutate({ ...values, days }, { onSuccess: () => finishEditing() });
   });
 
