@@ -4,6 +4,7 @@ import Fastify, { type FastifyInstance } from 'fastify';
 
 import { ApiError } from './api/api-error';
 import type { Dependencies } from './dependencies';
+import { getClientAddress } from './http/client-address';
 import { closeConnectionsWhenDrained } from './http/drain-connections';
 import { handleError } from './http/error-handler';
 import { createLoggerOptions, type LogOptions } from './http/logging';
@@ -55,6 +56,7 @@ export async function createServer(
   await app.register(rateLimit, {
     max: options.requestsPerMinute ?? DEFAULT_REQUESTS_PER_MINUTE,
     timeWindow: '1 minute',
+    keyGenerator: getClientAddress,
   });
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
 

@@ -54,6 +54,16 @@ export async function deleteAccount(
       .execute();
 
     await transaction
+      .updateTable('moderationActions')
+      .set({ reason: null })
+      .where(
+        'targetId',
+        'in',
+        transaction.selectFrom('operatorRequests').select('id').where('userId', '=', user.id),
+      )
+      .execute();
+
+    await transaction
       .deleteFrom('signInCodes')
       .where('emailHash', '=', hashEmail(authSecret, user.email))
       .execute();

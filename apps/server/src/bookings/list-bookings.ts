@@ -1,10 +1,10 @@
-import {
-  type Booking,
-  type BookingRole,
-  type GuestBookingsQuery,
-  type InboxQuery,
-  type Page,
-  type User,
+import type {
+  Booking,
+  BookingRole,
+  GuestBookingsQuery,
+  InboxQuery,
+  Page,
+  User,
 } from '@restaurant-finder/domain';
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
 

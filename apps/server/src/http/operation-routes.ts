@@ -11,6 +11,7 @@ import { SerializedOutput } from '../api/serialized-output';
 import { getBearerToken } from '../auth/sessions';
 import type { Dependencies } from '../dependencies';
 import { assertStorable } from './assert-storable';
+import { getClientAddress } from './client-address';
 
 const bracketNotation = new StandardBracketNotationSerializer({
   maxBracketNotationArrayIndex: 100,
@@ -56,7 +57,7 @@ function registerOperation(
       const context: RequestContext = {
         dependencies,
         sessionToken: getBearerToken(request),
-        clientAddress: request.ip,
+        clientAddress: getClientAddress(request),
       };
       const output: unknown = await call(procedure, readInput(request, optionalKeys), { context });
       reply.status(successStatus).header('cache-control', 'no-store');
