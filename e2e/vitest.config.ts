@@ -1,6 +1,6 @@
 import { defineConfig } from 'vitest/config';
 
-import { loadEnvFiles } from '../dev/load-env-files';
+import { loadEnvFiles } from '../dev/load-env-files.ts';
 
 loadEnvFiles();
 

@@ -13,6 +13,7 @@ const UNTRANSPILED_PACKAGES = [
   '@ark/',
   '@gorhom/',
   '@legendapp/',
+  '@lobehub/',
   '@maplibre/',
   '@orpc/',
   'burnt',

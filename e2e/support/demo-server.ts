@@ -42,7 +42,7 @@ export async function createDemoData(): Promise<DemoData> {
       router,
       clock: createFakeClock(now),
       shouldRunJobs: false,
-      log: { level: 'error' },
+      log: { level: 'silent' },
     });
     return { ...server, router, database: server.dependencies.database };
   }

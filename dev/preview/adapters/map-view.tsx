@@ -1,5 +1,3 @@
-import 'maplibre-gl/dist/maplibre-gl.css';
-
 import { Asset } from 'expo-asset';
 import { Map, setWorkerUrl, type MapMouseEvent, type StyleSpecification } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';

@@ -51,3 +51,4 @@ export * from './schemas/managed-venue';
 export * from './schemas/menu-import';
 export * from './schemas/moderation';
 export * from './rules/web-mercator';
+export * from './rules/route-line';

@@ -96,6 +96,6 @@ export function useUpcomingEvents(region: WhatsOnRegion): WhatsOnList<NearbyEven
   const { api } = useServices();
   const now = useNow();
   return useWhatsOnList('events', region, api.events.listUpcoming.call, ({ startsAt, endsAt }) =>
-    endsAt ? new Date(endsAt) > now : addMinutes(new Date(startsAt), DEFAULT_EVENT_MINUTES) > now,
+    endsAt ? new Date(endsAt) > now : getBerlinDate(startsAt) >= getBerlinDate(now),
   );
 }

@@ -142,6 +142,7 @@ test('draws pins with images and without glyphs', () => {
     'iconImage',
     'iconSize',
     'iconAllowOverlap',
+    'iconPadding',
   ]);
 });
 

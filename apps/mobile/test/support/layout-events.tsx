@@ -8,6 +8,7 @@ const ROW_LAYOUT = { ...SCREEN_LAYOUT, height: 80 };
 const laidOutElements = new WeakSet<ReactTestInstance>();
 
 function fireLayoutEvents() {
+  if (screen.isDetached || screen.toJSON() === null) return;
   const newElements = screen.UNSAFE_root.findAll(
     (element) =>
       typeof element.type === 'string' && element.props.onLayout && !laidOutElements.has(element),

@@ -1,8 +1,6 @@
 import type { User } from '@restaurant-finder/domain';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
-import { getMockContext } from 'expo-router/testing-library';
-import { join } from 'node:path';
 
 import { AppProviders } from '@/app-providers';
 import { loadStores } from '@/state/stores';
@@ -10,9 +8,8 @@ import { loadStores } from '@/state/stores';
 import { HEIDELBERG } from '../../../server/test/support/venue-values';
 import { createFakeDevice, type DeviceOptions, type FakeDevice } from './fakes/fake-device';
 import { LayoutEvents } from './layout-events';
+import { routeContext } from './route-context';
 import { server, serverState } from './server';
-
-const ROUTES_DIRECTORY = join(__dirname, '../../src/app');
 
 interface AppOptions extends Partial<Omit<DeviceOptions, 'now'>> {
   /** The link that starts the app. */
@@ -46,7 +43,7 @@ async function startApp(device: FakeDevice, path: string) {
   render(
     <LayoutEvents>
       <AppProviders adapters={device} config={config}>
-        <ExpoRoot context={getMockContext(ROUTES_DIRECTORY)} location={path} />
+        <ExpoRoot context={routeContext} location={path} />
       </AppProviders>
     </LayoutEvents>,
   );

@@ -2,6 +2,7 @@ import {
   type MapCluster,
   type MapContent,
   type MapPin,
+  type MapPixel,
   toMapPixel,
 } from '@restaurant-finder/domain';
 
@@ -13,24 +14,22 @@ export interface GridCell extends MapCluster {
   pin: MapPin | null;
 }
 
-function getPixelDistance(first: GridCell, second: GridCell, zoom: number): number {
-  const [firstPixel, secondPixel] = [toMapPixel(first, zoom), toMapPixel(second, zoom)];
-  return Math.hypot(firstPixel.x - secondPixel.x, firstPixel.y - secondPixel.y);
+function isOverlapping(first: MapPixel, second: MapPixel): boolean {
+  return (first.x - second.x) ** 2 + (first.y - second.y) ** 2 < MIN_MARKER_DISTANCE_PIXELS ** 2;
 }
 
 /** A town on a cell boundary gives two adjacent markers; the larger one absorbs the smaller. */
 export function mergeCells(cells: GridCell[], zoom: number): MapContent {
-  const markers: GridCell[] = [];
+  const markers: (GridCell & { pixel: MapPixel })[] = [];
   for (const cell of cells.toSorted((first, second) => second.venueCount - first.venueCount)) {
-    const neighbour = markers.find(
-      (marker) => getPixelDistance(marker, cell, zoom) < MIN_MARKER_DISTANCE_PIXELS,
-    );
+    const pixel = toMapPixel(cell, zoom);
+    const neighbour = markers.find((marker) => isOverlapping(marker.pixel, pixel));
     if (neighbour) neighbour.venueCount += cell.venueCount;
-    else markers.push({ ...cell });
+    else markers.push({ ...cell, pixel });
   }
 
   const content: MapContent = { pins: [], clusters: [] };
-  for (const { pin, ...cluster } of markers) {
+  for (const { pin, pixel, ...cluster } of markers) {
     if (pin && cluster.venueCount === 1) content.pins.push(pin);
     else content.clusters.push(cluster);
   }

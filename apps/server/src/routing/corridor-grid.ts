@@ -1,22 +1,38 @@
-import type { BoundingBox, Coordinates } from '@restaurant-finder/domain';
+import {
+  type Coordinates,
+  getChordMeters,
+  type Projection,
+  projectOntoSegments,
+  type Segment,
+  toCoordinates,
+  toVector,
+} from '@restaurant-finder/domain';
 import { earthRadius, toDeg, toRad } from 'geolib';
 
 import { ApiError } from '../api/api-error';
-import { type Segment, toCoordinates } from './route-line';
+import { groupIntoPieces, type RoutePiece } from './route-pieces';
 
-const MIN_CELL_METERS = 1000;
-/** Cells are about square in Germany. */
-const CELL_WIDTH_RATIO = 1.6;
-/** Bounds the cells of one segment near the poles. */
+/** Rows are 1.1 km high. The database indexes the venues by the same rows. */
+export const ROWS_PER_DEGREE = 100;
+const COLUMNS_PER_DEGREE = 64;
+/** Bounds the cells of one piece near the poles. */
 const MIN_LATITUDE_COSINE = 0.1;
-/** Bounds the work for each venue. A walk through a city centre has a few hundred. */
-export const MAX_SEGMENTS_PER_CELL = 3000;
+/** Bounds the work for each venue. A walk through a city centre has a few dozen. */
+const MAX_PIECES_PER_CELL = 300;
 
-/** A spatial index of a route: each cell lists the segments that may lie within the corridor width. */
+/** Consecutive cells of one row, between two longitudes. */
+export interface GridStrip {
+  row: number;
+  west: number;
+  east: number;
+}
+
+/** A spatial index of a route: each cell lists the pieces that may lie within the corridor width. */
 export interface CorridorGrid {
-  /** Boxes that cover the corridor without overlapping each other. */
-  listBoxes(): BoundingBox[];
-  getNearbySegments(position: Coordinates): Segment[];
+  /** The strips cover the corridor without overlapping each other. */
+  listStrips(): GridStrip[];
+  /** Returns undefined for a position outside the corridor. */
+  projectOntoRoute(position: Coordinates): Projection | undefined;
 }
 
 /** Groups integers into runs of consecutive ones, as `[first, last]`. */
@@ -30,48 +46,71 @@ function findRuns(integers: number[]): [number, number][] {
   return runs;
 }
 
-export function createCorridorGrid(segments: Segment[], widthMeters: number): CorridorGrid {
-  const cellHeight = toDeg(Math.max(widthMeters, MIN_CELL_METERS) / earthRadius);
-  const cellWidth = cellHeight * CELL_WIDTH_RATIO;
-  const rows = new Map<number, Map<number, Segment[]>>();
+function projectOntoPieces(
+  position: Coordinates,
+  pieces: RoutePiece[],
+  maxOffMeters: number,
+): Projection | undefined {
+  const point = toVector(position);
+  // A centre is on the route, so no piece beyond the nearest centre can hold the nearest point.
+  const boundMeters = pieces.reduce(
+    (meters, { center }) => Math.min(meters, getChordMeters(point, center)),
+    maxOffMeters,
+  );
+  let nearest: Projection | undefined;
+  for (const { center, radiusMeters, segments } of pieces) {
+    if (getChordMeters(point, center) - radiusMeters <= boundMeters) {
+      nearest = projectOntoSegments(point, segments, nearest);
+    }
+  }
+  return nearest && nearest.offMeters < maxOffMeters ? nearest : undefined;
+}
 
-  function addToCell(rowIndex: number, columnIndex: number, segment: Segment): void {
-    const row = rows.get(rowIndex) ?? new Map<number, Segment[]>();
-    const cell = row.get(columnIndex) ?? [];
-    if (cell.length === 0) rows.set(rowIndex, row.set(columnIndex, cell));
-    if (cell.push(segment) > MAX_SEGMENTS_PER_CELL) {
-      throw new ApiError(
-        'BAD_REQUEST',
-        `coordinates has over ${MAX_SEGMENTS_PER_CELL} points close together`,
-      );
+export function createCorridorGrid(segments: Segment[], widthMeters: number): CorridorGrid {
+  // Half a metre includes the venues whose rounded distance equals the width.
+  const maxOffMeters = widthMeters + 0.5;
+  const rows = new Map<number, Map<number, RoutePiece[]>>();
+
+  function addToRow(piece: RoutePiece, rowIndex: number, west: number, east: number): void {
+    const row = rows.get(rowIndex) ?? new Map<number, RoutePiece[]>();
+    rows.set(rowIndex, row);
+    for (
+      let column = Math.floor(west * COLUMNS_PER_DEGREE);
+      column <= east * COLUMNS_PER_DEGREE;
+      column++
+    ) {
+      const cell = row.get(column);
+      if (!cell) row.set(column, [piece]);
+      else if (cell.push(piece) > MAX_PIECES_PER_CELL) {
+        throw new ApiError('BAD_REQUEST', 'coordinates passes one area too many times');
+      }
     }
   }
 
-  for (const segment of segments) {
-    const { lat, lng } = toCoordinates(segment.start);
-    const latMargin = toDeg((widthMeters + segment.lengthMeters + 1) / earthRadius);
+  for (const piece of groupIntoPieces(segments)) {
+    const { lat, lng } = toCoordinates(piece.center);
+    const latMargin = toDeg((maxOffMeters + piece.radiusMeters) / earthRadius);
     const lngMargin =
       latMargin / Math.max(Math.cos(toRad(Math.abs(lat) + latMargin)), MIN_LATITUDE_COSINE);
-    const lastRow = Math.floor((lat + latMargin) / cellHeight);
-    const firstColumn = Math.floor((lng - lngMargin) / cellWidth);
-    const lastColumn = Math.floor((lng + lngMargin) / cellWidth);
-    for (let row = Math.floor((lat - latMargin) / cellHeight); row <= lastRow; row++) {
-      for (let column = firstColumn; column <= lastColumn; column++)
-        addToCell(row, column, segment);
+    const lastRow = (lat + latMargin) * ROWS_PER_DEGREE;
+    for (let row = Math.floor((lat - latMargin) * ROWS_PER_DEGREE); row <= lastRow; row++) {
+      addToRow(piece, row, lng - lngMargin, lng + lngMargin);
     }
   }
 
   return {
-    listBoxes: () =>
-      [...rows].flatMap(([rowIndex, row]) =>
-        findRuns([...row.keys()]).map(([firstColumn, lastColumn]): BoundingBox => [
-          rowIndex * cellHeight,
-          (rowIndex + 1) * cellHeight,
-          firstColumn * cellWidth,
-          (lastColumn + 1) * cellWidth,
-        ]),
+    listStrips: () =>
+      [...rows].flatMap(([row, cells]) =>
+        findRuns([...cells.keys()]).map(([firstColumn, lastColumn]) => ({
+          row,
+          west: firstColumn / COLUMNS_PER_DEGREE,
+          east: (lastColumn + 1) / COLUMNS_PER_DEGREE,
+        })),
       ),
-    getNearbySegments: ({ lat, lng }) =>
-      rows.get(Math.floor(lat / cellHeight))?.get(Math.floor(lng / cellWidth)) ?? [],
+    projectOntoRoute(position) {
+      const row = rows.get(Math.floor(position.lat * ROWS_PER_DEGREE));
+      const pieces = row?.get(Math.floor(position.lng * COLUMNS_PER_DEGREE));
+      return pieces && projectOntoPieces(position, pieces, maxOffMeters);
+    },
   };
 }

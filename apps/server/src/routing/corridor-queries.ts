@@ -1,43 +1,50 @@
 import {
-  type BoundingBox,
   type Coordinates,
   getBerlinMinute,
   type MatchedDish,
   type VenueFilter,
-  type VenueSummary,
 } from '@restaurant-finder/domain';
 import { sql } from 'kysely';
 
 import { executePrepared } from '../database/prepared-statement';
 import type { Dependencies } from '../dependencies';
 import { executeFiltered } from '../listings/execute-filtered';
-import { formatBox } from '../listings/geometry';
 import { buildOpenAtMinuteFilter } from '../listings/open-minutes';
 import { buildMatchedDish, buildVenueFilter } from '../listings/venue-filter';
+import { type GridStrip, ROWS_PER_DEGREE } from './corridor-grid';
 
 export interface Candidate extends Coordinates {
   id: string;
 }
 
 export interface CorridorListing {
-  summary: VenueSummary;
+  id: string;
+  /** The JSON text of the `VenueSummary`. */
+  summary: string;
   dish: MatchedDish | null;
 }
 
-export async function listCandidates(
+export function listCandidates(
   dependencies: Dependencies,
-  boxes: BoundingBox[],
+  strips: GridStrip[],
   filter: VenueFilter,
 ): Promise<Candidate[]> {
-  // A box includes all its edges; the comparisons give a venue on a shared edge to one box only.
+  // `offset 0` keeps the lateral subquery, and so one index probe for each strip.
   return executeFiltered(
     dependencies,
     filter,
     sql<Candidate>`
       select id, lat, lng
-      from unnest(${boxes.map(formatBox)}::text[]) as boxes(box_text), cast(box_text as box) as bounds
-      join venue_listings on point(lng, lat) <@ bounds and lat < (bounds[0])[1]
-      where ${buildVenueFilter(filter, dependencies.clock.now())}`,
+      from unnest(
+        ${strips.map(({ row }) => row)}::integer[],
+        ${strips.map(({ west }) => west)}::float8[],
+        ${strips.map(({ east }) => east)}::float8[]
+      ) strips(grid_row, west, east), lateral (
+        select id, lat, lng from venue_listings
+        where floor(lat * ${sql.lit(ROWS_PER_DEGREE)})::integer = grid_row and lng between west and east
+          and ${buildVenueFilter(filter, dependencies.clock.now())}
+        offset 0
+      ) candidates`,
   );
 }
 
@@ -69,8 +76,8 @@ export async function loadListings(
     dependencies,
     filter,
     sql<CorridorListing>`
-      select summary, ${buildMatchedDish(filter, dependencies.clock.now())} as dish
+      select id, summary::text, ${buildMatchedDish(filter, dependencies.clock.now())} as dish
       from venue_listings where id = any(${venueIds}::uuid[])`,
   );
-  return new Map(rows.map((row) => [row.summary.id, row]));
+  return new Map(rows.map((row) => [row.id, row]));
 }

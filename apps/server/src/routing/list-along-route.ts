@@ -1,12 +1,22 @@
 import {
+  type Coordinates,
   type CorridorQuery,
   type CorridorVenue,
   DEFAULT_CORRIDOR_WIDTH_KM,
+  getRouteMeters,
   MAX_ROUTE_METERS,
+  type Page,
+  type Projection,
+  projectOntoSegments,
+  type Segment,
+  splitIntoSegments,
+  toCoordinates,
+  toVector,
 } from '@restaurant-finder/domain';
 import { getDistanceFromLine } from 'geolib';
 
 import { ApiError } from '../api/api-error';
+import { appendJsonFields, serializePage } from '../api/serialized-output';
 import type { Dependencies } from '../dependencies';
 import { createCorridorGrid } from './corridor-grid';
 import {
@@ -15,16 +25,6 @@ import {
   listCandidates,
   loadListings,
 } from './corridor-queries';
-import {
-  getChordLengthMeters,
-  getRouteMeters,
-  type Projection,
-  projectOntoSegments,
-  type Segment,
-  splitIntoSegments,
-  toCoordinates,
-  toVector,
-} from './route-line';
 import { selectSpreadMatches } from './select-spread-matches';
 
 /** A chord of this length deviates from its arc by 5 mm, so segments count as straight. */
@@ -33,6 +33,7 @@ const MAX_SEGMENT_METERS = 500;
 /** `alongMeters` counts from the start of the list. */
 interface Match extends Projection {
   id: string;
+  position: Coordinates;
 }
 
 async function findMatches(
@@ -48,12 +49,13 @@ async function findMatches(
   const grid = createCorridorGrid(remainingSegments, widthMeters);
 
   const matches: Match[] = [];
-  for (const candidate of await listCandidates(dependencies, grid.listBoxes(), query)) {
-    const projection = projectOntoSegments(toVector(candidate), grid.getNearbySegments(candidate));
-    if (!projection || Math.round(projection.offMeters) > widthMeters) continue;
+  for (const candidate of await listCandidates(dependencies, grid.listStrips(), query)) {
+    const projection = grid.projectOntoRoute(candidate);
+    if (!projection) continue;
     const { segment, offMeters } = projection;
     const alongMeters = projection.alongMeters - travelledMeters;
-    if (alongMeters >= 0) matches.push({ id: candidate.id, segment, alongMeters, offMeters });
+    if (alongMeters >= 0)
+      matches.push({ id: candidate.id, position: candidate, segment, alongMeters, offMeters });
   }
   return matches;
 }
@@ -72,33 +74,32 @@ async function keepOpenOnArrival(
   return matches.filter(({ id }) => openVenueIds.has(id));
 }
 
-function toCorridorVenue(
+function serializeVenue(
   { summary, dish }: CorridorListing,
-  { segment, alongMeters }: Match,
+  { position, segment, alongMeters }: Match,
   secondsPerMeter: number,
-): CorridorVenue {
-  return {
-    ...summary,
+): string {
+  return appendJsonFields(summary, {
     distanceAlongMeters: Math.round(alongMeters),
     distanceOffMeters: getDistanceFromLine(
-      summary,
+      position,
       toCoordinates(segment.start),
       toCoordinates(segment.end),
     ),
     travelSeconds: Math.round(alongMeters * secondsPerMeter),
-    ...(dish && { matchedDish: dish }),
-  };
+    matchedDish: dish ?? undefined,
+  });
 }
 
 export async function listVenuesAlongRoute(
   dependencies: Dependencies,
   query: CorridorQuery,
-): Promise<CorridorVenue[]> {
-  if (getChordLengthMeters(query.coordinates) > MAX_ROUTE_METERS) {
+): Promise<Page<CorridorVenue>> {
+  const segments = splitIntoSegments(query.coordinates, MAX_SEGMENT_METERS, MAX_ROUTE_METERS);
+  const routeMeters = getRouteMeters(segments);
+  if (routeMeters > MAX_ROUTE_METERS) {
     throw new ApiError('BAD_REQUEST', `coordinates spans over ${MAX_ROUTE_METERS} m`);
   }
-  const segments = splitIntoSegments(query.coordinates, MAX_SEGMENT_METERS);
-  const routeMeters = getRouteMeters(segments);
   const secondsPerMeter = query.durationSeconds / Math.max(routeMeters, 1);
   const progress = query.position && projectOntoSegments(toVector(query.position), segments);
   const travelledMeters = progress?.alongMeters ?? 0;
@@ -116,9 +117,10 @@ export async function listVenuesAlongRoute(
     matches.map(({ id }) => id),
     query,
   );
-  return matches.flatMap((match) => {
+  const items = matches.flatMap((match) => {
     // The venue may have been unpublished since the first query.
     const listing = listings.get(match.id);
-    return listing ? toCorridorVenue(listing, match, secondsPerMeter) : [];
+    return listing ? serializeVenue(listing, match, secondsPerMeter) : [];
   });
+  return serializePage({ items, nextCursor: null });
 }

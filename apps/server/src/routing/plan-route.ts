@@ -4,6 +4,7 @@ import {
   type Route,
   type RouteRequest,
 } from '@restaurant-finder/domain';
+import { getPathLength } from 'geolib';
 
 import { ApiError } from '../api/api-error';
 import type { Dependencies } from '../dependencies';
@@ -12,6 +13,9 @@ export async function planRoute(
   { router }: Dependencies,
   { waypoints, mode }: RouteRequest,
 ): Promise<Route> {
+  if (getPathLength(waypoints) > MAX_ROUTE_METERS) {
+    throw new ApiError('BAD_REQUEST', `waypoints spans over ${MAX_ROUTE_METERS} m`);
+  }
   const route = await router.planRoute(waypoints, mode).catch((cause: unknown) => {
     throw Object.assign(new ApiError('ROUTE_UNAVAILABLE', 'The router found no route'), { cause });
   });

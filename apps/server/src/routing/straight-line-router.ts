@@ -1,7 +1,6 @@
-import type { TravelMode } from '@restaurant-finder/domain';
+import { splitIntoSegments, toCoordinates, type TravelMode } from '@restaurant-finder/domain';
 import { getPathLength } from 'geolib';
 
-import { splitIntoSegments, toCoordinates } from './route-line';
 import type { Router } from './router';
 
 const SPEEDS_KM_PER_HOUR: Record<TravelMode, number> = { drive: 50, bike: 15, walk: 4.5 };

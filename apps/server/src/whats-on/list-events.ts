@@ -1,7 +1,8 @@
 import type { NearbyEvent, Page, WhatsOnQuery } from '@restaurant-finder/domain';
+import { sql } from 'kysely';
 
 import type { Dependencies } from '../dependencies';
-import { buildUpcomingEventFilter, EVENT_JSON } from '../venues/content-queries';
+import { EVENT_JSON } from '../venues/content-queries';
 import { listInRegion } from './list-in-region';
 
 export function listUpcomingEvents(
@@ -11,7 +12,7 @@ export function listUpcomingEvents(
   return listInRegion(dependencies, query, {
     table: 'events',
     sortColumn: 'starts_at',
-    filter: buildUpcomingEventFilter(dependencies.clock.now()),
+    filter: sql`ends_at > ${dependencies.clock.now()}`,
     item: EVENT_JSON,
   });
 }

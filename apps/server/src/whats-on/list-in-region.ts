@@ -1,4 +1,6 @@
 import {
+  type BoundingBox,
+  DEFAULT_RADIUS_KM,
   Id,
   type NearbyVenue,
   type Page,
@@ -7,6 +9,7 @@ import {
   type WhatsOnQuery,
 } from '@restaurant-finder/domain';
 import { type } from 'arktype';
+import { earthRadius, toDeg, toRad } from 'geolib';
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
 
 import { decodeCursor, PAGE_SIZE, toPage } from '../api/paging';
@@ -16,7 +19,7 @@ import { buildChordDistance, buildRegionFilter, toDistanceMeters } from '../list
 
 const TimeAndDistanceCursor = type([Timestamp, '0 <= number <= 20000000', Id]);
 
-/** Describes a list of specials or events. `filter` and `item` refer to `table` by its name. */
+/** Describes a list of specials or events. `filter` reads `starts_at` and `ends_at`. */
 export interface TimedList<Item> {
   table: 'specials' | 'events';
   sortColumn: 'starts_at' | 'ends_at';
@@ -31,6 +34,14 @@ interface TimedRow<Item> {
   chord: number;
 }
 
+function getEnclosingBounds(query: WhatsOnQuery): BoundingBox {
+  if (query.bbox) return query.bbox;
+  const { lat, lng, radiusKm = DEFAULT_RADIUS_KM } = query;
+  const latMargin = toDeg((radiusKm * 1000 + 1) / earthRadius);
+  const lngMargin = latMargin / Math.abs(Math.cos(toRad(Math.abs(lat) + latMargin)));
+  return [lat - latMargin, lat + latMargin, lng - lngMargin, lng + lngMargin];
+}
+
 /** Lists the items of published venues in the region, by time and then by distance. */
 export async function listInRegion<Item extends { id: string }>(
   dependencies: Dependencies,
@@ -39,19 +50,21 @@ export async function listInRegion<Item extends { id: string }>(
 ): Promise<Page<Item & { venue: NearbyVenue }>> {
   const cursor = decodeCursor(query.cursor, TimeAndDistanceCursor);
   const table = sql.table(list.table);
-  const time = sql.ref(`${list.table}.${list.sortColumn}`);
+  const time = sql.ref(list.sortColumn);
+  const [south, north, west, east] = getEnclosingBounds(query);
   const chord = buildChordDistance(query);
 
-  // The inner query sorts keys only; the outer one reads the content of one page.
+  // The inner query reads only an index. Its alias lets the listings' region filter apply.
   const rows = await executePrepared(
     dependencies,
     sql<TimedRow<Item>>`
       select ${list.item} as item, summary, time, chord
       from (
-        select ${table}.id, ${time} as time, ${chord} as chord
-        from venue_listings join ${table} on venue_id = venue_listings.id
-        where ${buildRegionFilter(query)} and ${list.filter}
-          ${cursor ? sql`and (${time}, ${chord}, ${table}.id) > (${sql.join(cursor)})` : sql``}
+        select id, ${time} as time, ${chord} as chord
+        from whats_on_entries venue_listings
+        where source_table = ${list.table} and ${list.filter} and ${buildRegionFilter(query)}
+          and lat between ${south} and ${north} and lng between ${west} and ${east}
+          ${cursor ? sql`and (${time}, ${chord}, id) > (${sql.join(cursor)})` : sql``}
         order by time, chord, id
         limit ${sql.lit(PAGE_SIZE + 1)}
       ) page

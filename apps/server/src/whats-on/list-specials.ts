@@ -20,7 +20,7 @@ export function listActiveSpecials(
   return listInRegion(dependencies, query, {
     table: 'specials',
     sortColumn: 'ends_at',
-    filter: sql`not is_hidden and starts_at <= ${now} and ends_at > ${now}`,
+    filter: sql`starts_at <= ${now} and ends_at > ${now}`,
     item: SPECIAL_JSON,
   });
 }
@@ -34,7 +34,7 @@ export function listLaterSpecials(
   return listInRegion(dependencies, query, {
     table: 'specials',
     sortColumn: 'starts_at',
-    filter: sql`not is_hidden and starts_at > ${now} and starts_at < ${midnight}`,
+    filter: sql`starts_at > ${now} and starts_at < ${midnight}`,
     item: SPECIAL_JSON,
   });
 }

@@ -6,7 +6,7 @@ import { setUpServer } from '../set-up-server';
 import { getPositionAt, HEIDELBERG } from '../support';
 
 const router = createFakeRouter();
-const server = await setUpServer({ dependencies: { router } });
+const server = await setUpServer({ dependencies: { router }, log: { level: 'silent' } });
 
 beforeEach(() => {
   router.isFailing = false;
@@ -61,5 +61,5 @@ test('refuses a route of over 5,000 km', async () => {
     mode: 'drive',
   });
 
-  await expect(route).rejects.toMatchObject({ code: 'ROUTE_UNAVAILABLE' });
+  await expect(route).rejects.toMatchObject({ code: 'BAD_REQUEST' });
 });

@@ -42,6 +42,18 @@ test('lists an event until it ends', async () => {
   expect(await listTitles()).toEqual(['Running']);
 });
 
+test.each([
+  ['22:59', ['Weinprobe']],
+  ['23:00', []],
+])('at %s, an event from 20:00 without an end gives %j', async (time, expectedTitles) => {
+  const venue = await createVenue(server);
+  await createEvent(server, venue.id, { startsAt: new Date('2027-01-14T20:00+01:00') });
+
+  server.clock.set(`2027-01-14T${time}+01:00`);
+
+  expect(await listTitles()).toEqual(expectedTitles);
+});
+
 test('covers the whole town with a bounding box', async () => {
   const suburbVenue = await createVenue(server, getPositionAt(8000));
   const distantVenue = await createVenue(server, getPositionAt(20_000));

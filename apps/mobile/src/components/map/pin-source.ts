@@ -1,6 +1,6 @@
 import { getDistanceMeters, type MapPin, type VenueSummary } from '@restaurant-finder/domain';
 import type { MapLayer, MapSource } from '@/adapters/map-view';
-import { getPrimaryArea } from '@/theme/area-appearance';
+import { areaAppearances, getPrimaryArea } from '@/theme/area-appearance';
 import { createFeatureCollection, createPointFeature } from './geojson';
 
 /** Scales of the 144 px images, which give discs of about 32 and 46 pt. */
@@ -17,12 +17,26 @@ function createPinLayer(id: string, isSelected: boolean): MapLayer {
     layout: {
       'icon-image': ['concat', 'pin-', ['get', 'area']],
       'icon-size': isSelected ? SELECTED_PIN_SCALE : PIN_SCALE,
-      'icon-allow-overlap': true,
+      'icon-allow-overlap': isSelected,
+      'icon-padding': 0,
     },
   };
 }
 
-const PIN_LAYERS = [createPinLayer('pins', false), createPinLayer('selected-pin', true)];
+/** Where pins would overlap, MapLibre draws only one; the dots keep the others visible. */
+const DOT_LAYER: MapLayer = {
+  id: 'pin-dots',
+  type: 'circle',
+  source: 'pins',
+  paint: {
+    'circle-radius': 4,
+    'circle-color': ['get', 'color'],
+    'circle-stroke-width': 1.5,
+    'circle-stroke-color': '#FFFFFF',
+  },
+};
+
+const PIN_LAYERS = [DOT_LAYER, createPinLayer('pins', false), createPinLayer('selected-pin', true)];
 
 export function toMapPin(venue: VenueSummary): MapPin {
   const { id, name, lat, lng } = venue;
@@ -40,6 +54,7 @@ export function createPinSource(
       id: pin.id,
       name: pin.name,
       area: pin.area,
+      color: areaAppearances[pin.area].color,
       isSelected: pin.id === selectedId,
     }),
   );

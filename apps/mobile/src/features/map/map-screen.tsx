@@ -4,7 +4,7 @@ import { GERMANY_CAMERA } from '@/components/map/map-camera';
 import { useSearchOrigin } from '@/state/use-location';
 import { VenueMap } from './venue-map';
 
-const INITIAL_ZOOM = 13.5;
+const INITIAL_ZOOM = 14;
 
 export function MapScreen(): ReactElement {
   const origin = useSearchOrigin();

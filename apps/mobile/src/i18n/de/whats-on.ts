@@ -6,7 +6,6 @@ export const whatsOn = {
   untilTomorrow: 'Bis morgen {{time}}',
   untilDay: 'Bis {{day}}',
   free: 'Eintritt frei',
-  widen: 'Im Umkreis von {{radius}} suchen',
   seeLater: 'Später heute ansehen',
   empty: {
     now: {

@@ -8,7 +8,6 @@ export const whatsOn: typeof german = {
   untilTomorrow: 'Until {{time}} tomorrow',
   untilDay: 'Until {{day}}',
   free: 'Free entry',
-  widen: 'Search within {{radius}}',
   seeLater: 'See later today',
   empty: {
     now: {

@@ -1,9 +1,17 @@
 import { createFakeRouter, type FakeRouter } from '../../../../../dev/fakes/fake-router';
 import * as serverSupport from '../../../../server/test/support';
 
+/** Logs the server's errors, except the failure that a test asked the router for. */
+const log = {
+  level: 'error',
+  stream: {
+    write: (line: string) => line.includes('ROUTE_UNAVAILABLE') || process.stderr.write(line),
+  },
+};
+
 export async function startBackend() {
   const router = createFakeRouter();
-  return Object.assign(await serverSupport.startTestServer({ dependencies: { router } }), {
+  return Object.assign(await serverSupport.startTestServer({ dependencies: { router }, log }), {
     router,
   });
 }

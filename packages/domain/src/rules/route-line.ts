@@ -1,5 +1,6 @@
-import type { Coordinates } from '@restaurant-finder/domain';
 import { earthRadius, toDeg, toRad } from 'geolib';
+
+import type { Coordinates } from '../schemas/primitives';
 
 /** Metres from the Earth's centre. Unlike degrees, these axes are not distorted by latitude. */
 export interface Vector {
@@ -35,8 +36,11 @@ export function toCoordinates({ x, y, z }: Vector): Coordinates {
   return { lat: toDeg(Math.atan2(z, Math.sqrt(x * x + y * y))), lng: toDeg(Math.atan2(y, x)) };
 }
 
-function getChordMeters(from: Vector, to: Vector): number {
-  return Math.sqrt((to.x - from.x) ** 2 + (to.y - from.y) ** 2 + (to.z - from.z) ** 2);
+export function getChordMeters(from: Vector, to: Vector): number {
+  const x = to.x - from.x;
+  const y = to.y - from.y;
+  const z = to.z - from.z;
+  return Math.sqrt(x * x + y * y + z * z);
 }
 
 /** Returns the point of the surface that is halfway along the great circle. */
@@ -49,14 +53,23 @@ export function getRouteMeters(segments: Segment[]): number {
   return lastSegment ? lastSegment.startMeters + lastSegment.lengthMeters : 0;
 }
 
-/** Returns the route's segments, with long ones bisected along their great circle. */
-export function splitIntoSegments(coordinates: Coordinates[], maxLengthMeters: number): Segment[] {
+/**
+ * Returns the route's segments, with long ones bisected along their great circle. It stops after
+ * `maxRouteMeters`, which bounds the work for any input.
+ */
+export function splitIntoSegments(
+  coordinates: Coordinates[],
+  maxLengthMeters: number,
+  maxRouteMeters = Infinity,
+): Segment[] {
   const segments: Segment[] = [];
 
   function appendSegment(start: Vector, end: Vector): void {
+    const startMeters = getRouteMeters(segments);
+    if (startMeters > maxRouteMeters) return;
     const lengthMeters = getChordMeters(start, end);
     if (lengthMeters <= maxLengthMeters) {
-      segments.push({ start, end, startMeters: getRouteMeters(segments), lengthMeters });
+      segments.push({ start, end, startMeters, lengthMeters });
       return;
     }
     const midpoint = getMidpoint(start, end);
@@ -72,28 +85,31 @@ export function splitIntoSegments(coordinates: Coordinates[], maxLengthMeters: n
   return segments;
 }
 
-/** A lower bound of the route's length, computed without splitting it. */
-export function getChordLengthMeters(coordinates: Coordinates[]): number {
-  return getRouteMeters(splitIntoSegments(coordinates, Infinity));
+function getFootFraction(point: Vector, { start, end, lengthMeters }: Segment): number {
+  if (lengthMeters === 0) return 0;
+  const dotProduct =
+    (point.x - start.x) * (end.x - start.x) +
+    (point.y - start.y) * (end.y - start.y) +
+    (point.z - start.z) * (end.z - start.z);
+  return Math.min(Math.max(dotProduct / (lengthMeters * lengthMeters), 0), 1);
 }
 
-/** Returns the nearest point of `segments`; of equally near ones, the first. */
-export function projectOntoSegments(point: Vector, segments: Segment[]): Projection | undefined {
-  let nearest: Projection | undefined;
+/** Returns the nearest point of `segments` if it is nearer than `nearest`, and else `nearest`. */
+export function projectOntoSegments(
+  point: Vector,
+  segments: Segment[],
+  nearest?: Projection,
+): Projection | undefined {
   for (const segment of segments) {
     const { start, end, startMeters, lengthMeters } = segment;
-    const dotProduct =
-      (point.x - start.x) * (end.x - start.x) +
-      (point.y - start.y) * (end.y - start.y) +
-      (point.z - start.z) * (end.z - start.z);
-    const footMeters = lengthMeters === 0 ? 0 : dotProduct / lengthMeters;
-    const clampedMeters = Math.min(Math.max(footMeters, 0), lengthMeters);
-    // The law of cosines in the triangle of `point`, `start` and the nearest point.
-    const squaredOffMeters =
-      getChordMeters(start, point) ** 2 + clampedMeters * (clampedMeters - 2 * footMeters);
-    const offMeters = Math.sqrt(Math.max(squaredOffMeters, 0));
+    const fraction = getFootFraction(point, segment);
+    const offMeters = getChordMeters(point, {
+      x: start.x + fraction * (end.x - start.x),
+      y: start.y + fraction * (end.y - start.y),
+      z: start.z + fraction * (end.z - start.z),
+    });
     if (!nearest || offMeters < nearest.offMeters) {
-      nearest = { segment, alongMeters: startMeters + clampedMeters, offMeters };
+      nearest = { segment, alongMeters: startMeters + fraction * lengthMeters, offMeters };
     }
   }
   return nearest;

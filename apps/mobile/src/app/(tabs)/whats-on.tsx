@@ -1,0 +1,1 @@
+export { WhatsOnScreen as default } from '@/features/whats-on/whats-on-screen';

@@ -1,0 +1,79 @@
+import { useState, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { OfflineBanner } from '@/components/offline-banner';
+import { NavigationBanner } from './navigation-banner';
+import { RouteMap } from './route-map';
+import { RouteResults } from './route-results';
+import { RouteSheet } from './route-sheet';
+import { useRoutePlanner } from './use-route-planner';
+import { WaypointPanel } from './waypoint-panel';
+import { WaypointPicker } from './waypoint-picker';
+import { applyWaypointEdit, type Waypoint, type WaypointEdit } from './waypoints';
+
+const COLLAPSED_SHEET_HEIGHT = 96;
+const HALF_SHEET_RATIO = 0.48;
+
+export function RouteScreen(): ReactElement {
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const planner = useRoutePlanner();
+  const [panelHeight, setPanelHeight] = useState(0);
+  const [selectedId, setSelectedId] = useState<string>();
+  const [isSheetCollapsed, setIsSheetCollapsed] = useState(false);
+  const collapsedHeight = COLLAPSED_SHEET_HEIGHT + insets.bottom;
+  const halfHeight = Math.round(height * HALF_SHEET_RATIO);
+  const { settings, waypointEdit, setWaypointEdit } = planner;
+  const { waypoints } = settings;
+
+  function selectWaypoint(edit: WaypointEdit, waypoint: Waypoint): void {
+    setWaypointEdit(null);
+    planner.updateSettings({ waypoints: applyWaypointEdit(waypoints, edit, waypoint) });
+  }
+
+  return (
+    <View style={{ flex: 1 }}>
+      <RouteMap
+        planner={planner}
+        topInset={panelHeight}
+        bottomInset={isSheetCollapsed ? collapsedHeight : halfHeight}
+        selectedId={selectedId}
+        onSelect={setSelectedId}
+      />
+      <View
+        onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}
+        style={{ paddingTop: insets.top, pointerEvents: 'box-none' }}
+      >
+        <OfflineBanner />
+        {planner.navigation.progress ? (
+          <NavigationBanner destination={waypoints.at(-1)} />
+        ) : (
+          <WaypointPanel
+            waypoints={waypoints}
+            onEdit={setWaypointEdit}
+            onChange={(nextWaypoints) => planner.updateSettings({ waypoints: nextWaypoints })}
+          />
+        )}
+      </View>
+      <RouteSheet
+        collapsedHeight={collapsedHeight}
+        halfHeight={halfHeight}
+        revealKey={selectedId}
+        onCollapsedChange={setIsSheetCollapsed}
+      >
+        <RouteResults
+          planner={planner}
+          selectedId={selectedId}
+          onShowAll={() => setSelectedId(undefined)}
+        />
+      </RouteSheet>
+      {waypointEdit && (
+        <WaypointPicker
+          role={waypointEdit.role}
+          onSelect={(waypoint) => selectWaypoint(waypointEdit, waypoint)}
+          onClose={() => setWaypointEdit(null)}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+export const SEGMENTS = ['now', 'later', 'events'] as const;
+
+export type Segment = (typeof SEGMENTS)[number];
