@@ -8,6 +8,25 @@ type Step = (context: ScenarioContext) => Promise<unknown>;
 
 const PUBLISHED_VENUE = 'Zur Alten Kelter';
 const DRAFT_VENUE = 'Milchschaum';
+const EDITOR_PAGES = [
+  'profile',
+  'photos',
+  'hours',
+  'offers',
+  'offer',
+  'menu',
+  'dish',
+  'menu-order',
+  'menu-import',
+  'specials',
+  'special',
+  'weekly-special',
+  'events',
+  'event',
+  'booking-types',
+  'instant-confirmation',
+  'blocked-dates',
+];
 const FAULTY_MENU = [
   'Kategorie;Gericht;Größe;Preis;Allergene',
   'Suppen;Tomatensuppe;;5,90;Sellerie',
@@ -151,7 +170,7 @@ export const scenarios: Scenario[] = [
       ({ page, texts }) => page.getByLabel(texts.operator.profile.phone).scrollIntoViewIfNeeded(),
     ),
   },
-  ...addNetworkStates(definePage('profile')),
+  definePage('profile'),
   { ...definePage('profile'), state: 'end', interact: scrollToEnd },
   {
     ...definePage('profile'),
@@ -250,4 +269,6 @@ export const scenarios: Scenario[] = [
   definePage('instant-confirmation', 'Kurpfälzer Stuben'),
   { ...definePage('instant-confirmation'), state: 'off' },
   { ...definePage('blocked-dates'), interact: tapButton(() => / 23\.? Jan/) },
+
+  ...EDITOR_PAGES.flatMap((page) => addNetworkStates(definePage(page)).slice(1)),
 ];

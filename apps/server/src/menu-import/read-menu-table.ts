@@ -6,6 +6,9 @@ import { findColumn, type MenuColumn } from './menu-vocabulary';
 const DELIMITERS = ['\t', ';', ',', '|'];
 /** Rows above the header, such as a title, are skipped up to this count. */
 const MAX_HEADER_ROW = 50;
+const MAX_COLUMN_COUNT = 100;
+/** Exceeds the rows of the longest menu, in which every item has all variants. */
+const MAX_ROW_COUNT = 20_000;
 
 export interface MenuRow {
   rowNumber: number;
@@ -19,7 +22,7 @@ export interface MenuTable {
 }
 
 function isHeaderRow(cells: string[]): boolean {
-  const columns = cells.map(findColumn);
+  const columns = cells.slice(0, MAX_COLUMN_COUNT).map(findColumn);
   return columns.includes('name') && columns.includes('price');
 }
 
@@ -48,9 +51,10 @@ export function readMenuTable(text: string): MenuTable {
   if (!delimiter) return rejectTable('header_missing');
 
   const { data, errors: quoteErrors } = Papa.parse<string[]>(unixText, { delimiter });
+  if (data.length > MAX_ROW_COUNT) return rejectTable('too_many_items');
   const records = data.map((cells) => cells.map(normalizeCell));
   const headerIndex = records.findIndex(isHeaderRow);
-  const headers = records[headerIndex] ?? [];
+  const headers = records[headerIndex]?.slice(0, MAX_COLUMN_COUNT) ?? [];
   const columns = headers.map(findColumn);
   const repeatedIndex = columns.findIndex(
     (column, index) => column && columns.indexOf(column) < index,

@@ -17,16 +17,19 @@ const CACHE_SECONDS = 365 * 24 * 60 * 60;
 const DownloadParameters = type({ id: Id, size: "'full' | 'thumbnail'" });
 const UploadParameters = type({ venueId: Id, usage: PhotoUsage });
 
-async function readUploadedFile(request: FastifyRequest): Promise<Buffer> {
-  try {
-    const file = await request.file();
-    if (file) return await file.toBuffer();
-  } catch (error) {
-    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
-      throw new ApiError('PHOTO_TOO_LARGE', `file is larger than ${MAX_PHOTO_BYTES} bytes`);
-    }
-  }
+function rejectBody(): never {
   throw new ApiError('BAD_REQUEST', 'The body must be multipart/form-data with one file');
+}
+
+async function readUploadedFile(request: FastifyRequest): Promise<Buffer> {
+  // The plugin's own size error is missed when the limit falls on the end of a chunk.
+  const part =
+    (await request.file({ throwFileSizeLimit: false }).catch(rejectBody)) ?? rejectBody();
+  const bytes = await part.toBuffer().catch(rejectBody);
+  if (part.file.truncated) {
+    throw new ApiError('PHOTO_TOO_LARGE', `file is larger than ${MAX_PHOTO_BYTES} bytes`);
+  }
+  return bytes;
 }
 
 /** Photos are binary, so these two routes are not part of the JSON contract. */

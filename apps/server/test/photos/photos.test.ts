@@ -87,6 +87,7 @@ test.each([
     async () => (await createImage(800, 600).png().toBuffer()).subarray(0, 500),
   ],
   ['a file over 10 MB', 'PHOTO_TOO_LARGE', async () => Buffer.alloc(MAX_PHOTO_BYTES + 1)],
+  ['a file of 30 MB', 'PHOTO_TOO_LARGE', async () => Buffer.alloc(3 * MAX_PHOTO_BYTES)],
   [
     'an image over 50 megapixels',
     'PHOTO_TOO_LARGE',

@@ -2,6 +2,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '@/adapters/context';
+import { ErrorNotice } from '@/components/error-notice';
 import { ListGroup, ListRow } from '@/components/list-group';
 import { useIsOffline } from '@/state/use-connection';
 
@@ -11,6 +12,7 @@ interface DeleteRowProps {
   name: string;
   message?: string;
   isBusy?: boolean;
+  error?: Error | null;
   onDelete: () => void;
 }
 
@@ -32,6 +34,7 @@ export function DeleteRow({
   name,
   message,
   isBusy,
+  error = null,
   onDelete,
 }: DeleteRowProps): ReactElement {
   const { t } = useTranslation();
@@ -43,15 +46,18 @@ export function DeleteRow({
   }
 
   return (
-    <ListGroup>
-      <ListRow
-        icon={Trash2}
-        label={label}
-        trailingIcon={null}
-        isDestructive
-        isDisabled={isOffline || isBusy}
-        onPress={handlePress}
-      />
-    </ListGroup>
+    <>
+      <ErrorNotice error={error} />
+      <ListGroup>
+        <ListRow
+          icon={Trash2}
+          label={label}
+          trailingIcon={null}
+          isDestructive
+          isDisabled={isOffline || isBusy}
+          onPress={handlePress}
+        />
+      </ListGroup>
+    </>
   );
 }

@@ -3,7 +3,6 @@ import {
   findEventPeriodIssue,
   isSkippedTime,
   MAX_DESCRIPTION_LENGTH,
-  MAX_TITLE_LENGTH,
   toBerlinInstant,
   type ManagedEvent,
   type ManagedVenue,
@@ -12,7 +11,6 @@ import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDeleteEvent, useUpsertEvent } from '@/api/management';
-import { ErrorNotice } from '@/components/error-notice';
 import { FormBody } from '@/components/form-body';
 import { FormTextField } from '@/components/form-text-field';
 import { useLocale } from '@/i18n/use-locale';
@@ -22,6 +20,7 @@ import { EntryEditorScreen } from '../editor/editor-screen';
 import { HiddenNotice } from '../editor/hidden-content';
 import { PriceField } from '../editor/price-field';
 import { SaveFooter } from '../editor/save-footer';
+import { TitleField } from '../editor/title-field';
 import { useFinishEditing } from '../editor/use-finish-editing';
 import { EventPeriodFields } from './event-period-fields';
 import { EventPhotoField } from './event-photo-field';
@@ -82,13 +81,10 @@ function EventForm({ venue, event }: { venue: ManagedVenue; event?: ManagedEvent
         pendingUri={pendingUri}
         onChangePendingUri={setPendingUri}
       />
-      <FormTextField
+      <TitleField
         control={control}
         name="title"
-        label={t('operator.fields.title')}
         placeholder={t('operator.events.titlePlaceholder')}
-        invalidMessage={t('operator.fields.titleRequired')}
-        maxLength={MAX_TITLE_LENGTH}
       />
       <FormTextField
         control={control}
@@ -104,6 +100,7 @@ function EventForm({ venue, event }: { venue: ManagedVenue; event?: ManagedEvent
           label={t('operator.events.delete')}
           name={event.title}
           isBusy={deleteEvent.isPending}
+          error={deleteEvent.error}
           onDelete={() =>
             deleteEvent.mutate(
               { venueId: venue.id, id: event.id },
@@ -112,7 +109,6 @@ function EventForm({ venue, event }: { venue: ManagedVenue; event?: ManagedEvent
           }
         />
       )}
-      <ErrorNotice error={deleteEvent.error} />
     </FormBody>
   );
 }

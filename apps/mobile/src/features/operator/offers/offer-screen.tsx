@@ -2,7 +2,6 @@ import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import {
   defineText,
   MAX_LABEL_LENGTH,
-  MAX_TITLE_LENGTH,
   OfferInput,
   type ManagedOffer,
   type ManagedVenue,
@@ -19,6 +18,7 @@ import { EntryEditorScreen } from '../editor/editor-screen';
 import { upsertItem } from '../editor/list-edits';
 import { PriceField, PriceText, toPriceText } from '../editor/price-field';
 import { SaveFooter } from '../editor/save-footer';
+import { TitleField } from '../editor/title-field';
 import { ToggleRow } from '../editor/toggle';
 import { useFinishEditing } from '../editor/use-finish-editing';
 
@@ -55,13 +55,10 @@ function OfferForm({ venue, offer }: { venue: ManagedVenue; offer?: ManagedOffer
 
   return (
     <FormBody footer={<SaveFooter mutation={replaceOffers} onSave={submit} />}>
-      <FormTextField
+      <TitleField
         control={control}
         name="title"
-        label={t('operator.fields.title')}
         placeholder={t('operator.offers.titlePlaceholder')}
-        invalidMessage={t('operator.fields.titleRequired')}
-        maxLength={MAX_TITLE_LENGTH}
       />
       <PriceField control={control} name="priceCents" />
       <FormTextField

@@ -1,15 +1,10 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import {
   addDays,
-  addMinutes,
   findSpecialPeriodIssue,
-  getBerlinDateTime,
   isSkippedTime,
   MAX_DETAILS_LENGTH,
-  MAX_TITLE_LENGTH,
-  SpecialInput,
   toBerlinInstant,
-  type Locale,
   type ManagedSpecial,
   type ManagedVenue,
 } from '@restaurant-finder/domain';
@@ -17,7 +12,6 @@ import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDeleteSpecial, useUpsertSpecial } from '@/api/management';
-import { ErrorNotice } from '@/components/error-notice';
 import { FieldError } from '@/components/field-error';
 import { FormBody } from '@/components/form-body';
 import { FormTextField } from '@/components/form-text-field';
@@ -28,37 +22,11 @@ import { DeleteRow } from '../editor/delete-row';
 import { EntryEditorScreen } from '../editor/editor-screen';
 import { HiddenNotice } from '../editor/hidden-content';
 import { DateRow, HourRow, TimeRow } from '../editor/picker-rows';
-import { OptionalPriceText, PriceField, toPriceText } from '../editor/price-field';
+import { PriceField } from '../editor/price-field';
 import { SaveFooter } from '../editor/save-footer';
+import { TitleField } from '../editor/title-field';
 import { useFinishEditing } from '../editor/use-finish-editing';
-
-const DEFAULT_DURATION_MINUTES = 120;
-
-const SpecialValues = SpecialInput.pick('title', 'details').merge({
-  priceCents: OptionalPriceText,
-  date: 'string',
-  startTime: 'string',
-  endTime: 'string',
-});
-
-/** A new special starts at the next full hour. */
-function toSpecialValues(
-  special: ManagedSpecial | undefined,
-  now: Date,
-  locale: Locale,
-): typeof SpecialValues.inferIn {
-  const nextHour = addMinutes(now, 60 - now.getUTCMinutes());
-  const start = getBerlinDateTime(special?.startsAt ?? nextHour);
-  return {
-    title: special?.title ?? '',
-    details: special?.details ?? '',
-    priceCents: toPriceText(special?.priceCents, locale),
-    date: start.date,
-    startTime: start.time,
-    endTime: getBerlinDateTime(special?.endsAt ?? addMinutes(nextHour, DEFAULT_DURATION_MINUTES))
-      .time,
-  };
-}
+import { SpecialValues, toSpecialValues } from './special-values';
 
 function SpecialForm({
   venue,
@@ -117,13 +85,10 @@ function SpecialForm({
       }
     >
       <HiddenNotice hiddenReason={special?.hiddenReason} />
-      <FormTextField
+      <TitleField
         control={control}
         name="title"
-        label={t('operator.fields.title')}
         placeholder={t('operator.specials.titlePlaceholder')}
-        invalidMessage={t('operator.fields.titleRequired')}
-        maxLength={MAX_TITLE_LENGTH}
       />
       <FormTextField
         control={control}
@@ -152,6 +117,7 @@ function SpecialForm({
           label={t('operator.specials.delete')}
           name={special.title}
           isBusy={deleteSpecial.isPending}
+          error={deleteSpecial.error}
           onDelete={() =>
             deleteSpecial.mutate(
               { venueId: venue.id, id: special.id },
@@ -160,7 +126,6 @@ function SpecialForm({
           }
         />
       )}
-      <ErrorNotice error={deleteSpecial.error} />
     </FormBody>
   );
 }

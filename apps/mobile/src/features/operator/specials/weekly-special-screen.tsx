@@ -29,6 +29,7 @@ import { MissingEntryState, Snapshot } from '../editor/editor-screen';
 import { HourRow, TimeRow } from '../editor/picker-rows';
 import { OptionalPriceText, PriceField, toPriceText } from '../editor/price-field';
 import { SaveFooter } from '../editor/save-footer';
+import { TitleField } from '../editor/title-field';
 import { useFinishEditing } from '../editor/use-finish-editing';
 import { useVenueParameters } from '../editor/venue-routes';
 import { FormSkeleton, OperatorScreen } from '../editor/venue-screen';
@@ -90,13 +91,7 @@ function WeeklySpecialForm({
 
   return (
     <FormBody footer={<SaveFooter mutation={saveSpecial} onSave={submit} />}>
-      <FormTextField
-        control={control}
-        name="title"
-        label={t('operator.fields.title')}
-        invalidMessage={t('operator.fields.titleRequired')}
-        maxLength={MAX_TITLE_LENGTH}
-      />
+      <TitleField control={control} name="title" />
       <Column gap="md">
         <HourRow
           label={t('operator.fields.start')}

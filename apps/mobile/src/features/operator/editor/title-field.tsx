@@ -1,0 +1,25 @@
+import { MAX_TITLE_LENGTH } from '@restaurant-finder/domain';
+import type { ReactElement } from 'react';
+import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormTextField } from '@/components/form-text-field';
+
+interface TitleFieldProps<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, string>;
+  placeholder?: string;
+}
+
+export function TitleField<Values extends FieldValues, Output>(
+  props: TitleFieldProps<Values, Output>,
+): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <FormTextField
+      {...props}
+      label={t('operator.fields.title')}
+      invalidMessage={t('operator.fields.titleRequired')}
+      maxLength={MAX_TITLE_LENGTH}
+    />
+  );
+}
