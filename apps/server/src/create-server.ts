@@ -58,7 +58,13 @@ export async function createServer(
     timeWindow: '1 minute',
     keyGenerator: getClientAddress,
   });
-  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    // For a page of a list, setting up a stream costs more than compressing it.
+    syncThreshold: 64 * 1024,
+    zlibOptions: { level: 3 },
+  });
 
   await registerSocketRoute(app, dependencies);
   registerSystemRoutes(app, dependencies);
