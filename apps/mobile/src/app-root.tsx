@@ -1,6 +1,9 @@
-import { ExpoRoot } from 'expo-router';
+import { ExpoRoot, SplashScreen } from 'expo-router';
 import type { ReactElement } from 'react';
 import { AppProviders, type AppProps } from './app-providers';
+
+// The root layout hides it, once the saved state and the fonts are loaded.
+void SplashScreen.preventAutoHideAsync();
 
 const routes = require.context('./app');
 

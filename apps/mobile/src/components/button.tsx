@@ -55,7 +55,13 @@ export function Button({
       ]}
     >
       {icon && !isBusy && <Icon icon={icon} size={18} color={foreground} />}
-      <Text variant="button" color={foreground} isCentered style={isBusy && styles.hidden}>
+      <Text
+        maxFontSizeMultiplier={isFlexible ? 1.4 : 2}
+        variant="button"
+        color={foreground}
+        isCentered
+        style={isBusy && styles.hidden}
+      >
         {label}
       </Text>
       {isBusy && <ActivityIndicator color={colors[foreground]} style={StyleSheet.absoluteFill} />}

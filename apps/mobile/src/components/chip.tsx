@@ -80,7 +80,11 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.background,
   },
-  floating: { borderColor: colors.background, boxShadow: floatingShadow },
+  floating: {
+    borderColor: colors.raised,
+    backgroundColor: colors.raised,
+    boxShadow: floatingShadow,
+  },
   selected: { backgroundColor: colors.text, borderColor: colors.text },
   bar: { flexGrow: 0, flexShrink: 0 },
   barContent: { paddingHorizontal: spacing.screen, paddingVertical: spacing.xs, gap: spacing.sm },

@@ -61,6 +61,6 @@ const useStyles = createStyles((colors) => ({
   plain: {},
   surface: { backgroundColor: colors.surface },
   outlined: { borderWidth: 1, borderColor: colors.border },
-  floating: { backgroundColor: colors.background, boxShadow: floatingShadow },
+  floating: { backgroundColor: colors.raised, boxShadow: floatingShadow },
   badge: { position: 'absolute', top: 0, right: 0 },
 }));

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { isLargeText } from '@/theme/large-text';
 import { radius, spacing } from '@/theme/tokens';
 import { createStyles } from '@/theme/use-theme';
 import { CountBadge } from './count-badge';
@@ -55,6 +56,17 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const styles = useStyles();
   const color = isDestructive ? 'danger' : 'text';
+  const isStacked = isLargeText();
+  const valueText = value !== undefined && (
+    <Text
+      variant="secondary"
+      color="textSecondary"
+      numberOfLines={1}
+      style={!isStacked && styles.value}
+    >
+      {value}
+    </Text>
+  );
   return (
     <Touchable
       role={isChecked === undefined ? 'button' : 'radio'}
@@ -71,12 +83,9 @@ export function ListRow({
             {description}
           </Text>
         )}
+        {isStacked && valueText}
       </Column>
-      {value !== undefined && (
-        <Text variant="secondary" color="textSecondary" numberOfLines={1} style={styles.value}>
-          {value}
-        </Text>
-      )}
+      {!isStacked && valueText}
       <CountBadge count={badgeCount} />
       {trailingIcon && (
         <Icon icon={trailingIcon} size={18} color={isChecked ? 'accent' : 'textSecondary'} />

@@ -34,7 +34,7 @@ export function SegmentedControl<Value extends string>({
               variant="secondaryStrong"
               color={isSelected ? 'text' : 'textSecondary'}
               isCentered
-              maxFontSizeMultiplier={1.5}
+              maxFontSizeMultiplier={1.4}
             >
               {option.label}
             </Text>

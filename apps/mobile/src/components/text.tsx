@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import type { ColorName } from '@/theme/colors';
+import { isLargeText } from '@/theme/large-text';
 import { typography, type TextVariant } from '@/theme/typography';
 import { useColors } from '@/theme/use-theme';
 
@@ -17,13 +18,17 @@ export function Text({
   color = 'text',
   isCentered,
   isTabular,
+  numberOfLines,
   style,
   ...props
 }: TextProps): ReactElement {
   const colors = useColors();
+  // Text without a size cap of its own gets more lines, so that large sizes truncate no more.
+  const lineFactor = isLargeText() && props.maxFontSizeMultiplier === undefined ? 2 : 1;
   return (
     <NativeText
       maxFontSizeMultiplier={2}
+      numberOfLines={numberOfLines && numberOfLines * lineFactor}
       style={[
         typography[variant],
         { color: colors[color], flexShrink: 1 },

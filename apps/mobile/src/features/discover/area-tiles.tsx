@@ -8,6 +8,7 @@ import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { areaAppearances } from '@/theme/area-appearance';
 import { applyOpacity } from '@/theme/colors';
+import { isLargeText } from '@/theme/large-text';
 import { radius, spacing } from '@/theme/tokens';
 import { useScheme } from '@/theme/use-theme';
 
@@ -47,7 +48,9 @@ export function AreaTiles({ onSelect }: { onSelect: (area: Area) => void }): Rea
               >
                 <Illustration name={areaAppearances[area].illustration} size={42} />
               </View>
-              <Text variant="label">{t(`areas.${area}`)}</Text>
+              <Text variant="label" style={isLargeText() && styles.largeLabel}>
+                {t(`areas.${area}`)}
+              </Text>
             </Touchable>
           ))}
         </Column>
@@ -59,6 +62,7 @@ export function AreaTiles({ onSelect }: { onSelect: (area: Area) => void }): Rea
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.screen - LABEL_PADDING, gap: 2 },
   tile: { alignItems: 'center', gap: 5 },
+  largeLabel: { marginHorizontal: LABEL_PADDING },
   picture: {
     width: 64,
     height: 60,

@@ -1,6 +1,6 @@
-import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { DarkTheme, DefaultTheme, SplashScreen, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useColors, useScheme } from '@/theme/use-theme';
 import { BackgroundSync } from './background-sync';
 
@@ -21,6 +21,9 @@ export function RootLayout(): ReactElement {
     primary: accent,
     border,
   };
+
+  useEffect(() => void SplashScreen.hideAsync(), []);
+
   return (
     <ThemeProvider value={{ ...baseTheme, colors }}>
       <StatusBar style="auto" />

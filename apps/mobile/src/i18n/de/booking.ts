@@ -61,7 +61,7 @@ export const booking = {
   },
   sent: {
     pending: 'Anfrage gesendet',
-    confirmed: 'Ihr Tisch ist reserviert',
+    confirmed: 'Ihre Buchung ist bestätigt',
     pendingMessage: 'Wir melden uns, sobald {{venue}} antwortet.',
     confirmedMessage: '{{venue}} erwartet Sie.',
   },

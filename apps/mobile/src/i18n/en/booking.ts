@@ -63,7 +63,7 @@ export const booking: typeof german = {
   },
   sent: {
     pending: 'Request sent',
-    confirmed: 'Your table is booked',
+    confirmed: 'You’re booked',
     pendingMessage: 'We’ll let you know as soon as {{venue}} replies.',
     confirmedMessage: '{{venue}} is expecting you.',
   },
