@@ -94,6 +94,8 @@ export default defineConfig(
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
   },
+  // Jest loads its configuration as CommonJS.
+  { files: ['apps/mobile/**/*.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: TEST_FILES, rules: { '@typescript-eslint/no-non-null-assertion': 'off' } },
   { files: [`${APP}/**`, 'dev/preview/**'], extends: [reactHooks.configs.flat.recommended] },
 

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { existsSync } from 'node:fs';
 import { cp, readFile, symlink } from 'node:fs/promises';
 import { join } from 'node:path';
 
@@ -9,9 +10,18 @@ const PROJECT_FILES = ['package.json', 'app.json', 'assets', 'locales'];
 const EXPECTED_ANDROID_PERMISSIONS = [
   'ACCESS_COARSE_LOCATION',
   'ACCESS_FINE_LOCATION',
+  'ACCESS_NETWORK_STATE',
+  'ACCESS_WIFI_STATE',
   'INTERNET',
+  'POST_NOTIFICATIONS',
+  // expo-notifications restores its notifications after a reboot.
+  'RECEIVE_BOOT_COMPLETED',
   'VIBRATE',
 ];
+const ANDROID_PERMISSION =
+  /<uses-permission\s[^>]*?android:name="(?:android\.permission\.)?([^"]+)"/g;
+const REMOVED_ANDROID_PERMISSION =
+  /android:name="(?:android\.permission\.)?([^"]+)"[^>]*tools:node="remove"/g;
 
 const EXPECTED_IOS_PERMISSIONS = [
   'NSCalendarsUsageDescription',
@@ -26,14 +36,26 @@ function findCaptures(text: string, pattern: RegExp): string[] {
   return [...text.matchAll(pattern)].flatMap((match) => match.slice(1)).sort();
 }
 
+async function readLibraryManifests(): Promise<string[]> {
+  const { dependencies } = JSON.parse(
+    await readFile(join(MOBILE_DIRECTORY, 'package.json'), 'utf8'),
+  );
+  const paths = Object.keys(dependencies).map((name) =>
+    join(NODE_MODULES_DIRECTORY, name, 'android/src/main/AndroidManifest.xml'),
+  );
+  return Promise.all(paths.filter(existsSync).map((path) => readFile(path, 'utf8')));
+}
+
+/** Gradle merges the libraries' permissions into the app's, except those that the app removes. */
 async function checkAndroidPermissions(androidDirectory: string): Promise<void> {
   const manifest = await readFile(
     join(androidDirectory, 'app/src/main/AndroidManifest.xml'),
     'utf8',
   );
-  const permissions = findCaptures(
-    manifest,
-    /<uses-permission(?![^>]*tools:node="remove") android:name="(?:android\.permission\.)?([^"]+)"/g,
+  const allManifests = [manifest, ...(await readLibraryManifests())].join('\n');
+  const removedPermissions = findCaptures(manifest, REMOVED_ANDROID_PERMISSION);
+  const permissions = [...new Set(findCaptures(allManifests, ANDROID_PERMISSION))].filter(
+    (permission) => !removedPermissions.includes(permission),
   );
   assert.deepEqual(permissions, EXPECTED_ANDROID_PERMISSIONS);
   console.log(`android: ${permissions.join(', ')}`);

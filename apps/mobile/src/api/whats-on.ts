@@ -1,4 +1,5 @@
 import {
+  getBerlinDate,
   MILLISECONDS_PER_MINUTE,
   type NearbyEvent,
   type NearbySpecial,

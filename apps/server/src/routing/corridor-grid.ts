@@ -53,10 +53,9 @@ function projectOntoPieces(
 ): Projection | undefined {
   const point = toVector(position);
   // A centre is on the route, so no piece beyond the nearest centre can hold the nearest point.
-  const boundMeters = pieces.reduce(
-    (meters, { center }) => Math.min(meters, getChordMeters(point, center)),
-    maxOffMeters,
-  );
+  let boundMeters = maxOffMeters;
+  for (const { center } of pieces)
+    boundMeters = Math.min(boundMeters, getChordMeters(point, center));
   let nearest: Projection | undefined;
   for (const { center, radiusMeters, segments } of pieces) {
     if (getChordMeters(point, center) - radiusMeters <= boundMeters) {

@@ -24,17 +24,18 @@ export interface CorridorListing {
   dish: MatchedDish | null;
 }
 
-export function listCandidates(
+export async function listCandidates(
   dependencies: Dependencies,
   strips: GridStrip[],
   filter: VenueFilter,
 ): Promise<Candidate[]> {
-  // `offset 0` keeps the lateral subquery, and so one index probe for each strip.
-  return executeFiltered(
+  // `offset 0` keeps the lateral subquery, and so one index probe for each strip. The driver
+  // parses three JSON arrays several times faster than thousands of rows.
+  const [columns] = await executeFiltered(
     dependencies,
     filter,
-    sql<Candidate>`
-      select id, lat, lng
+    sql<{ ids: string[] | null; lats: number[]; lngs: number[] }>`
+      select json_agg(id) as ids, json_agg(lat) as lats, json_agg(lng) as lngs
       from unnest(
         ${strips.map(({ row }) => row)}::integer[],
         ${strips.map(({ west }) => west)}::float8[],
@@ -46,6 +47,9 @@ export function listCandidates(
         offset 0
       ) candidates`,
   );
+  if (!columns?.ids) return [];
+  const { ids, lats, lngs } = columns;
+  return ids.map((id, index) => ({ id, lat: lats[index] ?? NaN, lng: lngs[index] ?? NaN }));
 }
 
 /** Returns the ids of the venues that are open at their `arrivalTime`. */

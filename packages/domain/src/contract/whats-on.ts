@@ -1,5 +1,4 @@
 import { oc } from '@orpc/contract';
-import { type } from 'arktype';
 
 import { Cursor, pageOf } from '../schemas/primitives';
 import { NearbyVenue } from '../schemas/venue';

@@ -108,7 +108,9 @@ export function NativeMapView({
       touchZoom={isInteractive}
       doubleTapZoom={isInteractive}
       doubleTapHoldZoom={isInteractive}
+      // An inline style can finish loading before the view is able to emit events.
       onDidFinishLoadingStyle={() => setIsLoaded(true)}
+      onDidFinishRenderingMapFully={() => setIsLoaded(true)}
       onPress={({ nativeEvent }) => onPress?.(toPosition(nativeEvent.lngLat))}
       onRegionDidChange={({ nativeEvent: { center, zoom, userInteraction } }) => {
         // Before it has loaded, the map reports its default camera at 0° N, 0° E.

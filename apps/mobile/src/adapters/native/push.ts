@@ -8,7 +8,11 @@ const ANDROID_CHANNEL_ID = 'default';
 
 export function createNativePush(easProjectId: string | undefined): PushAdapter {
   return {
-    getPermission: () => Notifications.getPermissionsAsync(),
+    async getPermission() {
+      const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+      // Android 13 and later report "denied" before the first prompt too.
+      return { status: status === 'denied' && canAskAgain ? 'undetermined' : status, canAskAgain };
+    },
 
     async requestPermission(channelName) {
       // Android shows its prompt only once a channel exists.

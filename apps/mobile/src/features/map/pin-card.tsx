@@ -8,7 +8,7 @@ import {
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useVenueSummary } from '@/api/map';
 import { SkeletonBlock } from '@/components/skeleton';
 import { Column } from '@/components/stack';
@@ -88,6 +88,8 @@ const useStyles = createStyles((colors) => ({
   card: {
     borderRadius: radius.card,
     backgroundColor: colors.background,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
     boxShadow: floatingShadow,
   },
   link: {

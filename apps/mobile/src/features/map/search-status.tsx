@@ -63,7 +63,7 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: spacing.lg,
     justifyContent: 'center',
     borderRadius: radius.full,
-    backgroundColor: colors.background,
+    backgroundColor: colors.raised,
     boxShadow: floatingShadow,
   },
 }));

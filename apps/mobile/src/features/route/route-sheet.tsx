@@ -1,7 +1,7 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Touchable } from '@/components/touchable';
 import { floatingShadow, radius, spacing } from '@/theme/tokens';
@@ -89,6 +89,8 @@ const useStyles = createStyles((colors) => ({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.background,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
     boxShadow: floatingShadow,
   },
   handle: { alignSelf: 'center', paddingVertical: spacing.sm, paddingHorizontal: spacing.xl },

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { floatingShadow, radius, spacing } from '@/theme/tokens';
 import { createStyles } from '@/theme/use-theme';
 
@@ -8,6 +9,8 @@ export const usePanelStyles = createStyles((colors) => ({
     padding: spacing.xs,
     borderRadius: radius.card,
     backgroundColor: colors.background,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
     boxShadow: floatingShadow,
   },
 }));
