@@ -74,7 +74,7 @@ export const germanTexts: NotificationTexts = {
     table: 'Tisch',
     lodging: 'Übernachtung',
     catering: 'Catering',
-    event_room: 'Veranstaltungsraum',
+    event_room: 'Eventraum',
   },
   labels: {
     type: 'Buchung',
