@@ -19,7 +19,7 @@ export const operatorContent = {
     dishCount_other: '{{count}} Gerichte',
     emptyTitle: 'Noch keine Gerichte',
     emptyMessage:
-      'Gäste suchen nach Gerichten und Preisen. Tragen Sie Ihre Karte ein, oder importieren Sie eine Tabelle.',
+      'Gäste suchen nach Gerichten und Preisen. Tragen Sie Ihre Karte ein oder importieren Sie eine Tabelle.',
     add: 'Neues Gericht',
     edit: 'Gericht bearbeiten',
     delete: 'Gericht löschen',

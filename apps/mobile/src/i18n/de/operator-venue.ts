@@ -9,7 +9,7 @@ export const operatorVenue = {
     street: 'Straße und Hausnummer',
     streetRequired: 'Bitte geben Sie die Straße an.',
     postcode: 'PLZ',
-    postcodeInvalid: 'Bitte 5 Ziffern.',
+    postcodeInvalid: 'Bitte geben Sie 5 Ziffern an.',
     town: 'Ort',
     townRequired: 'Bitte geben Sie den Ort an.',
     contact: 'Kontakt',
@@ -27,7 +27,7 @@ export const operatorVenue = {
     required: 'Bitte markieren Sie Ihren Betrieb auf der Karte.',
     instruction: 'Tippen Sie auf Ihren Eingang. Dorthin führen wir Ihre Gäste.',
     unknownAddress:
-      'Diesen Ort kennen wir nicht. Suchen Sie Ihren Eingang auf der Karte, und tippen Sie darauf.',
+      'Diesen Ort kennen wir nicht. Suchen Sie Ihren Eingang auf der Karte und tippen Sie darauf.',
     usePosition: 'Mein Standort',
     confirm: 'Lage übernehmen',
   },

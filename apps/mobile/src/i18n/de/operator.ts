@@ -29,7 +29,7 @@ export const operator = {
     optionalDescription: 'Beschreibung (optional)',
     price: 'Preis in €',
     optionalPrice: 'Preis in € (optional)',
-    priceInvalid: 'Bitte einen Preis wie 12,50 angeben.',
+    priceInvalid: 'Bitte geben Sie einen Preis wie 12,50 an.',
     period: 'Zeitraum',
     date: 'Datum',
     start: 'Beginn',

@@ -11,7 +11,7 @@ export const operatorVenue: typeof german = {
     street: 'Street and number',
     streetRequired: 'Please enter the street.',
     postcode: 'Postcode',
-    postcodeInvalid: 'Enter 5 digits.',
+    postcodeInvalid: 'Please enter 5 digits.',
     town: 'Town',
     townRequired: 'Please enter the town.',
     contact: 'Contact',
@@ -78,7 +78,7 @@ export const operatorVenue: typeof german = {
       table: 'Table',
       lodging: 'Rooms',
       catering: 'Catering',
-      event_room: 'Events',
+      event_room: 'Event room',
     },
     descriptions: {
       table: 'With a time, for up to 50 people',

@@ -64,7 +64,7 @@ export const operator: typeof german = {
     noneMessage:
       'You can create drafts right away. Before you publish, we check your details once.',
     openTitle: 'Application under review',
-    openMessage: 'We will get back to you about “{{name}}” by notification and e-mail.',
+    openMessage: 'We will get back to you about “{{name}}” by notification and email.',
     rejectedTitle: 'Application rejected',
     rejectedMessage: '{{name}}: “{{reason}}”',
     approvedTitle: 'You are verified',

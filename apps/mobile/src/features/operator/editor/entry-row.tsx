@@ -5,6 +5,7 @@ import { Icon } from '@/components/icon';
 import { Column } from '@/components/stack';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
+import { isLargeText } from '@/theme/large-text';
 import { spacing } from '@/theme/tokens';
 import { createStyles } from '@/theme/use-theme';
 
@@ -29,6 +30,11 @@ export function EntryRow({
   onPress,
 }: EntryRowProps): ReactElement {
   const styles = useStyles();
+  const valueText = value !== undefined && (
+    <Text variant="bodyStrong" isTabular>
+      {value}
+    </Text>
+  );
   const content = (
     <>
       {leading}
@@ -41,13 +47,10 @@ export function EntryRow({
             </Text>
           ) : null}
         </Column>
+        {isLargeText() && valueText}
         {children}
       </Column>
-      {value !== undefined && (
-        <Text variant="bodyStrong" isTabular>
-          {value}
-        </Text>
-      )}
+      {!isLargeText() && valueText}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;

@@ -6,6 +6,7 @@ import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { useFormat } from '@/i18n/use-format';
+import { isLargeText } from '@/theme/large-text';
 import { spacing } from '@/theme/tokens';
 import { createStyles } from '@/theme/use-theme';
 import { Toggle } from '../editor/toggle';
@@ -53,7 +54,11 @@ export function WeekdayRows({ schedule, onChange }: ScheduleEditorProps): ReactE
           onPress={() => setEditedWeekday(weekday)}
           style={styles.hours}
         >
-          <Text variant="button" style={styles.weekday}>
+          <Text
+            variant="button"
+            maxFontSizeMultiplier={1.4}
+            style={[styles.weekday, isLargeText() && styles.wideWeekday]}
+          >
             {formatWeekday(weekday, 'short')}
           </Text>
           <Row gap="xs" isFlexible isWrapping>
@@ -110,6 +115,7 @@ const useStyles = createStyles((colors) => ({
     gap: spacing.xs,
   },
   weekday: { minWidth: 38, flexShrink: 0 },
+  wideWeekday: { minWidth: 52 },
   pill: {
     paddingHorizontal: 10,
     paddingVertical: 6,

@@ -9,6 +9,7 @@ import { FormTextField } from '@/components/form-text-field';
 import { IconButton } from '@/components/icon-button';
 import { Column, Row } from '@/components/stack';
 import { TextButton } from '@/components/text-button';
+import { FieldPair } from '../editor/field-pair';
 import { PriceField } from '../editor/price-field';
 import type { DishControl } from './dish-values';
 
@@ -23,17 +24,18 @@ export function VariantFields({ control }: { control: DishControl }): ReactEleme
       {fields.map((field, index) => (
         <Row key={field.id} gap="sm" align="flex-start">
           <Column isFlexible>
-            <PriceField control={control} name={`variants.${index}.priceCents`} />
-          </Column>
-          <Column isFlexible>
-            <FormTextField
-              control={control}
-              name={`variants.${index}.label`}
-              label={t('operator.menu.variant')}
-              placeholder={t('common.optional')}
-              autoCapitalize="none"
-              maxLength={MAX_LABEL_LENGTH}
-            />
+            <FieldPair widths={[1, 1]}>
+              <PriceField control={control} name={`variants.${index}.priceCents`} />
+
+              <FormTextField
+                control={control}
+                name={`variants.${index}.label`}
+                label={t('operator.menu.variant')}
+                placeholder={t('common.optional')}
+                autoCapitalize="none"
+                maxLength={MAX_LABEL_LENGTH}
+              />
+            </FieldPair>
           </Column>
           {fields.length > 1 && (
             <View style={{ marginTop: REMOVE_BUTTON_OFFSET }}>

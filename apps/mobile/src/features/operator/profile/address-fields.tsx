@@ -9,7 +9,7 @@ import { FieldError } from '@/components/field-error';
 import { FormTextField } from '@/components/form-text-field';
 import { ListGroup, ListRow } from '@/components/list-group';
 import { Section } from '@/components/section';
-import { Column, Row } from '@/components/stack';
+import { FieldPair } from '../editor/field-pair';
 import { PinModal } from './pin-modal';
 import type { ProfileControl } from './profile-values';
 
@@ -34,29 +34,26 @@ export function AddressFields({ control }: { control: ProfileControl }): ReactEl
         autoComplete="street-address"
         maxLength={MAX_TITLE_LENGTH}
       />
-      <Row gap="md" align="flex-start">
-        <Column style={{ flex: 2 }}>
-          <FormTextField
-            control={control}
-            name="postcode"
-            label={t('operator.profile.postcode')}
-            invalidMessage={t('operator.profile.postcodeInvalid')}
-            inputMode="numeric"
-            autoComplete="postal-code"
-            maxLength={5}
-          />
-        </Column>
-        <Column style={{ flex: 3 }}>
-          <FormTextField
-            control={control}
-            name="town"
-            label={t('operator.profile.town')}
-            invalidMessage={t('operator.profile.townRequired')}
-            textContentType="addressCity"
-            maxLength={MAX_TITLE_LENGTH}
-          />
-        </Column>
-      </Row>
+      <FieldPair widths={[2, 3]}>
+        <FormTextField
+          control={control}
+          name="postcode"
+          label={t('operator.profile.postcode')}
+          invalidMessage={t('operator.profile.postcodeInvalid')}
+          inputMode="numeric"
+          autoComplete="postal-code"
+          maxLength={5}
+        />
+
+        <FormTextField
+          control={control}
+          name="town"
+          label={t('operator.profile.town')}
+          invalidMessage={t('operator.profile.townRequired')}
+          textContentType="addressCity"
+          maxLength={MAX_TITLE_LENGTH}
+        />
+      </FieldPair>
       <ListGroup>
         <ListRow
           icon={pin.value ? MapPinCheck : MapPinIcon}

@@ -20,12 +20,13 @@ import { FormBody } from '@/components/form-body';
 import { FormTextField } from '@/components/form-text-field';
 import { QueryView } from '@/components/query-view';
 import { Section } from '@/components/section';
-import { Column, Row } from '@/components/stack';
+import { Column } from '@/components/stack';
 import { Text } from '@/components/text';
 import { useFormat } from '@/i18n/use-format';
 import { useLocale } from '@/i18n/use-locale';
 import { DeleteRow } from '../editor/delete-row';
 import { MissingEntryState, Snapshot } from '../editor/editor-screen';
+import { FieldPair } from '../editor/field-pair';
 import { HourRow, TimeRow } from '../editor/picker-rows';
 import { OptionalPriceText, PriceField, toPriceText } from '../editor/price-field';
 import { SaveFooter } from '../editor/save-footer';
@@ -110,25 +111,22 @@ function WeeklySpecialForm({
           {t('operator.weekly.hint')}
         </Text>
         {WEEKDAYS.map((weekday) => (
-          <Row key={weekday} gap="sm" align="flex-start">
-            <Column style={{ flex: 5 }}>
-              <FormTextField
-                control={control}
-                name={`days.${weekday}.dish`}
-                label={formatWeekday(weekday, 'long')}
-                placeholder={t('operator.weekly.noDish')}
-                invalidMessage={t('operator.weekly.dishRequired')}
-                maxLength={MAX_TITLE_LENGTH}
-              />
-            </Column>
-            <Column style={{ flex: 2 }}>
-              <PriceField
-                control={control}
-                name={`days.${weekday}.priceCents`}
-                aria-label={`${formatWeekday(weekday, 'long')}, ${t('operator.fields.price')}`}
-              />
-            </Column>
-          </Row>
+          <FieldPair key={weekday} widths={[5, 2]}>
+            <FormTextField
+              control={control}
+              name={`days.${weekday}.dish`}
+              label={formatWeekday(weekday, 'long')}
+              placeholder={t('operator.weekly.noDish')}
+              invalidMessage={t('operator.weekly.dishRequired')}
+              maxLength={MAX_TITLE_LENGTH}
+            />
+
+            <PriceField
+              control={control}
+              name={`days.${weekday}.priceCents`}
+              aria-label={`${formatWeekday(weekday, 'long')}, ${t('operator.fields.price')}`}
+            />
+          </FieldPair>
         ))}
       </Section>
       {special && (
