@@ -1,4 +1,4 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import { standardSchemaResolver } from '@/components/standard-schema-resolver';
 import { FeedbackInput, MAX_FEEDBACK_LENGTH } from '@restaurant-finder/domain';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';

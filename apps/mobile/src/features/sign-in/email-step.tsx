@@ -1,4 +1,4 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import { standardSchemaResolver } from '@/components/standard-schema-resolver';
 import { EmailAddress } from '@restaurant-finder/domain';
 import { type } from 'arktype';
 import type { ReactElement } from 'react';

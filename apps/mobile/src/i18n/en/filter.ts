@@ -7,7 +7,7 @@ export const filter: typeof german = {
   allAreas: 'All categories',
   radius: 'Distance',
   wholeTown: 'Whole town',
-  amenities: 'Features',
+  amenities: 'Amenities',
   cuisines: 'Cuisine',
   dish: 'Dish',
   price: 'Price',
