@@ -1,19 +1,15 @@
 import { addNetworkStates, type Scenario, type ScenarioContext } from '../screenshots/scenario';
+import { dragTouch } from '../support/drag-touch';
 
-/** The browser has no swipe event, so the touches are sent one by one. */
 async function swipeFirstRow({ page }: ScenarioContext, { isReleased }: { isReleased: boolean }) {
   const row = (await page.getByRole('link', { name: /Zur Alten Kelter/ }).boundingBox())!;
-  const session = await page.context().newCDPSession(page);
-  const y = row.y + row.height / 2;
-  await session.send('Input.dispatchTouchEvent', {
-    type: 'touchStart',
-    touchPoints: [{ x: 300, y }],
-  });
-  for (let x = 280; x >= 120; x -= 20) {
-    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x, y }] });
-  }
+  const releaseTouch = await dragTouch(
+    page,
+    { x: 300, y: row.y + row.height / 2 },
+    { x: -180, y: 0 },
+  );
   if (!isReleased) return;
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await releaseTouch();
   await page.getByRole('link', { name: /Zur Alten Kelter/ }).waitFor({ state: 'detached' });
 }
 

@@ -1,4 +1,5 @@
 import type { Scenario, ScenarioContext } from '../screenshots/scenario';
+import { dragTouch } from '../support/drag-touch';
 
 function pressButton({ page }: ScenarioContext, name: string | RegExp) {
   return page.getByRole('button', { name }).first().click();
@@ -24,6 +25,13 @@ function pressAfterPlanning(getName: (texts: ScenarioContext['texts']) => string
     await planRoute(context);
     await pressButton(context, getName(context.texts));
   };
+}
+
+async function dragSheetDown(context: ScenarioContext) {
+  await planRoute(context);
+  const summary = (await context.page.getByRole('heading', { name: /km/ }).boundingBox())!;
+  const releaseTouch = await dragTouch(context.page, summary, { x: 0, y: 280 });
+  await releaseTouch();
 }
 
 const route = { screen: 'route', path: '/route', interact: planRoute };
@@ -52,6 +60,7 @@ export const scenarios: Scenario[] = [
     interact: (context) => searchTown(context, context.texts.route.chooseDestination, 'Neckar'),
   },
   { ...route, state: 'expanded', interact: pressAfterPlanning((texts) => texts.route.expandList) },
+  { ...route, state: 'collapsed', interact: dragSheetDown },
   { ...route, state: 'width', interact: pressAfterPlanning(() => '±') },
   { ...route, state: 'navigating', interact: pressAfterPlanning((texts) => texts.route.navigate) },
   {

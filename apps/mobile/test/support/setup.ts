@@ -17,13 +17,6 @@ jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
   jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
 );
 
-// The sheet attaches to native views by their tags, which the test renderer does not have.
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-  useBottomSheetScrollableCreator: () => undefined,
-}));
-
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
 

@@ -1,6 +1,7 @@
 import type { Photo, VenueSummary } from '@restaurant-finder/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { isLargeText } from '@/theme/large-text';
 import { spacing } from '@/theme/tokens';
 import { Column } from '../stack';
 import { Text } from '../text';
@@ -29,6 +30,11 @@ export function VenueRow({
   price,
   children,
 }: VenueRowProps): ReactElement {
+  const priceLabel = price !== undefined && (
+    <Text variant="button" isTabular style={styles.price}>
+      {price}
+    </Text>
+  );
   return (
     <VenueLink venue={venue} style={styles.row}>
       <VenuePicture venue={photo ? { ...venue, coverPhoto: photo } : venue} size={PICTURE_SIZE} />
@@ -37,12 +43,9 @@ export function VenueRow({
           {title}
         </Text>
         {children}
+        {isLargeText() && priceLabel}
       </Column>
-      {price !== undefined && (
-        <Text variant="button" isTabular maxFontSizeMultiplier={1.4} style={styles.price}>
-          {price}
-        </Text>
-      )}
+      {!isLargeText() && priceLabel}
     </VenueLink>
   );
 }

@@ -1,11 +1,14 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBanner } from '@/components/offline-banner';
+import { Column } from '@/components/stack';
 import { NavigationBanner } from './navigation-banner';
+import { RouteChips } from './route-chips';
 import { RouteMap } from './route-map';
 import { RouteResults } from './route-results';
-import { RouteSheet } from './route-sheet';
+import { RouteSheet, type SheetSize } from './route-sheet';
+import { RouteSummary } from './route-summary';
 import { useRoutePlanner } from './use-route-planner';
 import { WaypointPanel } from './waypoint-panel';
 import { WaypointPicker } from './waypoint-picker';
@@ -20,11 +23,20 @@ export function RouteScreen(): ReactElement {
   const planner = useRoutePlanner();
   const [panelHeight, setPanelHeight] = useState(0);
   const [selectedId, setSelectedId] = useState<string>();
-  const [isSheetCollapsed, setIsSheetCollapsed] = useState(false);
-  const collapsedHeight = COLLAPSED_SHEET_HEIGHT + insets.bottom;
-  const halfHeight = Math.round(height * HALF_SHEET_RATIO);
+  const [sheetSize, setSheetSize] = useState<SheetSize>('half');
+  const sheetHeights = {
+    collapsed: COLLAPSED_SHEET_HEIGHT + insets.bottom,
+    half: Math.round(height * HALF_SHEET_RATIO),
+    expanded: height - insets.top,
+  };
+  const route = planner.routeQuery.data;
   const { settings, waypointEdit, setWaypointEdit } = planner;
   const { waypoints } = settings;
+
+  const selectVenue = useCallback((venueId: string | undefined) => {
+    setSelectedId(venueId);
+    if (venueId) setSheetSize('half');
+  }, []);
 
   function selectWaypoint(edit: WaypointEdit, waypoint: Waypoint): void {
     setWaypointEdit(null);
@@ -36,9 +48,9 @@ export function RouteScreen(): ReactElement {
       <RouteMap
         planner={planner}
         topInset={panelHeight}
-        bottomInset={isSheetCollapsed ? collapsedHeight : halfHeight}
+        bottomInset={Math.min(sheetHeights[sheetSize], sheetHeights.half)}
         selectedId={selectedId}
-        onSelect={setSelectedId}
+        onSelect={selectVenue}
       />
       <View
         onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}
@@ -56,10 +68,21 @@ export function RouteScreen(): ReactElement {
         )}
       </View>
       <RouteSheet
-        collapsedHeight={collapsedHeight}
-        halfHeight={halfHeight}
-        revealKey={selectedId}
-        onCollapsedChange={setIsSheetCollapsed}
+        heights={sheetHeights}
+        size={sheetSize}
+        onSizeChange={setSheetSize}
+        header={
+          <Column gap="xs">
+            {route && (
+              <RouteSummary
+                route={route}
+                venueCount={planner.venuesQuery.data?.length}
+                navigation={planner.navigation}
+              />
+            )}
+            <RouteChips {...planner} />
+          </Column>
+        }
       >
         <RouteResults
           planner={planner}

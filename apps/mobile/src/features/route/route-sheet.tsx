@@ -1,98 +1,102 @@
-import BottomSheet from '@gorhom/bottom-sheet';
-import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { Touchable } from '@/components/touchable';
 import { floatingShadow, radius, spacing } from '@/theme/tokens';
 import { createStyles } from '@/theme/use-theme';
 
-const SNAP_INDEXES = { collapsed: 0, half: 1, expanded: 2 };
+const SNAP_TIMING = { duration: 240 };
+/** A release is projected this far ahead, so that a flick reaches the next size. */
+const PROJECTION_SECONDS = 0.15;
+const DRAG_THRESHOLD = 8;
+
+export type SheetSize = 'collapsed' | 'half' | 'expanded';
 
 interface RouteSheetProps {
-  collapsedHeight: number;
-  halfHeight: number;
-  /** The sheet moves to half height whenever this changes to a defined value. */
-  revealKey: string | undefined;
-  onCollapsedChange: (isCollapsed: boolean) => void;
+  heights: Record<SheetSize, number>;
+  size: SheetSize;
+  onSizeChange: (size: SheetSize) => void;
+  /** Dragging it resizes the sheet. */
+  header: ReactNode;
   children: ReactNode;
 }
 
 /** A sheet over the map. Pressing its handle is the alternative to dragging it. */
 export function RouteSheet({
-  collapsedHeight,
-  halfHeight,
-  revealKey,
-  onCollapsedChange,
+  heights,
+  size,
+  onSizeChange,
+  header,
   children,
 }: RouteSheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const sheetRef = useRef<BottomSheet>(null);
-  const [isExpanded, setIsExpanded] = useState(false);
-  const snapPoints = useMemo(
-    () => [collapsedHeight, halfHeight, '100%'],
-    [collapsedHeight, halfHeight],
-  );
+  const { collapsed, half, expanded } = heights;
+  const restingHeight = heights[size];
+  const height = useSharedValue(restingHeight);
+  const heightStyle = useAnimatedStyle(() => ({ height: height.get() }));
 
-  useEffect(() => {
-    if (revealKey !== undefined) sheetRef.current?.snapToIndex(SNAP_INDEXES.half);
-  }, [revealKey]);
+  useEffect(() => height.set(withTiming(restingHeight, SNAP_TIMING)), [height, restingHeight]);
 
-  function handleSnap(index: number): void {
-    setIsExpanded(index === SNAP_INDEXES.expanded);
-    onCollapsedChange(index === SNAP_INDEXES.collapsed);
-  }
+  const drag = Gesture.Pan()
+    .activeOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .failOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .onChange(({ changeY }) => {
+      height.set(clamp(height.get() - changeY, collapsed, expanded));
+    })
+    .onEnd(({ velocityY }) => {
+      const projectedHeight = height.get() - velocityY * PROJECTION_SECONDS;
+      let nextSize: SheetSize = 'half';
+      if (projectedHeight < (collapsed + half) / 2) nextSize = 'collapsed';
+      if (projectedHeight > (half + expanded) / 2) nextSize = 'expanded';
+      height.set(withTiming(heights[nextSize], SNAP_TIMING));
+      scheduleOnRN(onSizeChange, nextSize);
+    });
 
+  const isExpanded = size === 'expanded';
   return (
-    <BottomSheet
-      ref={sheetRef}
-      index={SNAP_INDEXES.half}
-      snapPoints={snapPoints}
-      enableDynamicSizing={false}
-      topInset={insets.top}
-      onChange={handleSnap}
-      // By default the sheet is one element to a screen reader, which hides its content.
-      accessible={false}
-      accessibilityRole="none"
-      accessibilityLabel={null}
-      backgroundComponent={SheetBackground}
-      handleComponent={null}
-      // Lets the chips scroll sideways on Android.
-      activeOffsetY={[-8, 8]}
-      failOffsetX={[-12, 12]}
-    >
-      <Touchable
-        aria-label={t(isExpanded ? 'route.collapseList' : 'route.expandList')}
-        hitSlop={{ top: 12, bottom: 12 }}
-        onPress={() =>
-          sheetRef.current?.snapToIndex(isExpanded ? SNAP_INDEXES.half : SNAP_INDEXES.expanded)
-        }
-        style={styles.handle}
-      >
-        <View style={styles.indicator} />
-      </Touchable>
+    <Animated.View style={[styles.sheet, heightStyle]}>
+      <GestureDetector gesture={drag}>
+        <View collapsable={false} style={styles.header}>
+          <Touchable
+            aria-label={t(isExpanded ? 'route.collapseList' : 'route.expandList')}
+            hitSlop={{ top: 12, bottom: 12 }}
+            onPress={() => onSizeChange(isExpanded ? 'half' : 'expanded')}
+            style={styles.handle}
+          >
+            <View style={styles.indicator} />
+          </Touchable>
+          {header}
+        </View>
+      </GestureDetector>
       {children}
-    </BottomSheet>
+    </Animated.View>
   );
-}
-
-function SheetBackground(): ReactElement {
-  return <View style={useStyles().background} />;
 }
 
 const useStyles = createStyles((colors) => ({
-  background: {
+  sheet: {
     position: 'absolute',
-    inset: 0,
+    left: 0,
+    right: 0,
+    bottom: 0,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
-    backgroundColor: colors.background,
-    borderWidth: StyleSheet.hairlineWidth,
+    borderTopWidth: StyleSheet.hairlineWidth,
     borderColor: colors.border,
+    backgroundColor: colors.background,
     boxShadow: floatingShadow,
+    overflow: 'hidden',
   },
+  header: { paddingBottom: spacing.sm },
   handle: { alignSelf: 'center', paddingVertical: spacing.sm, paddingHorizontal: spacing.xl },
   indicator: { width: 38, height: 5, borderRadius: radius.full, backgroundColor: colors.border },
 }));

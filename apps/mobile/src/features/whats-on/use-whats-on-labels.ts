@@ -15,7 +15,9 @@ const COUNTDOWN_MINUTES = 120;
 
 /** "Trattoria Lucia · 850 m" */
 export function useVenueLabel(venue: VenueSummary): string {
-  return joinParts(venue.name, useDistanceLabel(venue, useSearchOrigin()?.coordinates));
+  const distance = useDistanceLabel(venue, useSearchOrigin()?.coordinates);
+  // The non-breaking space keeps the unit on the number's line.
+  return joinParts(venue.name, distance?.replace(' ', '\u00A0'));
 }
 
 /** "15:00–17:00" before the start, then "Until 17:00", and towards the end "40 min left". */
