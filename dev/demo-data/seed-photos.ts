@@ -6,6 +6,13 @@ import { getDemoId } from './demo-id';
 import { loadPicture } from './pictures/load-picture';
 import { DEMO_VENUES, type DemoVenue } from './venues';
 
+/** The concepts of one area share its photographs, so each continues where the last one ended. */
+function countEarlierVenuesOfArea(concept: DemoVenue['concept']): number {
+  return DEMO_VENUES.filter((venue) => venue.concept.areas[0] === concept.areas[0]).findIndex(
+    (venue) => venue.concept === concept,
+  );
+}
+
 export async function seedPhotos(
   transaction: Database,
   photoStore: PhotoStore,
@@ -17,7 +24,12 @@ export async function seedPhotos(
     pictureIndex: number,
     sortOrder: number | null,
   ): Promise<NewRow<'photos'>> {
-    const { files, thumbhash } = await loadPicture(concept, pictureIndex, demoPhotoDirectory);
+    const offset = demoPhotoDirectory ? countEarlierVenuesOfArea(concept) : 0;
+    const { files, thumbhash } = await loadPicture(
+      concept,
+      offset + pictureIndex,
+      demoPhotoDirectory,
+    );
     await photoStore.write(id, files);
     return { id, venueId: row.id, thumbhash, sortOrder };
   }

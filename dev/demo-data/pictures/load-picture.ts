@@ -65,10 +65,6 @@ export async function loadPicture(
   }
   const areaDirectory = path.resolve(photoDirectory, concept.areas[0]);
   const fileNames = (await readdir(areaDirectory)).filter((name) => /\.(jpe?g|png)$/i.test(name));
-  // The hue staggers the concepts that share an area.
-  const filePath = path.join(
-    areaDirectory,
-    getCyclic(fileNames.sort(), pictureIndex + concept.hue),
-  );
+  const filePath = path.join(areaDirectory, getCyclic(fileNames.sort(), pictureIndex));
   return loadCached(filePath, () => readFile(filePath));
 }

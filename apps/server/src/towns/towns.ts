@@ -43,17 +43,11 @@ export const allTowns: readonly TownRecord[] = townFileRecords
   .map(toTownRecord)
   .sort((first, second) => second.population - first.population);
 
-const townsById = new Map(allTowns.map((town) => [town.id, town]));
-
 const townsByPostcode = new Map<string, TownRecord[]>();
 for (const town of allTowns) {
   for (const postcode of town.postcodes) {
     townsByPostcode.set(postcode, [...(townsByPostcode.get(postcode) ?? []), town]);
   }
-}
-
-export function findTownById(id: string): TownRecord | undefined {
-  return townsById.get(id);
 }
 
 export function listTownsWithPostcode(postcode: string): TownRecord[] {

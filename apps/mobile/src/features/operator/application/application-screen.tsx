@@ -1,4 +1,3 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import {
   MAX_DETAILS_LENGTH,
   MAX_TITLE_LENGTH,
@@ -17,6 +16,7 @@ import { FormBody } from '@/components/form-body';
 import { FormTextField } from '@/components/form-text-field';
 import { Intro } from '@/components/intro';
 import { QueryView } from '@/components/query-view';
+import { standardSchemaResolver } from '@/components/standard-schema-resolver';
 import { useDiscardConfirmation } from '@/components/use-discard-confirmation';
 import { SaveFooter } from '../editor/save-footer';
 import { useVenueParameters } from '../editor/venue-routes';

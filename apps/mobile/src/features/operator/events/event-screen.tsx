@@ -1,4 +1,3 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import {
   findEventPeriodIssue,
   isSkippedTime,
@@ -13,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { useDeleteEvent, useUpsertEvent } from '@/api/management';
 import { FormBody } from '@/components/form-body';
 import { FormTextField } from '@/components/form-text-field';
+import { standardSchemaResolver } from '@/components/standard-schema-resolver';
 import { useLocale } from '@/i18n/use-locale';
 import { useNow } from '@/state/use-now';
 import { DeleteRow } from '../editor/delete-row';

@@ -1,4 +1,3 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import {
   MAX_DETAILS_LENGTH,
   MAX_TITLE_LENGTH,
@@ -14,6 +13,7 @@ import { Chip, ChipGroup } from '@/components/chip';
 import { FormBody } from '@/components/form-body';
 import { FormTextField } from '@/components/form-text-field';
 import { Column } from '@/components/stack';
+import { standardSchemaResolver } from '@/components/standard-schema-resolver';
 import { useLocale } from '@/i18n/use-locale';
 import { DeleteRow } from '../editor/delete-row';
 import { EntryEditorScreen } from '../editor/editor-screen';

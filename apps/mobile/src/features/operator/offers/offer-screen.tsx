@@ -1,4 +1,3 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import {
   defineText,
   MAX_LABEL_LENGTH,
@@ -12,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { useReplaceOffers } from '@/api/management';
 import { FormBody } from '@/components/form-body';
 import { FormTextField } from '@/components/form-text-field';
+import { standardSchemaResolver } from '@/components/standard-schema-resolver';
 import { useLocale } from '@/i18n/use-locale';
 import { DeleteRow } from '../editor/delete-row';
 import { EntryEditorScreen } from '../editor/editor-screen';

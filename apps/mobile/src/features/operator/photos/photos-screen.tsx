@@ -40,6 +40,23 @@ function Gallery({ venue }: { venue: ManagedVenue }): ReactElement {
     setPendingUris((uris) => uris.filter((uri) => uri !== photoUri));
   }
 
+  const [coverTile, ...otherTiles] = photos.map((photo, index) => (
+    <Touchable
+      key={photo.id}
+      aria-label={t('operator.photos.number', { number: index + 1 })}
+      onPress={() => setSelectedId(photo.id)}
+      style={[styles.tile, index === 0 && styles.cover]}
+    >
+      <RemotePhoto photo={photo} size="thumbnail" isRestricted style={StyleSheet.absoluteFill} />
+      <View style={styles.badge}>
+        {photo.id === venue.coverPhoto?.id && (
+          <Badge tone="neutral" icon={Star} label={t('operator.photos.cover')} />
+        )}
+        <HiddenBadge hiddenReason={photo.hiddenReason} />
+      </View>
+    </Touchable>
+  ));
+
   return (
     <EntryList
       isEmpty={freeCount === MAX_VENUE_PHOTOS}
@@ -57,6 +74,8 @@ function Gallery({ venue }: { venue: ManagedVenue }): ReactElement {
           {t('operator.photos.hint', { count: photos.length, maxCount: MAX_VENUE_PHOTOS })}
         </Text>
         <View style={styles.grid}>
+          {coverTile}
+          {/* Uploads follow the cover, where they are visible without scrolling. */}
           {pendingUris.map((photoUri) => (
             <View key={photoUri} style={styles.tile}>
               <UploadTile
@@ -68,27 +87,7 @@ function Gallery({ venue }: { venue: ManagedVenue }): ReactElement {
               />
             </View>
           ))}
-          {photos.map((photo, index) => (
-            <Touchable
-              key={photo.id}
-              aria-label={t('operator.photos.number', { number: index + 1 })}
-              onPress={() => setSelectedId(photo.id)}
-              style={[styles.tile, index === 0 && styles.cover]}
-            >
-              <RemotePhoto
-                photo={photo}
-                size="thumbnail"
-                isRestricted
-                style={StyleSheet.absoluteFill}
-              />
-              <View style={styles.badge}>
-                {photo.id === venue.coverPhoto?.id && (
-                  <Badge tone="neutral" icon={Star} label={t('operator.photos.cover')} />
-                )}
-                <HiddenBadge hiddenReason={photo.hiddenReason} />
-              </View>
-            </Touchable>
-          ))}
+          {otherTiles}
         </View>
       </ScrollBody>
       {selectedPhoto && (

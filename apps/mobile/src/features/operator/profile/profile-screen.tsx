@@ -1,4 +1,3 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import {
   AMENITIES,
   AREAS,
@@ -20,6 +19,7 @@ import { FieldError } from '@/components/field-error';
 import { FormBody } from '@/components/form-body';
 import { FormTextField } from '@/components/form-text-field';
 import { Section } from '@/components/section';
+import { standardSchemaResolver } from '@/components/standard-schema-resolver';
 import { amenityIcons } from '@/theme/amenity-icons';
 import { areaIcons } from '@/theme/area-icons';
 import { ChoiceChips } from '../editor/choice-chips';

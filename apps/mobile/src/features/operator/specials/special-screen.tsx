@@ -1,4 +1,3 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import {
   addDays,
   findSpecialPeriodIssue,
@@ -16,6 +15,7 @@ import { FieldError } from '@/components/field-error';
 import { FormBody } from '@/components/form-body';
 import { FormTextField } from '@/components/form-text-field';
 import { Section } from '@/components/section';
+import { standardSchemaResolver } from '@/components/standard-schema-resolver';
 import { useLocale } from '@/i18n/use-locale';
 import { useNow } from '@/state/use-now';
 import { DeleteRow } from '../editor/delete-row';

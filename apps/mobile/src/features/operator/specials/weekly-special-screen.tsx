@@ -1,4 +1,3 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import {
   defineText,
   MAX_TITLE_LENGTH,
@@ -21,6 +20,7 @@ import { FormTextField } from '@/components/form-text-field';
 import { QueryView } from '@/components/query-view';
 import { Section } from '@/components/section';
 import { Column } from '@/components/stack';
+import { standardSchemaResolver } from '@/components/standard-schema-resolver';
 import { Text } from '@/components/text';
 import { useFormat } from '@/i18n/use-format';
 import { useLocale } from '@/i18n/use-locale';
