@@ -23,7 +23,7 @@ export function SignInGate({
   const { t } = useTranslation();
   const hasExpired = useHasSessionExpired();
   if (useUser()) return children;
-  const action = { label: t('signIn.action'), onPress: () => router.push('/sign-in') };
+  const action = { label: t('signIn.action'), onPress: () => router.navigate('/sign-in') };
   return (
     <ScrollBody isInset={false}>
       {hasExpired ? (

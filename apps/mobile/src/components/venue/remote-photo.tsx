@@ -1,6 +1,6 @@
 import type { Photo, PhotoSize } from '@restaurant-finder/domain';
 import { Image, type ImageProps } from 'expo-image';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { usePhotoUrl } from '@/api/venues';
 import { useSessionToken } from '@/state/use-session';
 
@@ -21,10 +21,17 @@ export function RemotePhoto({
 }: RemotePhotoProps): ReactElement {
   const uri = usePhotoUrl(photo.id, size);
   const token = useSessionToken();
-  const headers = isRestricted && token ? { authorization: `Bearer ${token}` } : undefined;
+  // A new `headers` object would make the image load again.
+  const source = useMemo(
+    () => ({
+      uri,
+      headers: isRestricted && token ? { authorization: `Bearer ${token}` } : undefined,
+    }),
+    [isRestricted, token, uri],
+  );
   return (
     <Image
-      source={{ uri, headers }}
+      source={source}
       placeholder={{ thumbhash: photo.thumbhash }}
       placeholderContentFit={props.contentFit ?? 'cover'}
       transition={FADE_DURATION_MS}

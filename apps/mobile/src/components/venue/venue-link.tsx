@@ -24,7 +24,7 @@ export function VenueLink({ venue, onOpen, ...props }: VenueLinkProps): ReactEle
         // A screen reader activates the link without a press-in event.
         prefetchVenue(venue);
         onOpen?.();
-        router.push(`/venues/${venue.id}`);
+        router.navigate(`/venues/${venue.id}`);
       }}
       {...props}
     />

@@ -31,14 +31,14 @@ export function AccountScreen(): ReactElement {
           <ListRow
             icon={MessageCircle}
             label={t('account.feedback.title')}
-            onPress={() => router.push('/settings/feedback')}
+            onPress={() => router.navigate('/settings/feedback')}
           />
           <LegalRow page="imprint" />
           <LegalRow page="privacy" />
           <ListRow
             icon={Scale}
             label={t('account.licences.title')}
-            onPress={() => router.push('/settings/licences')}
+            onPress={() => router.navigate('/settings/licences')}
           />
         </ListGroup>
         {user && <SessionRows />}

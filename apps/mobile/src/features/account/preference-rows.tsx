@@ -27,7 +27,7 @@ export function PreferenceRows(): ReactElement {
           icon={MapPin}
           label={t('towns.title')}
           value={activeTown?.name}
-          onPress={() => router.push('/towns')}
+          onPress={() => router.navigate('/towns')}
         />
         <ListRow
           icon={Languages}

@@ -22,7 +22,7 @@ export function ProfileCard({ user }: { user: User }): ReactElement {
   return (
     <Touchable
       accessibilityHint={t('account.profile')}
-      onPress={() => router.push('/settings/profile')}
+      onPress={() => router.navigate('/settings/profile')}
     >
       <Card>
         <Row gap="md">
@@ -62,7 +62,7 @@ export function SignInCard(): ReactElement {
           </Text>
         </Column>
       </Row>
-      <Button label={t('signIn.action')} onPress={() => router.push('/sign-in')} />
+      <Button label={t('signIn.action')} onPress={() => router.navigate('/sign-in')} />
     </Card>
   );
 }

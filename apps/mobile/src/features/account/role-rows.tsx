@@ -17,21 +17,21 @@ export function RoleRows({ role }: { role: Role }): ReactElement {
       <ListRow
         icon={Store}
         label={t(role === 'guest' ? 'account.becomeOperator' : 'account.myVenues')}
-        onPress={() => router.push('/operator')}
+        onPress={() => router.navigate('/operator')}
       />
       {useHasInbox() && (
         <ListRow
           icon={Inbox}
           label={t('inbox.title')}
           badgeCount={openCount}
-          onPress={() => router.push('/inbox')}
+          onPress={() => router.navigate('/inbox')}
         />
       )}
       {role === 'moderator' && (
         <ListRow
           icon={ShieldCheck}
           label={t('account.moderation')}
-          onPress={() => router.push('/moderation')}
+          onPress={() => router.navigate('/moderation')}
         />
       )}
     </ListGroup>

@@ -48,7 +48,7 @@ export function SessionRows(): ReactElement {
         label={t('account.deletion.title')}
         isDestructive
         isDisabled={isOffline}
-        onPress={() => router.push('/settings/delete-account')}
+        onPress={() => router.navigate('/settings/delete-account')}
       />
     </ListGroup>
   );

@@ -28,7 +28,7 @@ export function BookingCard({ booking }: { booking: Booking }): ReactElement {
   const hasEnded = new Date(booking.endsAt) <= useNow();
   return (
     <Card>
-      <Touchable role="link" onPress={() => router.push(`/bookings/${booking.id}`)}>
+      <Touchable role="link" onPress={() => router.navigate(`/bookings/${booking.id}`)}>
         <Column gap="md">
           <BookedVenueHeader venue={booking.venue} description={joinParts(period, rooms || party)}>
             <BookingStatusBadge booking={booking} />

@@ -33,7 +33,7 @@ function OwnBookings({ sentBookingId }: { sentBookingId: string | undefined }): 
               icon={Inbox}
               label={t('inbox.entry')}
               badgeCount={inboxSummary?.openCount}
-              onPress={() => router.push('/inbox')}
+              onPress={() => router.navigate('/inbox')}
             />
           </ListGroup>
         )}

@@ -25,7 +25,7 @@ export function DiscoverScreen(): ReactElement {
 
   function openWithFilter(path: '/results' | '/search' | '/map', filter: SearchFilter): void {
     replaceFilter(filter);
-    router.push(path);
+    router.navigate(path);
   }
 
   return (

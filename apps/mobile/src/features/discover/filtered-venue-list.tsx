@@ -18,7 +18,7 @@ export function FilteredVenueList({ onOpenVenue }: { onOpenVenue?: () => void })
     <VenueList
       filter={filter}
       onChangeFilter={replaceFilter}
-      onOpenMap={() => router.push('/map')}
+      onOpenMap={() => router.navigate('/map')}
       onOpenVenue={onOpenVenue}
       header={
         <Column isInset style={{ paddingBottom: spacing.md }}>

@@ -29,7 +29,7 @@ export function LocationHeader(): ReactElement {
       <Touchable
         aria-label={title}
         accessibilityHint={t('discover.changeLocation')}
-        onPress={() => router.push('/towns')}
+        onPress={() => router.navigate('/towns')}
         style={{ flexShrink: 1 }}
       >
         <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
@@ -51,7 +51,7 @@ export function LocationHeader(): ReactElement {
             : t('notifications.title')
         }
         badgeCount={unreadCount}
-        onPress={() => router.push('/notifications')}
+        onPress={() => router.navigate('/notifications')}
       />
     </Row>
   );

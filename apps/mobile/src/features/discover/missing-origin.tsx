@@ -8,7 +8,7 @@ import { useServices } from '@/state/services';
 import { useLocationState } from '@/state/use-location';
 
 function openTowns(): void {
-  router.push('/towns');
+  router.navigate('/towns');
 }
 
 /**

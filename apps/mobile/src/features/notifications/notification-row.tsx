@@ -68,7 +68,7 @@ export function NotificationRow({
 
   function openNotification(): void {
     if (!isRead && !isOffline) markRead.mutate({ ids: [id] });
-    router.push(getTargetPath(notification));
+    router.navigate(getTargetPath(notification));
   }
 
   return (

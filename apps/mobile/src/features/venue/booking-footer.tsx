@@ -22,7 +22,7 @@ export function BookingFooter({ venue }: { venue: VenueDetail }): ReactElement |
 
   function openForm(type: BookingType): void {
     setIsSheetOpen(false);
-    router.push(`/venues/${venue.id}/book?type=${type}`);
+    router.navigate(`/venues/${venue.id}/book?type=${type}`);
   }
 
   return (

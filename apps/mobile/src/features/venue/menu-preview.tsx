@@ -31,7 +31,7 @@ export function MenuPreview({ venue }: { venue: VenueDetail }): ReactElement {
       <Button
         variant="secondary"
         label={t('venue.fullMenu', { count: rows.length })}
-        onPress={() => router.push(`/venues/${venue.id}/menu`)}
+        onPress={() => router.navigate(`/venues/${venue.id}/menu`)}
       />
     </>
   );

@@ -53,7 +53,7 @@ export function VenueOverview({ venue }: { venue: VenueDetail }): ReactElement {
           <ActionTile
             icon={BookOpen}
             label={t('venue.menu')}
-            onPress={() => router.push(`/venues/${venue.id}/menu`)}
+            onPress={() => router.navigate(`/venues/${venue.id}/menu`)}
           />
         )}
       </ActionTiles>

@@ -24,14 +24,14 @@ export function VenueSourceNote({ venue }: { venue: VenueDetail }): ReactElement
               icon={Store}
               label={t('venue.claim')}
               isDisabled={isOffline}
-              onPress={() => router.push(`/operator/claim/${venue.id}`)}
+              onPress={() => router.navigate(`/operator/claim/${venue.id}`)}
             />
           )}
           <ListRow
             icon={Flag}
             label={t('venue.report')}
             isDisabled={isOffline}
-            onPress={() => router.push(`/venues/${venue.id}/report`)}
+            onPress={() => router.navigate(`/venues/${venue.id}/report`)}
           />
         </ListGroup>
       )}

@@ -7,7 +7,6 @@ export const filter = {
   wholeTown: 'Ganzer Ort',
   amenities: 'Ausstattung',
   cuisines: 'Küche',
-  dish: 'Gericht',
   price: 'Preis',
   maxPrice: 'Höchstpreis pro Gericht',
   upTo: 'Bis {{price}}',

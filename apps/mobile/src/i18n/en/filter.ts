@@ -9,7 +9,6 @@ export const filter: typeof german = {
   wholeTown: 'Whole town',
   amenities: 'Amenities',
   cuisines: 'Cuisine',
-  dish: 'Dish',
   price: 'Price',
   maxPrice: 'Maximum price per dish',
   upTo: 'Up to {{price}}',

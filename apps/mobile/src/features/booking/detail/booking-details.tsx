@@ -62,7 +62,7 @@ export function BookingDetails({ booking }: { booking: Booking }): ReactElement 
           <ActionTile
             icon={Store}
             label={t('booking.detail.showVenue')}
-            onPress={() => router.push(`/venues/${venue.id}`)}
+            onPress={() => router.navigate(`/venues/${venue.id}`)}
           />
         )}
       </ActionTiles>

@@ -57,7 +57,7 @@ function GuestActions({
           label={t('booking.detail.bookAgain')}
           isDisabled={isOffline}
           onPress={() =>
-            router.push(`/venues/${venue.id}/book?type=${type}&partySize=${partySize}`)
+            router.navigate(`/venues/${venue.id}/book?type=${type}&partySize=${partySize}`)
           }
         />
       )}

@@ -42,7 +42,7 @@ export function BookingForm({ venue, type, partySize }: BookingFormProps): React
 
   function sendRequest({ date, ...values }: BookingValues): void {
     if (!user) {
-      router.push('/sign-in');
+      router.navigate('/sign-in');
       return;
     }
     createBooking.mutate(

@@ -36,7 +36,7 @@ export function InboxCard({ booking, showsVenue, showsStatus }: InboxCardProps):
       <Row gap="xs">
         <Touchable
           role="link"
-          onPress={() => router.push(`/bookings/${booking.id}`)}
+          onPress={() => router.navigate(`/bookings/${booking.id}`)}
           style={{ flex: 1 }}
         >
           <Row gap="md">
