@@ -7,9 +7,9 @@ import { useAdapters } from '@/adapters/context';
 import { TOUCH_TARGET_SIZE } from '@/theme/tokens';
 import { fontFamilies } from '@/theme/typography';
 import { createStyles } from '@/theme/use-theme';
+import { FieldLabel } from './field-label';
 import { IconButton } from './icon-button';
-import { Column, Row } from './stack';
-import { Text } from './text';
+import { Row } from './stack';
 
 interface StepperProps {
   label: string;
@@ -55,14 +55,7 @@ export function Stepper({
 
   return (
     <Row gap="xs">
-      <Column isFlexible>
-        <Text variant="button">{label}</Text>
-        {description !== undefined && (
-          <Text variant="secondary" color="textSecondary">
-            {description}
-          </Text>
-        )}
-      </Column>
+      <FieldLabel label={label} description={description} />
       <IconButton
         icon={Minus}
         variant="outlined"

@@ -6,8 +6,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '@/adapters/context';
 import { useDeleteAccount } from '@/api/account';
-import { Button } from '@/components/button';
-import { ErrorNotice } from '@/components/error-notice';
 import { FormBody } from '@/components/form-body';
 import { Header } from '@/components/header';
 import { Icon } from '@/components/icon';
@@ -15,9 +13,9 @@ import { Intro } from '@/components/intro';
 import { navigateBack } from '@/components/navigate-back';
 import { Screen } from '@/components/screen';
 import { SignInGate } from '@/components/sign-in-gate';
+import { SubmitButton } from '@/components/submit-button';
 import { Row } from '@/components/stack';
 import { Text } from '@/components/text';
-import { useIsOffline } from '@/state/use-connection';
 
 const CONSEQUENCES = [
   { key: 'bookings', icon: CalendarX },
@@ -29,7 +27,6 @@ const CONSEQUENCES = [
 export function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation();
   const { alert, toast } = useAdapters();
-  const isOffline = useIsOffline();
   const deleteAccount = useDeleteAccount();
 
   function leaveScreen(): void {
@@ -54,16 +51,12 @@ export function DeleteAccountScreen(): ReactElement {
       <SignInGate>
         <FormBody
           footer={
-            <>
-              <ErrorNotice error={deleteAccount.error} />
-              <Button
-                variant="danger"
-                label={t('account.deletion.title')}
-                isBusy={deleteAccount.isPending}
-                isDisabled={isOffline}
-                onPress={confirmDeletion}
-              />
-            </>
+            <SubmitButton
+              variant="danger"
+              label={t('account.deletion.title')}
+              mutation={deleteAccount}
+              onPress={confirmDeletion}
+            />
           }
         >
           <Intro illustration="luggage" title={t('account.deletion.heading')} />

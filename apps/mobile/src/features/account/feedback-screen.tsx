@@ -5,8 +5,6 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '@/adapters/context';
 import { useSendFeedback } from '@/api/account';
-import { Button } from '@/components/button';
-import { ErrorNotice } from '@/components/error-notice';
 import { FormBody } from '@/components/form-body';
 import { FormTextField } from '@/components/form-text-field';
 import { Header } from '@/components/header';
@@ -14,15 +12,14 @@ import { Intro } from '@/components/intro';
 import { navigateBack } from '@/components/navigate-back';
 import { Screen } from '@/components/screen';
 import { SignInGate } from '@/components/sign-in-gate';
+import { SubmitButton } from '@/components/submit-button';
 import { useDiscardConfirmation } from '@/components/use-discard-confirmation';
-import { useIsOffline } from '@/state/use-connection';
 
 const FeedbackValues = FeedbackInput.pick('text');
 
 function FeedbackForm(): ReactElement {
   const { t } = useTranslation();
   const { toast } = useAdapters();
-  const isOffline = useIsOffline();
   const sendFeedback = useSendFeedback();
   const { control, handleSubmit, formState } = useForm({
     defaultValues: { text: '' },
@@ -39,17 +36,11 @@ function FeedbackForm(): ReactElement {
   return (
     <FormBody
       footer={
-        <>
-          <ErrorNotice error={sendFeedback.error} />
-          <Button
-            label={t('account.feedback.submit')}
-            isBusy={sendFeedback.isPending}
-            isDisabled={isOffline}
-            onPress={handleSubmit(({ text }) =>
-              sendFeedback.mutate(text, { onSuccess: leaveForm }),
-            )}
-          />
-        </>
+        <SubmitButton
+          label={t('account.feedback.submit')}
+          mutation={sendFeedback}
+          onPress={handleSubmit(({ text }) => sendFeedback.mutate(text, { onSuccess: leaveForm }))}
+        />
       }
     >
       <Intro

@@ -6,19 +6,17 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '@/adapters/context';
 import { useUpdateProfile } from '@/api/account';
-import { Button } from '@/components/button';
 import { NAME_INPUT_PROPS, PHONE_INPUT_PROPS } from '@/components/contact-input-props';
-import { ErrorNotice } from '@/components/error-notice';
 import { FormBody } from '@/components/form-body';
 import { FormTextField } from '@/components/form-text-field';
 import { Header } from '@/components/header';
 import { navigateBack } from '@/components/navigate-back';
 import { Screen } from '@/components/screen';
 import { SignInGate } from '@/components/sign-in-gate';
+import { SubmitButton } from '@/components/submit-button';
 import { Text } from '@/components/text';
 import { TextField } from '@/components/text-field';
 import { useDiscardConfirmation } from '@/components/use-discard-confirmation';
-import { useIsOffline } from '@/state/use-connection';
 import { useUser } from '@/state/use-session';
 
 const ProfileValues = type({
@@ -30,7 +28,6 @@ function ProfileForm(): ReactElement {
   const { t } = useTranslation();
   const { toast } = useAdapters();
   const user = useUser();
-  const isOffline = useIsOffline();
   const updateProfile = useUpdateProfile();
   const { control, handleSubmit, formState, setFocus } = useForm({
     defaultValues: { displayName: user?.displayName ?? '', phone: user?.phone ?? '' },
@@ -47,17 +44,11 @@ function ProfileForm(): ReactElement {
   return (
     <FormBody
       footer={
-        <>
-          <ErrorNotice error={updateProfile.error} />
-          <Button
-            label={t('common.save')}
-            isBusy={updateProfile.isPending}
-            isDisabled={isOffline}
-            onPress={handleSubmit((values) =>
-              updateProfile.mutate(values, { onSuccess: leaveForm }),
-            )}
-          />
-        </>
+        <SubmitButton
+          label={t('common.save')}
+          mutation={updateProfile}
+          onPress={handleSubmit((values) => updateProfile.mutate(values, { onSuccess: leaveForm }))}
+        />
       }
     >
       <Text color="textSecondary">{t('account.profileHint')}</Text>

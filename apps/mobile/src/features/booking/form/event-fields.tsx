@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Divider } from '@/components/divider';
 import { FieldError } from '@/components/field-error';
+import { FieldLabel } from '@/components/field-label';
 import { Column, Row } from '@/components/stack';
 import { Stepper } from '@/components/stepper';
-import { Text } from '@/components/text';
 import { TimeField } from '@/components/time-field';
 import { BookingCalendar } from './booking-calendar';
 import { useBookingFields } from './use-booking-form';
@@ -22,14 +22,7 @@ function TimeRow({ label, hint, value, error, onChange }: TimeRowProps): ReactEl
   return (
     <Column gap="xs">
       <Row gap="md">
-        <Column isFlexible>
-          <Text variant="button">{label}</Text>
-          {hint !== undefined && (
-            <Text variant="secondary" color="textSecondary">
-              {hint}
-            </Text>
-          )}
-        </Column>
+        <FieldLabel label={label} description={hint} />
         <TimeField label={label} value={value} onChange={onChange} />
       </Row>
       <FieldError message={error} />
