@@ -22,6 +22,7 @@ export async function checkBundles(outputDirectory: string): Promise<void> {
   ]);
   const metadata = JSON.parse(await readFile(join(outputDirectory, 'metadata.json'), 'utf8'));
 
+  const oversizedPlatforms: string[] = [];
   for (const platform of PLATFORMS) {
     const bundlePath = join(outputDirectory, metadata.fileMetadata[platform].bundle);
     const bundle = await readFile(bundlePath);
@@ -36,9 +37,7 @@ export async function checkBundles(outputDirectory: string): Promise<void> {
       [],
       `The ${platform} bundle contains dev or browser modules`,
     );
-    assert.ok(
-      bundle.length <= MAX_BUNDLE_BYTES,
-      `The ${platform} bundle exceeds ${MAX_BUNDLE_BYTES} bytes`,
-    );
+    if (bundle.length > MAX_BUNDLE_BYTES) oversizedPlatforms.push(platform);
   }
+  assert.deepEqual(oversizedPlatforms, [], `A bundle exceeds ${MAX_BUNDLE_BYTES} bytes`);
 }

@@ -7,6 +7,7 @@ import { createPhonePage, type PhoneOptions } from '../support/create-phone-page
 import type { DemoServer } from '../support/demo-server';
 import type { Environment } from '../support/start-environment';
 import { trackActivity } from '../support/track-activity';
+import { lengthenNames } from './lengthen-names';
 import type { Screenshot } from './list-screenshots';
 import { type Scenario, VARIANTS } from './scenario';
 
@@ -49,6 +50,21 @@ async function runScenario(
 }
 
 /** A failed scenario rejects, and still leaves a picture of where it stopped. */
+async function capturePage(
+  page: Page,
+  server: DemoServer,
+  scenario: Scenario,
+  path: string,
+): Promise<void> {
+  const pageError = new Promise((_resolve, reject) => page.on('pageerror', reject));
+  try {
+    await Promise.race([runScenario(page, server, scenario), pageError]);
+  } finally {
+    await page.screenshot({ path, style: buildSystemBarStyle(server.dependencies.clock.now()) });
+    await page.context().close();
+  }
+}
+
 export async function captureScreenshot(
   environment: Environment,
   { scenario, variant }: Screenshot,
@@ -56,13 +72,10 @@ export async function captureScreenshot(
 ): Promise<void> {
   const options = { ...scenario, ...VARIANTS[variant] };
   const server = await environment.demoData.startServer(scenario.now);
-  const page = await createPhonePage(environment, server, options);
-  const pageError = new Promise((_resolve, reject) => page.on('pageerror', reject));
   try {
-    await Promise.race([runScenario(page, server, options), pageError]);
+    if (variant === 'long-names') await lengthenNames(server);
+    await capturePage(await createPhonePage(environment, server, options), server, options, path);
   } finally {
-    await page.screenshot({ path, style: buildSystemBarStyle(server.dependencies.clock.now()) });
-    await page.context().close();
     await server.close();
   }
 }

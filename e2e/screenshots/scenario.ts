@@ -9,6 +9,7 @@ export const VARIANTS = {
   dark: { colorScheme: 'dark' },
   english: { language: 'en' },
   narrow: { phone: 'small' },
+  'long-names': {},
 } satisfies Record<string, PhoneOptions>;
 
 export type VariantName = keyof typeof VARIANTS;

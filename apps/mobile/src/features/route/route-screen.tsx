@@ -14,7 +14,7 @@ import { WaypointPanel } from './waypoint-panel';
 import { WaypointPicker } from './waypoint-picker';
 import { applyWaypointEdit, type Waypoint, type WaypointEdit } from './waypoints';
 
-const COLLAPSED_SHEET_HEIGHT = 96;
+const COLLAPSED_SHEET_HEIGHT = 128;
 const HALF_SHEET_RATIO = 0.48;
 
 export function RouteScreen(): ReactElement {
