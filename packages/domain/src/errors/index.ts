@@ -4,8 +4,6 @@ import { COMMON_ERROR_STATUSES } from './common';
 import { MANAGEMENT_ERROR_STATUSES } from './management';
 import { ROUTING_ERROR_STATUSES } from './routing';
 
-export type { BookingIssueCode } from './booking';
-
 /** The HTTP status of each error code. The app translates every code. */
 export const ERROR_STATUSES = {
   ...COMMON_ERROR_STATUSES,

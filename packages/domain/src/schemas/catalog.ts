@@ -62,7 +62,6 @@ export const CUISINES = [
   'burger',
   'seafood',
 ] as const;
-export type Cuisine = (typeof CUISINES)[number];
 
 export const PROPERTIES = [...AMENITIES, ...CUISINES] as const;
 export const Property = type.enumerated(...PROPERTIES);
