@@ -1,11 +1,12 @@
 import type { BookingType, VenueDetail } from '@restaurant-finder/domain';
 import { router } from 'expo-router';
-import { useRef, useState, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { FormProvider, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useAdapters } from '@/adapters/context';
 import { useCreateBooking } from '@/api/bookings';
+import { useIdempotencyKey } from '@/api/idempotency-key';
 import { useRequestPushPermission } from '@/api/push-registration';
 import { ErrorNotice } from '@/components/error-notice';
 import { FormBody } from '@/components/form-body';
@@ -30,15 +31,14 @@ interface BookingFormProps {
 
 export function BookingForm({ venue, type, partySize }: BookingFormProps): ReactElement {
   const { t } = useTranslation();
-  const { createId, haptics, toast } = useAdapters();
+  const { haptics, toast } = useAdapters();
   const user = useUser();
   const form = useBookingForm(venue, type, partySize);
   const markSaved = useDiscardConfirmation(form.formState.isDirty);
   const createBooking = useCreateBooking();
   const requestPushPermission = useRequestPushPermission();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
-  // One key for all attempts, so that a retry after a lost response books only once.
-  const [idempotencyKey] = useState(createId);
+  const idempotencyKey = useIdempotencyKey();
 
   function sendRequest({ date, ...values }: BookingValues): void {
     if (!user) {
