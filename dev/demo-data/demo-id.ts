@@ -1,9 +1,8 @@
-import { createHash } from 'node:crypto';
+import { hashToUuid } from '../../apps/server/src/management/creation-id';
 
 /** Returns the UUID of the demo row that `keys` name. It is the same in every database. */
 export function getDemoId(...keys: (string | number)[]): string {
-  const hash = createHash('sha256').update(keys.join('/')).digest('hex');
-  return hash.replace(/^(.{8})(.{4})(.{4})(.{4})(.{12}).*/, '$1-$2-$3-$4-$5');
+  return hashToUuid(keys.join('/'));
 }
 
 export function getDemoVenueId(venueName: string): string {

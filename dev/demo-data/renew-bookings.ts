@@ -13,6 +13,7 @@ import type { Database } from '../../apps/server/src/database/connection';
 import type { NewRow } from '../../apps/server/src/database/tables';
 import { DEMO_BOOKINGS, type DemoBooking } from './bookings';
 import { getDemoId } from './demo-id';
+import type { UserIds } from './seed-accounts';
 import type { DemoVenue } from './venues';
 
 const ACTORS_BY_STATUS: Record<BookingStatus, BookingChange['actor']> = {
@@ -49,7 +50,6 @@ function createBookingRow(booking: DemoBooking, venue: DemoVenue, now: Date): Ne
   }
   return {
     ...row,
-    userId: guest.id,
     status,
     reason,
     history: JSON.stringify(history),
@@ -61,13 +61,14 @@ function createBookingRow(booking: DemoBooking, venue: DemoVenue, now: Date): Ne
 export async function renewBookings(
   transaction: Database,
   venues: DemoVenue[],
-  userIds: string[],
+  userIds: UserIds,
   now: Date,
 ): Promise<void> {
   for (const [key, booking] of Object.entries<DemoBooking>(DEMO_BOOKINGS)) {
     const venue = venues.find(({ row }) => row.name === booking.venueName);
-    if (!venue || !userIds.includes(booking.guest.id)) continue;
-    const row = createBookingRow(booking, venue, now);
+    const userId = userIds.get(booking.guest.id);
+    if (!venue || !userId) continue;
+    const row = { ...createBookingRow(booking, venue, now), userId };
     await transaction
       .insertInto('bookings')
       .values({ ...row, id: getDemoId('booking', key) })

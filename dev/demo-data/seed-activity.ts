@@ -3,29 +3,34 @@ import { addMinutes } from '@restaurant-finder/domain';
 import type { Database } from '../../apps/server/src/database/connection';
 import { DEMO_ACCOUNTS } from './accounts';
 import { getDemoId, getDemoVenueId } from './demo-id';
+import { getUserId, type UserIds } from './seed-accounts';
 
 const { guest, secondGuest, thirdGuest, operator, applicant, rejectedApplicant } = DEMO_ACCOUNTS;
 
-async function seedModerationQueue(transaction: Database, now: Date): Promise<void> {
+async function seedModerationQueue(
+  transaction: Database,
+  userIds: UserIds,
+  now: Date,
+): Promise<void> {
   await transaction
     .insertInto('operatorRequests')
     .values([
       {
-        userId: applicant.id,
+        userId: getUserId(userIds, applicant.id),
         companyName: 'Kichererbse GbR',
         proofNote:
           'Das Gewerbe ist seit März angemeldet. Sie erreichen uns vormittags unter der Nummer des Lokals.',
         createdAt: addMinutes(now, -1500),
       },
       {
-        userId: thirdGuest.id,
+        userId: getUserId(userIds, thirdGuest.id),
         venueId: getDemoVenueId('Wurstwagen am Ufer'),
         companyName: 'Wurstwagen am Ufer',
         proofNote: 'Der Wagen gehört mir. Die Standgenehmigung kann ich per E-Mail schicken.',
         createdAt: addMinutes(now, -200),
       },
       {
-        userId: rejectedApplicant.id,
+        userId: getUserId(userIds, rejectedApplicant.id),
         companyName: 'Suppenküche Löffelstiel',
         proofNote: 'Wir eröffnen demnächst.',
         status: 'rejected',
@@ -59,13 +64,13 @@ async function seedModerationQueue(transaction: Database, now: Date): Promise<vo
     .insertInto('feedback')
     .values([
       {
-        userId: guest.id,
+        userId: getUserId(userIds, guest.id),
         text: 'Die Suche nach Gerichten ist praktisch. Könnte man auch nach Biergärten mit Spielplatz filtern?',
         appVersion: '1.0.0',
         createdAt: addMinutes(now, -300),
       },
       {
-        userId: secondGuest.id,
+        userId: getUserId(userIds, secondGuest.id),
         text: 'In Eberbach sind noch keine Lokale eingetragen.',
         appVersion: '1.0.0',
         createdAt: addMinutes(now, -2900),
@@ -75,13 +80,17 @@ async function seedModerationQueue(transaction: Database, now: Date): Promise<vo
 }
 
 /** Needs the demo venues and bookings. */
-export async function seedActivity(transaction: Database, now: Date): Promise<void> {
-  await seedModerationQueue(transaction, now);
+export async function seedActivity(
+  transaction: Database,
+  userIds: UserIds,
+  now: Date,
+): Promise<void> {
+  await seedModerationQueue(transaction, userIds, now);
   await transaction
     .insertInto('favourites')
     .values(
       ['Weinstube am Tor', 'Café Neckarblick', 'Zur Alten Kelter'].map((venueName) => ({
-        userId: guest.id,
+        userId: getUserId(userIds, guest.id),
         venueId: getDemoVenueId(venueName),
         createdAt: now,
       })),
@@ -91,20 +100,20 @@ export async function seedActivity(transaction: Database, now: Date): Promise<vo
     .insertInto('notifications')
     .values([
       {
-        userId: guest.id,
+        userId: getUserId(userIds, guest.id),
         kind: 'booking_declined',
         bookingId: getDemoId('booking', 'declinedEventRoom'),
         isRead: true,
         createdAt: addMinutes(now, -55),
       },
       {
-        userId: guest.id,
+        userId: getUserId(userIds, guest.id),
         kind: 'booking_confirmed',
         bookingId: getDemoId('booking', 'confirmedTable'),
         createdAt: addMinutes(now, -55),
       },
       {
-        userId: operator.id,
+        userId: getUserId(userIds, operator.id),
         kind: 'booking_requested',
         bookingId: getDemoId('booking', 'pendingTable'),
         createdAt: addMinutes(now, -95),

@@ -12,6 +12,7 @@ import { insertRows } from '../../apps/server/src/database/insert-rows';
 import { insertMenu } from '../../apps/server/src/management/insert-menu';
 import { parseMenu } from '../../apps/server/src/menu-import/parse-menu';
 import { getDemoId } from './demo-id';
+import { getUserId, type UserIds } from './seed-accounts';
 import { DEMO_VENUES, type DemoVenue } from './venues';
 
 /** Each further venue of a concept charges this much more for each menu item. */
@@ -43,12 +44,17 @@ function createExceptions({ row, variantIndex }: DemoVenue, now: Date): HoursExc
   ];
 }
 
-export async function seedVenues(transaction: Database, now: Date): Promise<void> {
+export async function seedVenues(
+  transaction: Database,
+  userIds: UserIds,
+  now: Date,
+): Promise<void> {
   await insertRows(
     transaction,
     'venues',
     DEMO_VENUES.map((venue) => ({
       ...venue.row,
+      ownerId: venue.row.ownerId && getUserId(userIds, venue.row.ownerId),
       schedule: { ...venue.row.schedule, exceptions: createExceptions(venue, now) },
       createdAt: now,
       updatedAt: now,

@@ -183,7 +183,7 @@ export const scenarios: Scenario[] = [
   {
     ...photos,
     state: 'upload-failed',
-    prepare: ({ page }) => page.route('**/photos/gallery', (route) => route.abort()),
+    prepare: ({ page }) => page.route('**/photos/gallery?*', (route) => route.abort()),
     interact: uploadPhoto,
   },
   { ...definePage('photos', DRAFT_VENUE), state: 'empty' },

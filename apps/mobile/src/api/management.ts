@@ -8,6 +8,7 @@ import type {
   MenuImportPreview,
   Page,
   SpecialUpsert,
+  UpsertTarget,
   VenueUpsert,
 } from '@restaurant-finder/domain';
 import {
@@ -21,6 +22,7 @@ import {
 } from '@tanstack/react-query';
 import { useServices } from '@/state/services';
 import { getFailureCode } from './errors';
+import { useIdempotencyKey } from './idempotency-key';
 import { TRANSIENT_QUERY_OPTIONS } from './query-client';
 
 type InputOf<Operation extends (input: never) => unknown> = Parameters<Operation>[0];
@@ -82,8 +84,15 @@ function useVenueMutation<Input>(
   });
 }
 
+function useUpsertMutation<Input extends UpsertTarget>(
+  callOperation: (input: Input) => Promise<ManagedVenue>,
+): VenueMutation<Input> {
+  const idempotencyKey = useIdempotencyKey();
+  return useVenueMutation((input: Input) => callOperation({ ...input, idempotencyKey }));
+}
+
 export function useUpsertVenue(): VenueMutation<VenueUpsert> {
-  return useVenueMutation(useServices().api.venues.upsert.call);
+  return useUpsertMutation(useServices().api.venues.upsert.call);
 }
 
 export function useSetVenueStatus(): VenueMutation<InputOf<ApiClient['venues']['setStatus']>> {
@@ -98,6 +107,12 @@ export function useSetBookingTypes(): VenueMutation<
   InputOf<ApiClient['venues']['setBookingTypes']>
 > {
   return useVenueMutation(useServices().api.venues.setBookingTypes.call);
+}
+
+export function useSetInstantConfirmation(): VenueMutation<
+  InputOf<ApiClient['bookingSettings']['setInstantConfirmation']>
+> {
+  return useVenueMutation(useServices().api.bookingSettings.setInstantConfirmation.call);
 }
 
 export function useReorderPhotos(): VenueMutation<InputOf<ApiClient['photos']['reorder']>> {
@@ -117,7 +132,7 @@ export function useReplaceMenu(): VenueMutation<InputOf<ApiClient['menus']['repl
 }
 
 export function useUpsertSpecial(): VenueMutation<SpecialUpsert> {
-  return useVenueMutation(useServices().api.managedSpecials.upsert.call);
+  return useUpsertMutation(useServices().api.managedSpecials.upsert.call);
 }
 
 export function useDeleteSpecial(): VenueMutation<ContentId> {
@@ -125,7 +140,7 @@ export function useDeleteSpecial(): VenueMutation<ContentId> {
 }
 
 export function useUpsertEvent(): VenueMutation<EventUpsert> {
-  return useVenueMutation(useServices().api.managedEvents.upsert.call);
+  return useUpsertMutation(useServices().api.managedEvents.upsert.call);
 }
 
 export function useDeleteEvent(): VenueMutation<ContentId> {

@@ -18,6 +18,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useServices } from '@/state/services';
+import { useIdempotencyKey } from './idempotency-key';
 import { useInvalidateVenues } from './management';
 import { CURSOR_PAGING, type PagedQuery } from './paging';
 
@@ -37,15 +38,19 @@ export function useCreateOperatorRequest(): UseMutationResult<
   return useMutation(
     api.operatorRequests.create.mutationOptions({
       meta: { showsErrorInline: true },
-      onSuccess: () => void queryClient.invalidateQueries({ queryKey: api.operatorRequests.key() }),
+      // A request whose response was lost is open too.
+      onSettled: () => void queryClient.invalidateQueries({ queryKey: api.operatorRequests.key() }),
     }),
   );
 }
 
 export function useCreateReport(): UseMutationResult<unknown, Error, ReportInput> {
-  return useMutation(
-    useServices().api.reports.create.mutationOptions({ meta: { showsErrorInline: true } }),
-  );
+  const { api } = useServices();
+  const idempotencyKey = useIdempotencyKey();
+  return useMutation({
+    meta: { showsErrorInline: true },
+    mutationFn: (input: ReportInput) => api.reports.create.call({ ...input, idempotencyKey }),
+  });
 }
 
 export function useOpenRequests(): PagedQuery<OperatorRequest> {

@@ -6,6 +6,7 @@ import { useAdapters } from '@/adapters/context';
 import { useServices } from '@/state/services';
 import { useSessionToken } from '@/state/use-session';
 import { NetworkError } from './errors';
+import { useIdempotencyKey } from './idempotency-key';
 import { useInvalidateVenues } from './management';
 
 const parseJson = type('string.json.parse');
@@ -18,11 +19,12 @@ export interface PhotoUploadRequest {
   onProgress: (fraction: number) => void;
 }
 
-/** Resolves once the cached venue includes the new photo. */
+/** Uploads one photo; further calls are retries. Resolves once the cached venue includes it. */
 export function useUploadPhoto(): UseMutationResult<Photo, Error, PhotoUploadRequest> {
   const { api, config } = useServices();
   const { uploader } = useAdapters();
   const token = useSessionToken();
+  const idempotencyKey = useIdempotencyKey();
   const queryClient = useQueryClient();
   const invalidateVenues = useInvalidateVenues();
 
@@ -32,7 +34,7 @@ export function useUploadPhoto(): UseMutationResult<Photo, Error, PhotoUploadReq
     photoUri,
     onProgress,
   }: PhotoUploadRequest): Promise<Photo> {
-    const url = config.apiUrl + getPhotoUploadPath(venueId, usage);
+    const url = `${config.apiUrl}${getPhotoUploadPath(venueId, usage)}?idempotencyKey=${idempotencyKey}`;
     const { status, body } = await uploader
       .uploadPhoto({ url, headers: { authorization: `Bearer ${token}` }, photoUri, onProgress })
       .catch((cause: unknown) => {

@@ -7,6 +7,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useServices } from '@/state/services';
+import { useIdempotencyKey } from './idempotency-key';
 import { refetchIfStale, useInvalidateVenues } from './management';
 
 export function useRecurringSpecials(venueId: string): UseQueryResult<Page<RecurringSpecial>> {
@@ -32,12 +33,13 @@ export function useSaveRecurringSpecial(
 ): UseMutationResult<RecurringSpecial, Error, RecurringSpecialInput> {
   const { create, update, list } = useServices().api.recurringSpecials;
   const queryClient = useQueryClient();
+  const idempotencyKey = useIdempotencyKey();
   return useMutation({
     meta: { showsErrorInline: true },
     mutationFn: (input: RecurringSpecialInput) =>
       savedSpecial
         ? update.call({ ...input, id: savedSpecial.id, version: savedSpecial.version })
-        : create.call({ ...input, venueId }),
+        : create.call({ ...input, venueId, idempotencyKey }),
     onSuccess: useInvalidateRecurringSpecials(),
     onError: (error) => refetchIfStale(queryClient, error, list.key()),
   });

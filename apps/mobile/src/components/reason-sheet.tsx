@@ -1,11 +1,9 @@
 import { MAX_REASON_LENGTH } from '@restaurant-finder/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsOffline } from '@/state/use-connection';
-import { Button } from './button';
 import { Chip, ChipGroup } from './chip';
-import { ErrorNotice } from './error-notice';
 import { Sheet } from './sheet';
+import { SubmitButton } from './submit-button';
 import { Text } from './text';
 import { TextField } from './text-field';
 import { useConfirmDiscard } from './use-discard-confirmation';
@@ -37,7 +35,6 @@ export function ReasonSheet({
 }: ReasonSheetProps): ReactElement {
   const { t } = useTranslation();
   const confirmDiscard = useConfirmDiscard();
-  const isOffline = useIsOffline();
   const [reason, setReason] = useState('');
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const isReasonMissing = reason.trim() === '';
@@ -51,17 +48,7 @@ export function ReasonSheet({
     if (isReasonMissing || (await confirmDiscard())) onClose();
   }
 
-  const footer = (
-    <>
-      <ErrorNotice error={mutation.error} />
-      <Button
-        label={submitLabel}
-        isBusy={mutation.isPending}
-        isDisabled={isOffline}
-        onPress={submitReason}
-      />
-    </>
-  );
+  const footer = <SubmitButton label={submitLabel} mutation={mutation} onPress={submitReason} />;
 
   return (
     <Sheet title={title} onClose={closeSheet} footer={footer}>

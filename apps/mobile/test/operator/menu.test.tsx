@@ -117,6 +117,22 @@ test('an import adds to the existing sections', async () => {
   ]);
 });
 
+test('an import does not add a dish that the menu already has', async () => {
+  const { device, getSavedVenue } = await renderEditor('menu-import', {
+    prepareVenue: (venueId) =>
+      server.createMenu(venueId, [
+        { section: 'Soups', name: 'Broth', variants: [{ label: null, priceCents: 500 }] },
+      ]),
+  });
+  await enterText('Or paste cells', 'Section\tDish\tPrice\nSoups\tBroth\t5');
+  await pressButton('Show preview');
+
+  await pressButton('Save 1 dish');
+
+  await waitForToast(device, 'Saved');
+  expect((await getSavedVenue()).menu[0]?.items).toHaveLength(1);
+});
+
 test('a new offer appears in the list', async () => {
   await renderEditor('offers');
   await pressButton('New offer');

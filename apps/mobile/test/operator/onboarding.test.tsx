@@ -97,6 +97,35 @@ test('a new venue needs a pin, and keeps what was typed', async () => {
   expect(screen.getByLabelText('Venue name')).toHaveDisplayValue('Weinstube am Tor');
 });
 
+test('a venue that is saved again after a lost response is one draft', async () => {
+  const user = await server.createUser();
+  const { device } = await renderEnglishApp({ user, path: '/operator/new' });
+  await fillVenueForm();
+  const removeFault = device.network.addFault(/POST \/api\/venues/, 'lost_response');
+  await pressButton('Save as draft');
+  await screen.findByRole('alert');
+  removeFault();
+
+  await pressButton('Save as draft');
+
+  await waitForToast(device, 'Saved');
+  expect((await user.api.venues.listManaged()).items).toHaveLength(1);
+});
+
+test('closing the map with a moved pin asks first', async () => {
+  const { device } = await renderEnglishApp({
+    user: await server.createUser(),
+    path: '/operator/new',
+  });
+  await pressButton(/Location on the map/);
+  fireEvent(await screen.findByTestId('map'), 'press', getPositionAt(400));
+
+  await pressButton('Close');
+
+  await waitUntilAbsent('Use this location');
+  expect(device.alert.confirm).toHaveBeenCalled();
+});
+
 test('an unverified user cannot publish a draft', async () => {
   const user = await server.createUser();
   const venue = await server.createVenue({

@@ -7,19 +7,22 @@ import { renderEditor } from './render-editor';
 
 const PNG_PHOTO = { uri: join(__dirname, '../../assets/icon.png') };
 
-test('a failed upload can be retried', async () => {
-  const { device, getSavedVenue } = await renderEditor('photos');
-  device.photoPicker.pickPhotos.mockResolvedValue([PNG_PHOTO]);
-  const removeFault = device.network.addFault(/photos\/gallery/, 'network_error');
-  await pressButton('Add photos');
-  await screen.findByText('Upload failed');
-  removeFault();
+test.each(['network_error', 'lost_response'] as const)(
+  'an upload retried after a %s is stored once',
+  async (fault) => {
+    const { device, getSavedVenue } = await renderEditor('photos');
+    device.photoPicker.pickPhotos.mockResolvedValue([PNG_PHOTO]);
+    const removeFault = device.network.addFault(/photos\/gallery/, fault);
+    await pressButton('Add photos');
+    await screen.findByText('Upload failed');
+    removeFault();
 
-  await pressButton('Try again');
+    await pressButton('Try again');
 
-  await screen.findByText('Cover');
-  expect((await getSavedVenue()).photos).toHaveLength(1);
-});
+    await screen.findByText('Cover');
+    expect((await getSavedVenue()).photos).toHaveLength(1);
+  },
+);
 
 test('a file that is no photo shows the reason', async () => {
   const { device } = await renderEditor('photos');

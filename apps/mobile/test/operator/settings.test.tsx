@@ -77,16 +77,31 @@ describe('editors', () => {
 
 describe('booking settings', () => {
   test('instant confirmation is saved with its seats', async () => {
-    const { device, operator, edit } = await renderEditor('instant-confirmation');
+    const { device, getSavedVenue } = await renderEditor('instant-confirmation');
     await pressControl('switch', 'Confirm tables instantly');
     await enterText('Seats', '32');
 
     await pressButton('Save');
 
     await waitForToast(device, 'Saved');
-    expect(await operator.api.bookingSettings.get({ venueId: edit.venueId })).toMatchObject({
+    expect(await getSavedVenue()).toMatchObject({
       instantConfirmation: { seatCount: 32 },
     });
+  });
+
+  test('instant confirmation from an outdated copy is refused', async () => {
+    const { operator, edit } = await renderEditor('instant-confirmation');
+    await pressControl('switch', 'Confirm tables instantly');
+    await operator.api.bookingSettings.setInstantConfirmation({
+      ...edit,
+      instantConfirmation: null,
+    });
+
+    await pressButton('Save');
+
+    expect(
+      await screen.findByRole('button', { name: 'Load the latest version' }),
+    ).toBeOnTheScreen();
   });
 
   test('a tapped date stops requests', async () => {

@@ -3,21 +3,24 @@ import {
   type BookingSettings,
   getBerlinDate,
   type InstantConfirmation,
+  type ManagedVenue,
   MAX_ADVANCE_DAYS,
   MAX_NIGHTS,
   type User,
+  type VenueEdit,
 } from '@restaurant-finder/domain';
 
 import { ApiError } from '../api/api-error';
 import { requireOwnedVenue } from '../auth/authorization';
 import type { Database } from '../database/connection';
 import type { Dependencies } from '../dependencies';
+import { editVenue } from '../management/edit-venue';
 import { selectBlockedDates } from '../venues/content-queries';
 
 function loadSettings(database: Database, venueId: string, now: Date): Promise<BookingSettings> {
   return database
     .selectFrom('venues')
-    .select(['instantConfirmation', selectBlockedDates(getBerlinDate(now)).as('blockedDates')])
+    .select(selectBlockedDates(getBerlinDate(now)).as('blockedDates'))
     .where('id', '=', venueId)
     .executeTakeFirstOrThrow();
 }
@@ -32,22 +35,18 @@ export async function getBookingSettings(
 }
 
 export function setInstantConfirmation(
-  { database, clock }: Dependencies,
+  dependencies: Dependencies,
   user: User,
-  {
-    venueId,
-    instantConfirmation,
-  }: { venueId: string; instantConfirmation: InstantConfirmation | null },
-): Promise<BookingSettings> {
-  return database.transaction().execute(async (transaction) => {
-    await requireOwnedVenue(transaction, user, venueId);
-    await transaction
+  edit: VenueEdit & { instantConfirmation: InstantConfirmation | null },
+): Promise<ManagedVenue> {
+  const { venueId, instantConfirmation } = edit;
+  return editVenue(dependencies, user, edit, (transaction) =>
+    transaction
       .updateTable('venues')
       .set({ instantConfirmation: instantConfirmation && JSON.stringify(instantConfirmation) })
       .where('id', '=', venueId)
-      .execute();
-    return loadSettings(transaction, venueId, clock.now());
-  });
+      .execute(),
+  );
 }
 
 function assertBlockableDate(date: string, now: Date): void {

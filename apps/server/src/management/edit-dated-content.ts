@@ -14,24 +14,30 @@ import { ApiError } from '../api/api-error';
 import type { Database } from '../database/connection';
 import type { Dependencies } from '../dependencies';
 import { deleteUnusedPhotos } from '../photos/delete-photos';
-import { editVenue } from './edit-venue';
+import { getCreationId } from './creation-id';
+import { assertVersionPresent, editVenue } from './edit-venue';
 import { loadManagedVenue } from './get-managed-venue';
 
-/** Returns the saved start of the entry `id`, or checks that `entries` has room for a new one. */
-function getSavedStart(
+/**
+ * Returns the id under which `input` is stored, and the start of that entry if it exists already.
+ * For a new entry, it checks that `entries` has room.
+ */
+function resolveEntry(
   entries: { id: string; startsAt: string }[],
-  id: string | undefined,
-): Date | undefined {
-  if (id === undefined) {
-    if (entries.length < MAX_DATED_ENTRIES) return undefined;
+  input: SpecialUpsert | EventUpsert,
+): { id: string; savedStart?: Date } {
+  assertVersionPresent(input);
+  const id = input.id ?? getCreationId(input.venueId, input.idempotencyKey);
+  const savedEntry = entries.find((entry) => entry.id === id);
+  if (savedEntry) return { id, savedStart: new Date(savedEntry.startsAt) };
+  if (input.id) throw new ApiError('NOT_FOUND', `The venue has no current entry ${id}`);
+  if (entries.length >= MAX_DATED_ENTRIES) {
     throw new ApiError(
       'CONTENT_LIMIT_REACHED',
       `The venue has ${MAX_DATED_ENTRIES} current entries`,
     );
   }
-  const savedEntry = entries.find((entry) => entry.id === id);
-  if (!savedEntry) throw new ApiError('NOT_FOUND', `The venue has no current entry ${id}`);
-  return new Date(savedEntry.startsAt);
+  return { id };
 }
 
 function assertNoIssue(issue: PeriodIssue | undefined): void {
@@ -56,11 +62,12 @@ export function upsertSpecial(
   user: User,
   input: SpecialUpsert,
 ): Promise<ManagedVenue> {
-  const { id, venueId, title, details, priceCents } = input;
+  const { venueId, title, details, priceCents } = input;
   const period = { startsAt: new Date(input.startsAt), endsAt: new Date(input.endsAt) };
   return editVenue(dependencies, user, input, async (transaction, _venue, now) => {
     const { specials } = await loadManagedVenue(transaction, venueId, now);
-    assertNoIssue(findSpecialPeriodIssue(period, now, getSavedStart(specials, id)));
+    const { id, savedStart } = resolveEntry(specials, input);
+    assertNoIssue(findSpecialPeriodIssue(period, now, savedStart));
 
     const columns = { ...period, title, details, priceCents };
     await transaction
@@ -76,14 +83,15 @@ export function upsertEvent(
   user: User,
   input: EventUpsert,
 ): Promise<ManagedVenue> {
-  const { id, venueId, title, description, priceCents, photoId } = input;
+  const { venueId, title, description, priceCents, photoId } = input;
   const period = {
     startsAt: new Date(input.startsAt),
     endsAt: input.endsAt ? new Date(input.endsAt) : null,
   };
   return editVenue(dependencies, user, input, async (transaction, _venue, now) => {
     const { events } = await loadManagedVenue(transaction, venueId, now);
-    assertNoIssue(findEventPeriodIssue(period, now, getSavedStart(events, id)));
+    const { id, savedStart } = resolveEntry(events, input);
+    assertNoIssue(findEventPeriodIssue(period, now, savedStart));
     if (photoId) await assertEventPhoto(transaction, venueId, photoId);
 
     const columns = { ...period, title, description, priceCents, photoId };

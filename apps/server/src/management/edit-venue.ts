@@ -1,4 +1,4 @@
-import type { ManagedVenue, User } from '@restaurant-finder/domain';
+import type { ManagedVenue, UpsertTarget, User } from '@restaurant-finder/domain';
 
 import { ApiError } from '../api/api-error';
 import { requireOwnedVenue } from '../auth/authorization';
@@ -8,9 +8,15 @@ import type { Dependencies } from '../dependencies';
 import { refreshListings } from '../listings/refresh-listings';
 import { loadManagedVenue } from './get-managed-venue';
 
+export function assertVersionPresent({ id, version }: UpsertTarget): void {
+  if (id !== undefined && version === undefined) {
+    throw new ApiError('BAD_REQUEST', 'version is required with id');
+  }
+}
+
 /**
  * Runs `applyEdit` on the locked venue of `user`, increments the version and updates what guests
- * see. `version` is omitted by edits that overwrite nothing, such as a deletion by id.
+ * see. `version` is omitted by edits that overwrite nothing, such as a creation or a deletion.
  */
 export function editVenue(
   { database, clock }: Dependencies,

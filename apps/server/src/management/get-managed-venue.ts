@@ -7,11 +7,12 @@ import type {
   ManagedVenueSummary,
   User,
 } from '@restaurant-finder/domain';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 
 import { requireOwnedVenue } from '../auth/authorization';
 import type { Database } from '../database/connection';
 import type { Dependencies } from '../dependencies';
+import { selectHiddenReason } from '../moderation/hidden-reason';
 import {
   buildUnendedEventFilter,
   formatTimestamp,
@@ -22,13 +23,6 @@ import {
 } from '../venues/content-queries';
 
 const SUMMARY_COLUMNS = ['id', 'name', 'areas', 'street', 'town', 'status'] as const;
-
-function selectHiddenReason(table: string): RawBuilder<string | null> {
-  return sql`(
-    select hidden_reason from reports
-    where target_id = ${sql.ref(`${table}.id`)} and reports.status = 'hidden'
-  )`;
-}
 
 const PERIOD_COLUMNS = sql`price_cents as "priceCents",
   ${formatTimestamp('starts_at')} as "startsAt", ${formatTimestamp('ends_at')} as "endsAt"`;
@@ -47,6 +41,7 @@ export async function loadManagedVenue(
       'phone',
       'website',
       'schedule',
+      'instantConfirmation',
       selectHiddenReason('venues').as('hiddenReason'),
       selectMenuItems().as('menuItems'),
       toJsonArray<ManagedPhoto>(sql`

@@ -10,36 +10,43 @@ import {
 import { ApiError } from '../api/api-error';
 import { lockUser } from '../auth/authorization';
 import type { Dependencies } from '../dependencies';
-import { editVenue } from './edit-venue';
+import { getCreationId } from './creation-id';
+import { assertVersionPresent, editVenue } from './edit-venue';
 import { geocodeAddress } from './geocode-address';
 import { loadManagedVenue } from './get-managed-venue';
 
 type ProfileColumns = VenueProfile & { state: FederalState };
 
+/** A retry updates the draft of the first attempt, since the form may have changed in between. */
 function createDraft(
   { database, clock }: Dependencies,
   user: User,
+  id: string,
   columns: ProfileColumns,
 ): Promise<ManagedVenue> {
   const now = clock.now();
   return database.transaction().execute(async (transaction) => {
     await lockUser(transaction, user.id);
-    const ownedVenues = await transaction
+    const otherVenues = await transaction
       .selectFrom('venues')
       .select('id')
       .where('ownerId', '=', user.id)
+      .where('id', '!=', id)
       .execute();
-    if (ownedVenues.length >= MAX_VENUES_PER_OPERATOR) {
+    if (otherVenues.length >= MAX_VENUES_PER_OPERATOR) {
       throw new ApiError(
         'CONTENT_LIMIT_REACHED',
         `A user can own at most ${MAX_VENUES_PER_OPERATOR} venues`,
       );
     }
-    const { id } = await transaction
+    await transaction
       .insertInto('venues')
-      .values({ ...columns, ownerId: user.id, createdAt: now, updatedAt: now })
-      .returning('id')
-      .executeTakeFirstOrThrow();
+      .values({ ...columns, id, ownerId: user.id, createdAt: now, updatedAt: now })
+      .onConflict((conflict) =>
+        // A draft that was edited or published since then has a later version, and stays as it is.
+        conflict.column('id').doUpdateSet(columns).where('venues.version', '=', 1),
+      )
+      .execute();
     return loadManagedVenue(transaction, id, now);
   });
 }
@@ -50,6 +57,7 @@ export async function upsertVenue(
   user: User,
   input: VenueUpsert,
 ): Promise<ManagedVenue> {
+  assertVersionPresent(input);
   const { id, version, name, description, areas, properties, bookingTypes } = input;
   const { street, postcode, town, phone, website } = input;
   const { lat, lng, state } = await geocodeAddress(dependencies, {
@@ -73,8 +81,9 @@ export async function upsertVenue(
     website,
   };
 
-  if (id === undefined) return createDraft(dependencies, user, columns);
-  if (version === undefined) throw new ApiError('BAD_REQUEST', 'version is required with id');
+  if (id === undefined) {
+    return createDraft(dependencies, user, getCreationId(user.id, input.idempotencyKey), columns);
+  }
   return editVenue(dependencies, user, { venueId: id, version }, (transaction) =>
     transaction.updateTable('venues').set(columns).where('id', '=', id).execute(),
   );

@@ -15,7 +15,11 @@ const TRANSITIONS: Record<ReportDecision['action'], { from: ReportStatus; to: Re
   unhide: { from: 'hidden', to: 'restored' },
 };
 
-const TABLES_BY_TARGET_TYPE = { photo: 'photos', special: 'specials', event: 'events' } as const;
+const TABLES_BY_TARGET_TYPE = {
+  photo: ['photos'],
+  special: ['specials', 'recurringSpecials'],
+  event: ['events'],
+} as const;
 
 async function setTargetHidden(
   transaction: Database,
@@ -26,12 +30,10 @@ async function setTargetHidden(
   if (targetType === 'venue') {
     const status = isHidden ? 'hidden' : (report.previousVenueStatus ?? 'draft');
     await transaction.updateTable('venues').set({ status }).where('id', '=', targetId).execute();
-  } else {
-    await transaction
-      .updateTable(TABLES_BY_TARGET_TYPE[targetType])
-      .set({ isHidden })
-      .where('id', '=', targetId)
-      .execute();
+    return;
+  }
+  for (const table of TABLES_BY_TARGET_TYPE[targetType]) {
+    await transaction.updateTable(table).set({ isHidden }).where('id', '=', targetId).execute();
   }
 }
 

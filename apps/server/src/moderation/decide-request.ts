@@ -57,6 +57,7 @@ export async function decideRequest(
         action: status === 'approved' ? 'approve' : 'reject',
         targetType: 'operator_request',
         targetId: id,
+        reason,
         createdAt: now,
       })
       .execute();

@@ -10,7 +10,7 @@ export async function grantModerator(
   now: Date,
 ): Promise<string> {
   const email = EmailAddress(address);
-  if (email instanceof type.errors) throw new Error(`"${address}" is not an e-mail address`);
+  if (email instanceof type.errors) throw new Error(`"${address}" is not an email address`);
   await database
     .insertInto('users')
     .values({ email, role: 'moderator', createdAt: now })

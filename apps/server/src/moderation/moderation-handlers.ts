@@ -1,11 +1,12 @@
 import { publicApi, signedInApi } from '../api/implementers';
 import { toSinglePage } from '../api/paging';
 import { createReport } from './create-report';
+import { createOperatorRequest } from './create-request';
 import { decideReport } from './decide-report';
 import { decideRequest } from './decide-request';
 import { listFeedback } from './list-feedback';
 import { listReports } from './list-reports';
-import { createOperatorRequest, listOpenRequests, listOwnRequests } from './operator-requests';
+import { listOpenRequests, listOwnRequests } from './list-requests';
 
 export const moderationHandlers = {
   operatorRequests: {

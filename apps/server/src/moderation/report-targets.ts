@@ -19,6 +19,9 @@ export function selectReportTargets(): AliasedRawBuilder<ReportTarget, 'target'>
       null::uuid as photo_id, status = 'hidden' as is_hidden from venues
     union all select 'photo', id, venue_id, null, '', id, is_hidden from photos
     union all select 'special', id, venue_id, title, details, null, is_hidden from specials
+    union all select 'special', id, venue_id, title,
+      (select string_agg(day ->> 'dish', ', ') from jsonb_array_elements(days) as day),
+      null, is_hidden from recurring_specials
     union all select 'event', id, venue_id, title, description, photo_id, is_hidden from events
   )`.as('target');
 }

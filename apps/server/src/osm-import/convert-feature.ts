@@ -108,7 +108,7 @@ export function convertFeature(feature: unknown): ImportedVenue | SkipReason {
   if (!center) return 'no valid coordinates';
 
   const postcode = /^\d{5}$/.exec(tags['addr:postcode'] ?? '')?.[0] ?? '';
-  const town = locateTown(center, postcode);
+  const town = locateTown(center, { postcode, town: tags['addr:city'] });
   if (!town || (tags['addr:country'] ?? 'DE').toUpperCase() !== 'DE') return 'outside Germany';
 
   const schedule = tags.opening_hours ? parseOpeningHours(tags.opening_hours) : null;

@@ -18,6 +18,7 @@ import { processPhoto } from './process-photo';
 export interface PhotoUpload {
   venueId: string;
   usage: PhotoUsage;
+  idempotencyKey?: string;
   bytes: Buffer;
 }
 
@@ -36,29 +37,49 @@ async function getNextSortOrder(transaction: Database, venueId: string): Promise
   return (lastSortOrder ?? -1) + 1;
 }
 
+/** Returns the photo of an earlier attempt with the same key, or else inserts `photo`. */
+async function insertPhoto(
+  transaction: Database,
+  { venueId, usage, idempotencyKey }: PhotoUpload,
+  photo: Photo,
+): Promise<Photo> {
+  const earlierPhoto = await transaction
+    .selectFrom('photos')
+    .select(['id', 'thumbhash'])
+    .where('venueId', '=', venueId)
+    .where('idempotencyKey', '=', idempotencyKey ?? null)
+    .executeTakeFirst();
+  if (earlierPhoto) return earlierPhoto;
+
+  if (usage === 'event') await deleteUnusedPhotos(transaction, venueId);
+  const sortOrder = usage === 'gallery' ? await getNextSortOrder(transaction, venueId) : null;
+  await transaction
+    .insertInto('photos')
+    .values({ ...photo, venueId, sortOrder, idempotencyKey })
+    .execute();
+  return photo;
+}
+
 /** Leaves the venue's version as it is, since an upload overwrites no other edit. */
 export async function addPhoto(
   { database, clock, photoStore }: Dependencies,
   user: User,
-  { venueId, usage, bytes }: PhotoUpload,
+  upload: PhotoUpload,
 ): Promise<Photo> {
-  const { files, thumbhash } = await processPhoto(bytes);
+  const { files, thumbhash } = await processPhoto(upload.bytes);
   const id = randomUUID();
+  let savedPhoto: Photo | undefined;
   try {
     await photoStore.write(id, files);
-    await database.transaction().execute(async (transaction) => {
-      await requireOwnedVenue(transaction, user, venueId);
-      if (usage === 'event') await deleteUnusedPhotos(transaction, venueId);
-      const sortOrder = usage === 'gallery' ? await getNextSortOrder(transaction, venueId) : null;
-      await transaction
-        .insertInto('photos')
-        .values({ id, venueId, thumbhash, sortOrder })
-        .execute();
-      await refreshListings(transaction, [venueId], clock.now());
+    savedPhoto = await database.transaction().execute(async (transaction) => {
+      await requireOwnedVenue(transaction, user, upload.venueId);
+      const photo = await insertPhoto(transaction, upload, { id, thumbhash });
+      await refreshListings(transaction, [upload.venueId], clock.now());
+      return photo;
     });
-  } catch (error) {
-    await photoStore.delete(id);
-    throw error;
+    return savedPhoto;
+  } finally {
+    // No row refers to the files of a failed or a repeated upload.
+    if (savedPhoto?.id !== id) await photoStore.delete(id);
   }
-  return { id, thumbhash };
 }

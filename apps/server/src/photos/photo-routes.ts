@@ -1,5 +1,5 @@
 import multipart from '@fastify/multipart';
-import { API_PREFIX, Id, MAX_PHOTO_BYTES, PhotoUsage } from '@restaurant-finder/domain';
+import { API_PREFIX, Id, MAX_PHOTO_BYTES, PhotoUsage, Retryable } from '@restaurant-finder/domain';
 import { type } from 'arktype';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
@@ -42,13 +42,20 @@ export async function registerPhotoRoutes(
 
     scope.post(`${API_PREFIX}/venues/:venueId/photos/:usage`, async (request) => {
       const { user } = await requireSession(dependencies, getBearerToken(request));
-      const { params } = request;
+      const { params, query } = request;
       if (!UploadParameters.allows(params)) {
         throw new ApiError('BAD_REQUEST', 'venueId must be a UUID, and usage "gallery" or "event"');
       }
+      if (!Retryable.allows(query))
+        throw new ApiError('BAD_REQUEST', 'idempotencyKey must be a UUID');
       await requireOwnedVenue(dependencies.database, user, params.venueId);
       await enforceRateLimit(dependencies, UPLOAD_RATE_LIMIT, user.id);
-      return addPhoto(dependencies, user, { ...params, bytes: await readUploadedFile(request) });
+      const bytes = await readUploadedFile(request);
+      return addPhoto(dependencies, user, {
+        ...params,
+        idempotencyKey: query.idempotencyKey,
+        bytes,
+      });
     });
   });
 

@@ -20,7 +20,8 @@ export async function materializeOccurrences(
     .execute();
   if (rules.length === 0) return;
 
-  const occurrences = rules.flatMap((rule) =>
+  const visibleRules = rules.filter((rule) => !rule.isHidden);
+  const occurrences = visibleRules.flatMap((rule) =>
     listOccurrences(rule, getVenueHours(rule, now), now).map((occurrence) => ({
       ...occurrence,
       venueId: rule.venueId,

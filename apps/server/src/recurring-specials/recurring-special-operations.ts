@@ -1,7 +1,9 @@
 import {
   MAX_RECURRING_SPECIALS,
   type RecurringSpecial,
+  type RecurringSpecialCreation,
   type RecurringSpecialInput,
+  type RecurringSpecialUpdate,
   type User,
 } from '@restaurant-finder/domain';
 
@@ -11,8 +13,18 @@ import type { Database } from '../database/connection';
 import type { NewRow } from '../database/tables';
 import type { Dependencies } from '../dependencies';
 import { refreshListings } from '../listings/refresh-listings';
+import { getCreationId } from '../management/creation-id';
+import { selectHiddenReason } from '../moderation/hidden-reason';
 
-const COLUMNS = ['id', 'version', 'title', 'startTime', 'endTime', 'days'] as const;
+const COLUMNS = [
+  'id',
+  'version',
+  'title',
+  'startTime',
+  'endTime',
+  'days',
+  selectHiddenReason('recurringSpecials').as('hiddenReason'),
+] as const;
 
 function toColumns({
   title,
@@ -24,7 +36,7 @@ function toColumns({
   return { title, startTime, endTime, days: JSON.stringify(sortedDays) };
 }
 
-function selectRules(database: Database, venueId: string): Promise<RecurringSpecial[]> {
+function loadRules(database: Database, venueId: string): Promise<RecurringSpecial[]> {
   return database
     .selectFrom('recurringSpecials')
     .select(COLUMNS)
@@ -34,7 +46,7 @@ function selectRules(database: Database, venueId: string): Promise<RecurringSpec
     .execute();
 }
 
-async function findVenueId(database: Database, id: string): Promise<string> {
+async function getVenueId(database: Database, id: string): Promise<string> {
   const { venueId } = await database
     .selectFrom('recurringSpecials')
     .select('venueId')
@@ -66,16 +78,18 @@ export async function listRecurringSpecials(
   venueId: string,
 ): Promise<RecurringSpecial[]> {
   await requireOwnedVenue(database, user, venueId);
-  return selectRules(database, venueId);
+  return loadRules(database, venueId);
 }
 
 export function createRecurringSpecial(
   dependencies: Dependencies,
   user: User,
-  { venueId, ...rule }: RecurringSpecialInput & { venueId: string },
+  { venueId, idempotencyKey, ...rule }: RecurringSpecialCreation,
 ): Promise<RecurringSpecial> {
+  const id = getCreationId(venueId, idempotencyKey);
   return editRules(dependencies, user, venueId, async (transaction) => {
-    if ((await selectRules(transaction, venueId)).length >= MAX_RECURRING_SPECIALS) {
+    const savedRules = await loadRules(transaction, venueId);
+    if (savedRules.filter((savedRule) => savedRule.id !== id).length >= MAX_RECURRING_SPECIALS) {
       throw new ApiError(
         'RECURRING_SPECIAL_LIMIT_REACHED',
         `A venue has at most ${MAX_RECURRING_SPECIALS} recurring specials`,
@@ -83,7 +97,8 @@ export function createRecurringSpecial(
     }
     return transaction
       .insertInto('recurringSpecials')
-      .values({ ...toColumns(rule), venueId })
+      .values({ ...toColumns(rule), id, venueId })
+      .onConflict((conflict) => conflict.column('id').doUpdateSet(toColumns(rule)))
       .returning(COLUMNS)
       .executeTakeFirstOrThrow();
   });
@@ -92,9 +107,9 @@ export function createRecurringSpecial(
 export async function updateRecurringSpecial(
   dependencies: Dependencies,
   user: User,
-  { id, version, ...rule }: RecurringSpecial,
+  { id, version, ...rule }: RecurringSpecialUpdate,
 ): Promise<RecurringSpecial> {
-  const venueId = await findVenueId(dependencies.database, id);
+  const venueId = await getVenueId(dependencies.database, id);
   return editRules(dependencies, user, venueId, (transaction) =>
     transaction
       .updateTable('recurringSpecials')
@@ -113,7 +128,7 @@ export async function deleteRecurringSpecial(
   user: User,
   id: string,
 ): Promise<void> {
-  const venueId = await findVenueId(dependencies.database, id);
+  const venueId = await getVenueId(dependencies.database, id);
   await editRules(dependencies, user, venueId, (transaction) =>
     transaction.deleteFrom('recurringSpecials').where('id', '=', id).execute(),
   );

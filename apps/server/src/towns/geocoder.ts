@@ -31,9 +31,7 @@ function findTownByAddress({ postcode, town }: GeocodingRequest): TownRecord | u
 
 export const townFileGeocoder: Geocoder = {
   geocode(request) {
-    const town = request.pin
-      ? locateTown(request.pin, request.postcode)
-      : findTownByAddress(request);
+    const town = request.pin ? locateTown(request.pin, request) : findTownByAddress(request);
     if (!town) return Promise.resolve(null);
     const { lat, lng } = request.pin ?? town;
     return Promise.resolve({ lat, lng, town: town.name, state: town.stateCode });

@@ -95,7 +95,7 @@ export function buildInputsByAccess(fixture: Fixture): Record<Access, Record<str
       'bookings.setStatus': { id: fixture.bookingId, status: 'confirmed' },
       'bookingSettings.get': { venueId },
       'bookingSettings.setDateBlocked': { venueId, date: '2027-01-20', isBlocked: true },
-      'bookingSettings.setInstantConfirmation': { venueId, instantConfirmation: null },
+      'bookingSettings.setInstantConfirmation': { ...edit, instantConfirmation: null },
       'managedEvents.delete': { venueId, id: fixture.eventId },
       'managedEvents.upsert': { ...edit, ...DATED_ENTRY, description: '', photoId: null },
       'managedSpecials.delete': { venueId, id: fixture.specialId },

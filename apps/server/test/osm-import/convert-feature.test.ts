@@ -58,3 +58,22 @@ test.each([
 ])('skips a feature with the reason "%s"', (expectedReason, feature) => {
   expect(convertFeature(feature)).toBe(expectedReason);
 });
+
+test.each([
+  ['Mannheim', 49.4836, 8.4605, 'BW'],
+  ['Ludwigshafen', 49.4836, 8.4605, 'RP'],
+  ['Ulm', 48.3955, 9.9975, 'BW'],
+  ['Ulm-Mitte', 48.3955, 9.9975, 'BW'],
+  ['Neu-Ulm', 48.3955, 9.9975, 'BY'],
+  ['Mainz', 50.009, 8.284, 'RP'],
+  ['Wiesbaden', 50.009, 8.284, 'HE'],
+  ['Mainz-Kastel', 50.009, 8.284, 'HE'],
+  ['München', 49.4094, 8.6942, 'BW'],
+])('without a postcode, "%s" at %d, %d lies in %s', (town, lat, lng, state) => {
+  const feature = {
+    ...createFeature(1, { 'addr:city': town }),
+    geometry: { coordinates: [lng, lat] },
+  };
+
+  expect(convertFeature(feature)).toMatchObject({ hours: { state } });
+});

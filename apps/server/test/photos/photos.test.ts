@@ -171,3 +171,14 @@ test('removes the photo files of a deleted event', async () => {
 
   expect(await listStoredFiles()).toEqual([]);
 });
+
+test('keeps only the files of the first attempt when an upload is retried', async () => {
+  const { operator, edit } = await createOwnedVenue(server);
+  const upload = { ...edit, idempotencyKey: crypto.randomUUID() };
+  await uploadPhoto(server, operator.token, upload);
+  const expectedFiles = await listStoredFiles();
+
+  await uploadPhoto(server, operator.token, upload);
+
+  expect(await listStoredFiles()).toEqual(expectedFiles);
+});

@@ -1,8 +1,11 @@
-import { getPhotoUploadPath, type PhotoUsage, type VenueUpsert } from '@restaurant-finder/domain';
+import { randomUUID } from 'node:crypto';
+
+import { getPhotoUploadPath, type VenueUpsert } from '@restaurant-finder/domain';
 import sharp from 'sharp';
 
 import type { NewRow, Row } from '../../src/database/tables';
 import { grantModerator } from '../../src/moderation/grant-moderator';
+import type { PhotoUpload } from '../../src/photos/add-photo';
 import { createOperator, type FactoryContext, type TestUser } from './user-factories';
 import { createVenue, type VenueValues } from './venue-factories';
 import { HEIDELBERG } from './venue-values';
@@ -97,12 +100,18 @@ export function createImage(width = 40, height = 30): ReturnType<typeof sharp> {
 export async function uploadPhoto(
   server: FactoryContext,
   token: string | undefined,
-  { venueId, usage = 'gallery', bytes }: { venueId: string; usage?: PhotoUsage; bytes?: Buffer },
+  {
+    venueId,
+    usage = 'gallery',
+    idempotencyKey = randomUUID(),
+    bytes,
+  }: Partial<PhotoUpload> & { venueId: string },
 ): Promise<{ id: string; thumbhash: string }> {
   const body = new FormData();
   const content = new Uint8Array(bytes ?? (await createImage().jpeg().toBuffer()));
   body.append('file', new Blob([content], { type: 'image/jpeg' }), 'room.jpg');
-  const response = await fetch(server.url + getPhotoUploadPath(venueId, usage), {
+  const url = `${server.url}${getPhotoUploadPath(venueId, usage)}?idempotencyKey=${idempotencyKey}`;
+  const response = await fetch(url, {
     method: 'POST',
     headers: token ? { authorization: `Bearer ${token}` } : {},
     body,

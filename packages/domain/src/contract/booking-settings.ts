@@ -2,7 +2,9 @@ import { oc } from '@orpc/contract';
 import { type } from 'arktype';
 
 import { BookingSettings, InstantConfirmation } from '../schemas/booking-settings';
+import { ManagedVenue } from '../schemas/managed-venue';
 import { CalendarDate, Id } from '../schemas/primitives';
+import { VenueEdit } from './management';
 
 export const bookingSettingsContract = {
   get: oc
@@ -11,8 +13,8 @@ export const bookingSettingsContract = {
     .output(BookingSettings),
   setInstantConfirmation: oc
     .route({ method: 'PUT', path: '/venues/{venueId}/instant-confirmation' })
-    .input(type({ venueId: Id, instantConfirmation: InstantConfirmation.or('null') }))
-    .output(BookingSettings),
+    .input(VenueEdit.merge({ instantConfirmation: InstantConfirmation.or('null') }))
+    .output(ManagedVenue),
   setDateBlocked: oc
     .route({ method: 'PUT', path: '/venues/{venueId}/blocked-dates/{date}' })
     .input(type({ venueId: Id, date: CalendarDate, isBlocked: 'boolean' }))

@@ -11,23 +11,27 @@ import {
   MAX_VENUE_PHOTOS,
   MenuInput,
   OfferInput,
+  Retryable,
   SpecialInput,
   VenueProfile,
-  VenueVersion,
+  Version,
 } from '../schemas/venue-input';
 
 /** Identifies the copy of a venue from which an edit was made. */
-export const VenueEdit = type({ venueId: Id, version: VenueVersion });
+export const VenueEdit = type({ venueId: Id, version: Version });
 export type VenueEdit = typeof VenueEdit.infer;
 
-/** Without `id` the venue is created as a draft. With `id`, `version` is required. */
-export const VenueUpsert = VenueProfile.merge({ 'id?': Id, 'version?': VenueVersion });
+/** Without `id`, an upsert creates its subject. With `id`, the venue's `version` is required. */
+export const UpsertTarget = Retryable.merge({ 'id?': Id, 'version?': Version });
+export type UpsertTarget = typeof UpsertTarget.infer;
+
+export const VenueUpsert = UpsertTarget.merge(VenueProfile);
 export type VenueUpsert = typeof VenueUpsert.infer;
 
-export const SpecialUpsert = VenueEdit.merge(SpecialInput).merge({ 'id?': Id });
+export const SpecialUpsert = UpsertTarget.merge(SpecialInput).merge({ venueId: Id });
 export type SpecialUpsert = typeof SpecialUpsert.infer;
 
-export const EventUpsert = VenueEdit.merge(EventInput).merge({ 'id?': Id });
+export const EventUpsert = UpsertTarget.merge(EventInput).merge({ venueId: Id });
 export type EventUpsert = typeof EventUpsert.infer;
 
 export const ContentId = type({ venueId: Id, id: Id });
@@ -37,7 +41,10 @@ export type ContentId = typeof ContentId.infer;
 export const PhotoUsage = type("'gallery' | 'event'");
 export type PhotoUsage = typeof PhotoUsage.infer;
 
-/** The upload is a multipart POST with the field `file`, and responds with a `Photo`. */
+/**
+ * The upload is a multipart POST with the field `file` and the optional query parameter
+ * `idempotencyKey`. It responds with a `Photo`.
+ */
 export function getPhotoUploadPath(venueId: string, usage: PhotoUsage): string {
   return `/api/venues/${venueId}/photos/${usage}`;
 }

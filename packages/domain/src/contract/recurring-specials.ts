@@ -2,7 +2,11 @@ import { oc } from '@orpc/contract';
 import { type } from 'arktype';
 
 import { Id, IdInput, pageOf } from '../schemas/primitives';
-import { RecurringSpecial, RecurringSpecialInput } from '../schemas/recurring-special';
+import {
+  RecurringSpecial,
+  RecurringSpecialCreation,
+  RecurringSpecialUpdate,
+} from '../schemas/recurring-special';
 
 export const recurringSpecialsContract = {
   list: oc
@@ -11,11 +15,11 @@ export const recurringSpecialsContract = {
     .output(pageOf(RecurringSpecial)),
   create: oc
     .route({ method: 'POST', path: '/venues/{venueId}/recurring-specials' })
-    .input(RecurringSpecialInput.merge({ venueId: Id }))
+    .input(RecurringSpecialCreation)
     .output(RecurringSpecial),
   update: oc
     .route({ method: 'PUT', path: '/recurring-specials/{id}' })
-    .input(RecurringSpecialInput.merge({ id: Id, version: '1 <= number.integer <= 2147483647' }))
+    .input(RecurringSpecialUpdate)
     .output(RecurringSpecial),
   delete: oc.route({ method: 'DELETE', path: '/recurring-specials/{id}' }).input(IdInput),
 };

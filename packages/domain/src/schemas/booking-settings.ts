@@ -10,8 +10,5 @@ export const InstantConfirmation = type({
 });
 export type InstantConfirmation = typeof InstantConfirmation.infer;
 
-export const BookingSettings = type({
-  instantConfirmation: InstantConfirmation.or('null'),
-  blockedDates: 'string[]',
-});
+export const BookingSettings = type({ blockedDates: 'string[]' });
 export type BookingSettings = typeof BookingSettings.infer;

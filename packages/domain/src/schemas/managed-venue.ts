@@ -1,12 +1,13 @@
 import { type } from 'arktype';
 
+import { InstantConfirmation } from './booking-settings';
 import { Area, BookingType, Property } from './catalog';
 import { OpeningSchedule } from './opening-hours';
 import { VenueStatus } from './venue';
 import { MenuSection, Offer, Photo, Special, VenueEvent } from './venue-content';
 
 /** The moderator's reason, or null where the content is not hidden. */
-const Moderated = type({ hiddenReason: 'string | null' });
+export const Moderated = type({ hiddenReason: 'string | null' });
 
 export const ManagedPhoto = Photo.merge(Moderated);
 export type ManagedPhoto = typeof ManagedPhoto.infer;
@@ -37,6 +38,7 @@ export const ManagedVenue = ManagedVenueSummary.merge(Moderated).merge({
   description: 'string',
   properties: Property.array(),
   bookingTypes: BookingType.array(),
+  instantConfirmation: InstantConfirmation.or('null'),
   postcode: 'string',
   lat: 'number',
   lng: 'number',

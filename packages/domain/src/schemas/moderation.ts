@@ -2,13 +2,13 @@ import { type } from 'arktype';
 
 import { Id } from './primitives';
 import { Photo } from './venue-content';
-import { defineText, MAX_DETAILS_LENGTH, MAX_TITLE_LENGTH } from './venue-input';
+import { defineText, MAX_DETAILS_LENGTH, Retryable, Title } from './venue-input';
 
 export const MIN_PROOF_NOTE_LENGTH = 10;
 
 /** With `venueId`, the request claims that imported venue. */
 export const OperatorRequestInput = type({
-  companyName: defineText(1, MAX_TITLE_LENGTH),
+  companyName: Title,
   proofNote: defineText(MIN_PROOF_NOTE_LENGTH, MAX_DETAILS_LENGTH),
   'venueId?': Id,
 });
@@ -40,7 +40,7 @@ export const REPORT_REASONS = [
 export const ReportReason = type.enumerated(...REPORT_REASONS);
 export type ReportReason = typeof ReportReason.infer;
 
-export const ReportInput = type({
+export const ReportInput = Retryable.merge({
   targetType: ReportTargetType,
   targetId: Id,
   reason: ReportReason,

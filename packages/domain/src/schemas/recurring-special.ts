@@ -1,10 +1,10 @@
 import { type } from 'arktype';
 
-import { ClockTime, PriceCents, Weekday } from './primitives';
+import { Moderated } from './managed-venue';
+import { ClockTime, Id, PriceCents, Weekday } from './primitives';
+import { Retryable, Title, Version } from './venue-input';
 
 export const MAX_RECURRING_SPECIALS = 10;
-
-const Title = type('string.trim').to('1 <= string <= 120');
 
 export const RecurringSpecialDay = type({
   '+': 'reject',
@@ -32,5 +32,14 @@ export const RecurringSpecialInput = type({
 });
 export type RecurringSpecialInput = typeof RecurringSpecialInput.infer;
 
-export const RecurringSpecial = RecurringSpecialInput.merge({ id: 'string', version: 'number' });
+export const RecurringSpecialCreation = RecurringSpecialInput.merge(Retryable).merge({
+  venueId: Id,
+});
+export type RecurringSpecialCreation = typeof RecurringSpecialCreation.infer;
+
+/** A recurring special has its own `version`, which is independent of the venue's. */
+export const RecurringSpecialUpdate = RecurringSpecialInput.merge({ id: Id, version: Version });
+export type RecurringSpecialUpdate = typeof RecurringSpecialUpdate.infer;
+
+export const RecurringSpecial = RecurringSpecialUpdate.merge(Moderated);
 export type RecurringSpecial = typeof RecurringSpecial.infer;

@@ -32,11 +32,14 @@ function hasDistinctValues(values: string[]): boolean {
   return new Set(values).size === values.length;
 }
 
-const Title = defineText(1, MAX_TITLE_LENGTH);
+export const Title = defineText(1, MAX_TITLE_LENGTH);
 const Label = defineText(0, MAX_LABEL_LENGTH).or('null');
 
-/** Every edit of a venue or its content increments the venue's version. */
-export const VenueVersion = type('1 <= number.integer <= 2147483647');
+/** Each edit increments the version, and an edit that names an earlier one is refused. */
+export const Version = type('1 <= number.integer <= 2147483647');
+
+/** A creation that repeats the key of an earlier one updates that result instead of adding another. */
+export const Retryable = type({ 'idempotencyKey?': Id });
 
 export const VenueProfile = type({
   name: Title,

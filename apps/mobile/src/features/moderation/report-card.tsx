@@ -41,7 +41,7 @@ export function ReportCard({ report }: { report: ContentReport }): ReactElement 
           {formatInstant(report.createdAt)}
         </Text>
       </Row>
-      <Touchable role="link" onPress={() => router.push(`/venues/${venue.id}`)}>
+      <Touchable role="link" onPress={() => router.navigate(`/venues/${venue.id}`)}>
         <Row gap="sm">
           <Column isFlexible>
             <Text variant="cardTitle">{report.title}</Text>

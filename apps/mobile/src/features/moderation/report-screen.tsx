@@ -12,8 +12,6 @@ import { useTranslation } from 'react-i18next';
 import { useAdapters } from '@/adapters/context';
 import { useCreateReport } from '@/api/moderation';
 import { useVenue } from '@/api/venues';
-import { Button } from '@/components/button';
-import { ErrorNotice } from '@/components/error-notice';
 import { FieldError } from '@/components/field-error';
 import { FormBody } from '@/components/form-body';
 import { Header } from '@/components/header';
@@ -23,16 +21,15 @@ import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { CardsSkeleton } from '@/components/skeleton';
+import { SubmitButton } from '@/components/submit-button';
 import { Text } from '@/components/text';
 import { TextField } from '@/components/text-field';
 import { useDiscardConfirmation } from '@/components/use-discard-confirmation';
-import { useIsOffline } from '@/state/use-connection';
 import { ReportTargetPicker, type ReportTarget } from './report-target-picker';
 
 function ReportForm({ venue }: { venue: VenueDetail }): ReactElement {
   const { t } = useTranslation();
   const { toast } = useAdapters();
-  const isOffline = useIsOffline();
   const createReport = useCreateReport();
   const [target, setTarget] = useState<ReportTarget>({ targetType: 'venue', targetId: venue.id });
   const [selectedReason, setSelectedReason] = useState<ReportReason>();
@@ -60,11 +57,9 @@ function ReportForm({ venue }: { venue: VenueDetail }): ReactElement {
       <FieldError
         message={wasSubmitted && !reason ? t('moderation.report.reasonRequired') : undefined}
       />
-      <ErrorNotice error={createReport.error} />
-      <Button
+      <SubmitButton
         label={t('moderation.report.submit')}
-        isBusy={createReport.isPending}
-        isDisabled={isOffline}
+        mutation={createReport}
         onPress={submit}
       />
     </>

@@ -43,7 +43,7 @@ export function RequestCard({ request }: { request: OperatorRequest }): ReactEle
             icon={Store}
             label={t('moderation.claims', { name: claimedVenue.name })}
             description={claimedVenue.town}
-            onPress={() => router.push(`/venues/${claimedVenue.id}`)}
+            onPress={() => router.navigate(`/venues/${claimedVenue.id}`)}
           />
         </ListGroup>
       )}

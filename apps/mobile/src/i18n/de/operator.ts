@@ -20,6 +20,7 @@ export const operator = {
   deletion: {
     title: '„{{name}}“ löschen?',
     message: 'Das lässt sich nicht rückgängig machen.',
+    done: 'Gelöscht',
   },
   fields: {
     title: 'Titel',

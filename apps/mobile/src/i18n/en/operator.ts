@@ -21,6 +21,7 @@ export const operator: typeof german = {
   deletion: {
     title: 'Delete “{{name}}”?',
     message: 'This cannot be undone.',
+    done: 'Deleted',
   },
   fields: {
     title: 'Title',

@@ -32,6 +32,7 @@ export const venuesMigration = `
     venue_id uuid not null references venues on delete cascade,
     thumbhash text not null,
     sort_order integer,
+    idempotency_key uuid,
     is_hidden boolean not null default false
   );
   create index on photos (venue_id);
@@ -68,7 +69,8 @@ export const venuesMigration = `
     title text not null,
     start_time text not null,
     end_time text not null,
-    days jsonb not null
+    days jsonb not null,
+    is_hidden boolean not null default false
   );
   create index on recurring_specials (venue_id);
 

@@ -49,6 +49,7 @@ export interface VenueTables {
     thumbhash: string;
     /** Null for the photo of an event, which is not part of the gallery. */
     sortOrder: number | null;
+    idempotencyKey: string | null;
     isHidden: Generated<boolean>;
   };
   offers: VenueContent & {
@@ -75,6 +76,8 @@ export interface VenueTables {
     startTime: string;
     endTime: string;
     days: JSONColumnType<RecurringSpecialDay[]>;
+    /** A hidden recurring special has no occurrences. */
+    isHidden: Generated<boolean>;
   };
   specials: VenueContent & {
     /** Set on an occurrence, which `refreshListings` creates, overwrites and deletes. */

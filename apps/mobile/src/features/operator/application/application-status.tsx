@@ -60,7 +60,7 @@ function RequestCard({ request }: { request: OperatorRequest }): ReactElement {
       action={{
         label: t('operator.application.reapply'),
         onPress: () =>
-          router.push(claimedVenue ? `/operator/claim/${claimedVenue.id}` : '/operator/apply'),
+          router.navigate(claimedVenue ? `/operator/claim/${claimedVenue.id}` : '/operator/apply'),
       }}
     />
   );
@@ -97,7 +97,7 @@ export function ApplicationStatus({
         message={t('operator.application.noneMessage')}
         action={{
           label: t('operator.application.apply'),
-          onPress: () => router.push('/operator/apply'),
+          onPress: () => router.navigate('/operator/apply'),
         }}
       />
     );

@@ -3,16 +3,18 @@ import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSetDateBlocked } from '@/api/booking-settings';
+import { useBookingSettings, useSetDateBlocked } from '@/api/booking-settings';
 import { Calendar } from '@/components/calendar';
 import { ListGroup, ListRow } from '@/components/list-group';
+import { QueryView } from '@/components/query-view';
 import { ScrollBody } from '@/components/scroll-body';
 import { Section } from '@/components/section';
 import { Text } from '@/components/text';
 import { useFormat } from '@/i18n/use-format';
 import { useIsOffline } from '@/state/use-connection';
 import { useNow } from '@/state/use-now';
-import { SettingsScreen } from './settings-screen';
+import { useVenueParameters } from '../editor/venue-routes';
+import { FormSkeleton, OperatorScreen } from '../editor/venue-screen';
 
 function BlockedDates({
   venueId,
@@ -59,13 +61,20 @@ function BlockedDates({
   );
 }
 
+function BlockedDatesContent(): ReactElement {
+  const { venueId } = useVenueParameters();
+  return (
+    <QueryView query={useBookingSettings(venueId)} skeleton={<FormSkeleton />}>
+      {({ blockedDates }) => <BlockedDates venueId={venueId} blockedDates={blockedDates} />}
+    </QueryView>
+  );
+}
+
 export function BlockedDatesScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <SettingsScreen title={t('operator.blockedDates.title')}>
-      {(settings, venueId) => (
-        <BlockedDates venueId={venueId} blockedDates={settings.blockedDates} />
-      )}
-    </SettingsScreen>
+    <OperatorScreen title={t('operator.blockedDates.title')}>
+      <BlockedDatesContent />
+    </OperatorScreen>
   );
 }

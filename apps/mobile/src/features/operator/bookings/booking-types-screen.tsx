@@ -50,10 +50,7 @@ function BookingTypeSettings({ venue }: { venue: ManagedVenue }): ReactElement {
         <ListRow
           icon={Zap}
           label={t('operator.instant.title')}
-          value={
-            settings &&
-            t(settings.instantConfirmation ? 'operator.instant.on' : 'operator.instant.off')
-          }
+          value={t(venue.instantConfirmation ? 'operator.instant.on' : 'operator.instant.off')}
           isDisabled={!bookingTypes.includes('table')}
           onPress={() => openVenuePage(venue.id, 'instant-confirmation')}
         />

@@ -1,17 +1,17 @@
-import type { InstantConfirmation } from '@restaurant-finder/domain';
+import type { InstantConfirmation, ManagedVenue } from '@restaurant-finder/domain';
 import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSetInstantConfirmation } from '@/api/booking-settings';
+import { useSetInstantConfirmation } from '@/api/management';
 import { Divider } from '@/components/divider';
 import { FormBody } from '@/components/form-body';
 import { Intro } from '@/components/intro';
 import { Notice } from '@/components/notice';
 import { Stepper } from '@/components/stepper';
+import { EditorScreen } from '../editor/editor-screen';
 import { SaveFooter } from '../editor/save-footer';
 import { ToggleRow } from '../editor/toggle';
 import { useFinishEditing } from '../editor/use-finish-editing';
-import { SettingsScreen } from './settings-screen';
 
 const DEFAULT_SETTINGS: InstantConfirmation = {
   seatCount: 20,
@@ -27,23 +27,17 @@ const STEPPER_RANGES = [
   { name: 'leadMinutes', min: 0, max: 10080, step: 30 },
 ] as const;
 
-function InstantConfirmationForm({
-  venueId,
-  savedSettings,
-}: {
-  venueId: string;
-  savedSettings: InstantConfirmation | null;
-}): ReactElement {
+function InstantConfirmationForm({ venue }: { venue: ManagedVenue }): ReactElement {
   const { t } = useTranslation();
   const saveSettings = useSetInstantConfirmation();
-  const [changedSettings, setChangedSettings] = useState<InstantConfirmation | null>();
-  const settings = changedSettings === undefined ? savedSettings : changedSettings;
-  const finishEditing = useFinishEditing(changedSettings !== undefined);
+  const savedSettings = venue.instantConfirmation;
+  const [settings, setSettings] = useState(savedSettings);
+  const { finishSave } = useFinishEditing(settings !== savedSettings);
 
   function save(): void {
     saveSettings.mutate(
-      { venueId, instantConfirmation: settings },
-      { onSuccess: () => finishEditing() },
+      { venueId: venue.id, version: venue.version, instantConfirmation: settings },
+      { onSuccess: () => finishSave() },
     );
   }
 
@@ -57,7 +51,7 @@ function InstantConfirmationForm({
       <ToggleRow
         label={t('operator.instant.isEnabled')}
         isOn={settings !== null}
-        onChange={(isOn) => setChangedSettings(isOn ? (savedSettings ?? DEFAULT_SETTINGS) : null)}
+        onChange={(isOn) => setSettings(isOn ? (savedSettings ?? DEFAULT_SETTINGS) : null)}
       />
       {settings && (
         <>
@@ -69,7 +63,7 @@ function InstantConfirmationForm({
               label={t(`operator.instant.labels.${name}`)}
               description={t(`operator.instant.descriptions.${name}`)}
               value={settings[name]}
-              onChange={(value) => setChangedSettings({ ...settings, [name]: value })}
+              onChange={(value) => setSettings({ ...settings, [name]: value })}
             />
           ))}
           <Notice tone="neutral" icon={Info} message={t('operator.instant.hint')} />
@@ -82,10 +76,8 @@ function InstantConfirmationForm({
 export function InstantConfirmationScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <SettingsScreen title={t('operator.instant.title')}>
-      {(settings, venueId) => (
-        <InstantConfirmationForm venueId={venueId} savedSettings={settings.instantConfirmation} />
-      )}
-    </SettingsScreen>
+    <EditorScreen title={t('operator.instant.title')}>
+      {(venue) => <InstantConfirmationForm venue={venue} />}
+    </EditorScreen>
   );
 }

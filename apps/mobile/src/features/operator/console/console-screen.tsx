@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useManagedVenues } from '@/api/management';
+import { useOwnOperatorRequests } from '@/api/moderation';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { Footer } from '@/components/footer';
@@ -15,6 +16,7 @@ import { ScrollBody } from '@/components/scroll-body';
 import { RowsSkeleton } from '@/components/skeleton';
 import { Column } from '@/components/stack';
 import { Touchable } from '@/components/touchable';
+import { useRefreshControl } from '@/components/use-refresh-control';
 import { useIsOffline } from '@/state/use-connection';
 import { spacing } from '@/theme/tokens';
 import { ApplicationStatus } from '../application/application-status';
@@ -25,10 +27,14 @@ import { VenueHeading } from './venue-heading';
 function VenueList({ venues }: { venues: ManagedVenueSummary[] }): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
+  const queries = [useManagedVenues(), useOwnOperatorRequests()];
+  const refreshControl = useRefreshControl(() =>
+    Promise.all(queries.map((query) => query.refetch())),
+  );
   const createAction = {
     label: t('operator.console.create'),
     isDisabled: isOffline,
-    onPress: () => router.push('/operator/new'),
+    onPress: () => router.navigate('/operator/new'),
   };
   const status = (
     <ApplicationStatus hasPublishedVenue={venues.some((venue) => venue.status !== 'draft')} />
@@ -36,7 +42,7 @@ function VenueList({ venues }: { venues: ManagedVenueSummary[] }): ReactElement 
 
   if (venues.length === 0) {
     return (
-      <ScrollBody>
+      <ScrollBody refreshControl={refreshControl}>
         {status}
         <EmptyState
           illustration="serviceBell"
@@ -54,13 +60,14 @@ function VenueList({ venues }: { venues: ManagedVenueSummary[] }): ReactElement 
         keyExtractor={(venue) => venue.id}
         estimatedItemSize={104}
         recycleItems={false}
+        refreshControl={refreshControl}
         ListHeaderComponent={
           <Column isInset style={styles.status}>
             {status}
           </Column>
         }
         renderItem={({ item }) => (
-          <Touchable onPress={() => router.push(getOverviewPath(item.id))} style={styles.row}>
+          <Touchable onPress={() => router.navigate(getOverviewPath(item.id))} style={styles.row}>
             <VenueHeading venue={item} />
             <Icon icon={ChevronRight} size={18} color="textSecondary" />
           </Touchable>

@@ -1,9 +1,11 @@
 import { addDays, getBerlinDate } from '@restaurant-finder/domain';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { Calendar } from '@/components/calendar';
+import { FieldLabel } from '@/components/field-label';
 import { Sheet } from '@/components/sheet';
-import { Column, Row } from '@/components/stack';
+import { Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { TimeField } from '@/components/time-field';
 import { Touchable } from '@/components/touchable';
@@ -21,30 +23,6 @@ interface PickerRowProps {
   onChange: (value: string) => void;
 }
 
-function LabelledRow({
-  label,
-  description,
-  children,
-}: {
-  label: string;
-  description?: string;
-  children: ReactNode;
-}): ReactElement {
-  return (
-    <Row gap="md">
-      <Column isFlexible>
-        <Text variant="button">{label}</Text>
-        {description !== undefined && (
-          <Text variant="secondary" color="textSecondary">
-            {description}
-          </Text>
-        )}
-      </Column>
-      {children}
-    </Row>
-  );
-}
-
 /** A labelled value that opens a sheet. */
 function SheetRow({
   label,
@@ -58,13 +36,16 @@ function SheetRow({
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
   const closeSheet = (): void => setIsOpen(false);
+
+  function openSheet(): void {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
   return (
-    <LabelledRow label={label}>
-      <Touchable
-        aria-label={`${label}, ${valueLabel}`}
-        onPress={() => setIsOpen(true)}
-        style={styles.value}
-      >
+    <Row gap="md">
+      <FieldLabel label={label} />
+      <Touchable aria-label={`${label}, ${valueLabel}`} onPress={openSheet} style={styles.value}>
         <Text variant="bodyStrong" isTabular>
           {valueLabel}
         </Text>
@@ -74,7 +55,7 @@ function SheetRow({
           {children(closeSheet)}
         </Sheet>
       )}
-    </LabelledRow>
+    </Row>
   );
 }
 
@@ -138,12 +119,13 @@ export function TimeRow({
 }: PickerRowProps & { isNextDay?: boolean }): ReactElement {
   const { t } = useTranslation();
   return (
-    <LabelledRow
-      label={props.label}
-      description={isNextDay ? t('operator.fields.nextDay') : undefined}
-    >
+    <Row gap="md">
+      <FieldLabel
+        label={props.label}
+        description={isNextDay ? t('operator.fields.nextDay') : undefined}
+      />
       <TimeField {...props} />
-    </LabelledRow>
+    </Row>
   );
 }
 

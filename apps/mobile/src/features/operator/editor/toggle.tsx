@@ -2,8 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useAdapters } from '@/adapters/context';
-import { Column } from '@/components/stack';
-import { Text } from '@/components/text';
+import { FieldLabel } from '@/components/field-label';
 import { Touchable } from '@/components/touchable';
 import { radius, spacing, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 import { createStyles } from '@/theme/use-theme';
@@ -15,6 +14,8 @@ const THUMB_TRAVEL = TRACK_WIDTH - THUMB_SIZE - 2 * THUMB_MARGIN;
 
 interface ToggleProps {
   label: string;
+  /** Screen readers announce it after the label. */
+  description?: string;
   isOn: boolean;
   onChange: (isOn: boolean) => void;
   isDisabled?: boolean;
@@ -22,7 +23,14 @@ interface ToggleProps {
   children?: ReactNode;
 }
 
-export function Toggle({ label, isOn, onChange, isDisabled, children }: ToggleProps): ReactElement {
+export function Toggle({
+  label,
+  description,
+  isOn,
+  onChange,
+  isDisabled,
+  children,
+}: ToggleProps): ReactElement {
   const styles = useStyles();
   const { haptics } = useAdapters();
   const thumbStyle = useAnimatedStyle(() => ({
@@ -38,6 +46,7 @@ export function Toggle({ label, isOn, onChange, isDisabled, children }: TogglePr
     <Touchable
       role="switch"
       aria-label={label}
+      accessibilityHint={description}
       aria-checked={isOn}
       disabled={isDisabled}
       onPress={handlePress}
@@ -51,20 +60,10 @@ export function Toggle({ label, isOn, onChange, isDisabled, children }: TogglePr
   );
 }
 
-export function ToggleRow({
-  description,
-  ...props
-}: ToggleProps & { description?: string }): ReactElement {
+export function ToggleRow(props: ToggleProps): ReactElement {
   return (
     <Toggle {...props}>
-      <Column isFlexible>
-        <Text variant="button">{props.label}</Text>
-        {description !== undefined && (
-          <Text variant="secondary" color="textSecondary">
-            {description}
-          </Text>
-        )}
-      </Column>
+      <FieldLabel label={props.label} description={props.description} />
     </Toggle>
   );
 }

@@ -25,7 +25,7 @@ export function getOverviewPath(venueId: string): `/operator/venue/${string}` {
 
 /** `entryId` selects the entry that an editor changes; without it, the editor adds one. */
 export function openVenuePage(venueId: string, page: VenuePage, entryId?: string): void {
-  router.push(`${getOverviewPath(venueId)}/${page}${entryId ? `?entryId=${entryId}` : ''}`);
+  router.navigate(`${getOverviewPath(venueId)}/${page}${entryId ? `?entryId=${entryId}` : ''}`);
 }
 
 export function useVenueParameters(): { venueId: string; entryId?: string } {

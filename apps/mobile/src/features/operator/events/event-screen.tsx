@@ -37,7 +37,7 @@ function EventForm({ venue, event }: { venue: ManagedVenue; event?: ManagedEvent
     resolver: standardSchemaResolver(EventValues),
     defaultValues: toEventValues(event, now, locale),
   });
-  const finishEditing = useFinishEditing(formState.isDirty || pendingUri !== null);
+  const { finishSave, finishDeletion } = useFinishEditing(formState.isDirty || pendingUri !== null);
 
   const [start, end] = useWatch({ control, name: ['start', 'end'] });
   const period = { startsAt: toBerlinInstant(start), endsAt: end && toBerlinInstant(end) };
@@ -50,8 +50,7 @@ function EventForm({ venue, event }: { venue: ManagedVenue; event?: ManagedEvent
     upsertEvent.mutate(
       {
         venueId: venue.id,
-        version: venue.version,
-        ...(event && { id: event.id }),
+        ...(event && { id: event.id, version: venue.version }),
         title,
         description,
         priceCents,
@@ -59,7 +58,7 @@ function EventForm({ venue, event }: { venue: ManagedVenue; event?: ManagedEvent
         startsAt: period.startsAt.toISOString(),
         endsAt: period.endsAt?.toISOString() ?? null,
       },
-      { onSuccess: () => finishEditing() },
+      { onSuccess: () => finishSave() },
     );
   });
 
@@ -102,10 +101,7 @@ function EventForm({ venue, event }: { venue: ManagedVenue; event?: ManagedEvent
           isBusy={deleteEvent.isPending}
           error={deleteEvent.error}
           onDelete={() =>
-            deleteEvent.mutate(
-              { venueId: venue.id, id: event.id },
-              { onSuccess: () => finishEditing() },
-            )
+            deleteEvent.mutate({ venueId: venue.id, id: event.id }, { onSuccess: finishDeletion })
           }
         />
       )}

@@ -15,12 +15,12 @@ function HoursForm({ venue }: { venue: ManagedVenue }): ReactElement {
   const { t } = useTranslation();
   const saveSchedule = useSetSchedule();
   const [schedule, setSchedule] = useState(venue.schedule);
-  const finishEditing = useFinishEditing(schedule !== venue.schedule);
+  const { finishSave } = useFinishEditing(schedule !== venue.schedule);
 
   function save(): void {
     saveSchedule.mutate(
       { venueId: venue.id, version: venue.version, schedule },
-      { onSuccess: () => finishEditing() },
+      { onSuccess: () => finishSave() },
     );
   }
 

@@ -32,17 +32,14 @@ function DishForm({ venue, dish }: { venue: ManagedVenue; dish?: MenuItem }): Re
     resolver: standardSchemaResolver(DishValues),
     defaultValues: toDishValues(venue.menu, dish, locale),
   });
-  const finishEditing = useFinishEditing(formState.isDirty);
+  const { finishSave, finishDeletion } = useFinishEditing(formState.isDirty);
 
-  function saveMenu(sections: MenuSectionInput[]): void {
-    replaceMenu.mutate(
-      { venueId: venue.id, version: venue.version, sections },
-      { onSuccess: () => finishEditing() },
-    );
+  function saveMenu(sections: MenuSectionInput[], onSuccess: () => void): void {
+    replaceMenu.mutate({ venueId: venue.id, version: venue.version, sections }, { onSuccess });
   }
 
   const submit = handleSubmit(({ section, ...values }) =>
-    saveMenu(upsertDish(venue.menu, dish, section, values)),
+    saveMenu(upsertDish(venue.menu, dish, section, values), () => finishSave()),
   );
 
   return (
@@ -94,7 +91,7 @@ function DishForm({ venue, dish }: { venue: ManagedVenue; dish?: MenuItem }): Re
           label={t('operator.menu.delete')}
           name={dish.name}
           isBusy={replaceMenu.isPending}
-          onDelete={() => saveMenu(removeDish(venue.menu, dish))}
+          onDelete={() => saveMenu(removeDish(venue.menu, dish), finishDeletion)}
         />
       )}
     </FormBody>

@@ -20,7 +20,7 @@ import { useConfirmDeletion } from '../editor/delete-row';
 import { SaveFooter } from '../editor/save-footer';
 import { DishList } from './dish-list';
 import { ImportErrors } from './import-errors';
-import { appendSections } from './menu-edits';
+import { appendSections, omitSavedDishes } from './menu-edits';
 
 interface ImportPreviewProps {
   venue: ManagedVenue;
@@ -41,7 +41,9 @@ export function ImportPreview({
   const [mode, setMode] = useState<'append' | 'replace'>('append');
   const { sections: importedSections, errors, ignoredColumns } = preview;
   const sections =
-    mode === 'append' ? appendSections(venue.menu, importedSections) : importedSections;
+    mode === 'append'
+      ? appendSections(venue.menu, omitSavedDishes(venue.menu, importedSections))
+      : importedSections;
   const isTooLong = countMenuItems(sections) > MAX_MENU_ITEMS;
 
   async function save(): Promise<void> {

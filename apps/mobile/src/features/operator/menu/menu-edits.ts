@@ -13,6 +13,26 @@ export function appendSections(
   return Array.from(itemsBySection, ([name, items]) => ({ name, items }));
 }
 
+function getDishKey(sectionName: string, dish: MenuItemInput): string {
+  const { name, description, variants, diet, allergens } = dish;
+  const prices = variants.map(({ label, priceCents }) => [label, priceCents]);
+  return JSON.stringify([sectionName, name, description, prices, diet, allergens]);
+}
+
+/** Omits the dishes that `menu` already has unchanged, so that a repeated import adds nothing. */
+export function omitSavedDishes(
+  menu: MenuSectionInput[],
+  sections: MenuSectionInput[],
+): MenuSectionInput[] {
+  const savedKeys = new Set(
+    menu.flatMap(({ name, items }) => items.map((dish) => getDishKey(name, dish))),
+  );
+  return sections.map(({ name, items }) => ({
+    name,
+    items: items.filter((dish) => !savedKeys.has(getDishKey(name, dish))),
+  }));
+}
+
 export function removeDish(
   menu: MenuSectionInput[],
   dish: MenuItemInput | undefined,

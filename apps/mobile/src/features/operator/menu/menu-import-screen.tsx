@@ -12,14 +12,14 @@ function MenuImportFlow({ venue }: { venue: ManagedVenue }): ReactElement {
   const [pastedText, setPastedText] = useState('');
   const preview = menuImport.data;
   const hasDishes = preview !== undefined && preview.sections.length > 0;
-  const finishEditing = useFinishEditing(hasDishes || pastedText !== '');
+  const { finishSave } = useFinishEditing(hasDishes || pastedText !== '');
 
   return hasDishes ? (
     <ImportPreview
       venue={venue}
       preview={preview}
       onBack={menuImport.reset}
-      onSaved={() => finishEditing()}
+      onSaved={() => finishSave()}
     />
   ) : (
     <ImportSource menuImport={menuImport} pastedText={pastedText} onChangeText={setPastedText} />

@@ -21,7 +21,7 @@ function MenuOrderForm({ venue }: { venue: ManagedVenue }): ReactElement {
   const { t } = useTranslation();
   const replaceMenu = useReplaceMenu();
   const [sections, setSections] = useState(venue.menu);
-  const finishEditing = useFinishEditing(sections !== venue.menu);
+  const { finishSave } = useFinishEditing(sections !== venue.menu);
 
   const isNameMissing = sections.some(({ name }) => name.trim() === '');
 
@@ -29,7 +29,7 @@ function MenuOrderForm({ venue }: { venue: ManagedVenue }): ReactElement {
     if (isNameMissing) return;
     replaceMenu.mutate(
       { venueId: venue.id, version: venue.version, sections },
-      { onSuccess: () => finishEditing() },
+      { onSuccess: () => finishSave() },
     );
   }
 

@@ -26,7 +26,6 @@ export function VariantFields({ control }: { control: DishControl }): ReactEleme
           <Column isFlexible>
             <FieldPair widths={[1, 1]}>
               <PriceField control={control} name={`variants.${index}.priceCents`} />
-
               <FormTextField
                 control={control}
                 name={`variants.${index}.label`}

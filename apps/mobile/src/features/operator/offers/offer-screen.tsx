@@ -40,17 +40,14 @@ function OfferForm({ venue, offer }: { venue: ManagedVenue; offer?: ManagedOffer
       isActive: offer?.isActive ?? true,
     },
   });
-  const finishEditing = useFinishEditing(formState.isDirty);
+  const { finishSave, finishDeletion } = useFinishEditing(formState.isDirty);
 
-  function saveOffers(offers: OfferInput[]): void {
-    replaceOffers.mutate(
-      { venueId: venue.id, version: venue.version, offers },
-      { onSuccess: () => finishEditing() },
-    );
+  function saveOffers(offers: OfferInput[], onSuccess: () => void): void {
+    replaceOffers.mutate({ venueId: venue.id, version: venue.version, offers }, { onSuccess });
   }
 
   const submit = handleSubmit((values) =>
-    saveOffers(upsertItem<OfferInput>(venue.offers, offer, values)),
+    saveOffers(upsertItem<OfferInput>(venue.offers, offer, values), () => finishSave()),
   );
 
   return (
@@ -86,7 +83,12 @@ function OfferForm({ venue, offer }: { venue: ManagedVenue; offer?: ManagedOffer
           label={t('operator.offers.delete')}
           name={offer.title}
           isBusy={replaceOffers.isPending}
-          onDelete={() => saveOffers(venue.offers.filter((other) => other !== offer))}
+          onDelete={() =>
+            saveOffers(
+              venue.offers.filter((other) => other !== offer),
+              finishDeletion,
+            )
+          }
         />
       )}
     </FormBody>

@@ -38,13 +38,13 @@ export function BookingTiles({ venueId }: { venueId: string }): ReactElement {
         count={counts?.openCount}
         label={t('operator.overview.openRequests')}
         isHighlighted={Boolean(counts?.openCount)}
-        onPress={() => router.push({ pathname: '/inbox', params: { venueId } })}
+        onPress={() => router.navigate({ pathname: '/inbox', params: { venueId } })}
       />
       <Tile
         count={counts?.guestCountToday}
         label={t('operator.overview.guestsToday')}
         onPress={() =>
-          router.push({ pathname: '/inbox', params: { venueId, section: 'confirmed' } })
+          router.navigate({ pathname: '/inbox', params: { venueId, section: 'confirmed' } })
         }
       />
     </Row>

@@ -135,7 +135,7 @@ export function OverviewScreen(): ReactElement {
         <IconButton
           icon={Eye}
           label={t('operator.overview.preview')}
-          onPress={() => router.push(`/venues/${venueId}`)}
+          onPress={() => router.navigate(`/venues/${venueId}`)}
         />
       }
     >

@@ -44,7 +44,6 @@ export function AddressFields({ control }: { control: ProfileControl }): ReactEl
           autoComplete="postal-code"
           maxLength={5}
         />
-
         <FormTextField
           control={control}
           name="town"

@@ -14,6 +14,7 @@ import { useLocateGuest } from '@/components/map/use-locate-guest';
 import { Screen } from '@/components/screen';
 import { Column } from '@/components/stack';
 import { Text } from '@/components/text';
+import { useConfirmDiscard } from '@/components/use-discard-confirmation';
 import { usePosition } from '@/state/use-location';
 import { spacing } from '@/theme/tokens';
 
@@ -37,14 +38,20 @@ export function PinModal({
 }: PinModalProps): ReactElement {
   const { t } = useTranslation();
   const locateUser = useLocateGuest();
+  const confirmDiscard = useConfirmDiscard();
   const position = usePosition();
   const { data: townCenter, isLoading } = useTownCenter(address);
+  const [initialPin] = useState(savedPin);
   const [placedPin, setPlacedPin] = useState(savedPin);
   const pin = placedPin ?? townCenter ?? position ?? CENTER_OF_GERMANY;
 
   async function moveToPosition(): Promise<void> {
     const currentPosition = await locateUser();
     if (currentPosition) setPlacedPin(currentPosition);
+  }
+
+  async function dismiss(): Promise<void> {
+    if (placedPin === initialPin || (await confirmDiscard())) onClose();
   }
 
   function confirmPin(): void {
@@ -57,10 +64,10 @@ export function PinModal({
       animationType="slide"
       statusBarTranslucent
       navigationBarTranslucent
-      onRequestClose={onClose}
+      onRequestClose={dismiss}
     >
       <Screen>
-        <Header title={t('operator.pin.title')} dismissal="close" onDismiss={onClose} />
+        <Header title={t('operator.pin.title')} dismissal="close" onDismiss={dismiss} />
         <Column gap="sm" isInset isFlexible style={{ paddingBottom: spacing.sm }}>
           <Text color="textSecondary">
             {t(

@@ -44,7 +44,7 @@ function SpecialForm({
     resolver: standardSchemaResolver(SpecialValues),
     defaultValues: toSpecialValues(special, now, locale),
   });
-  const finishEditing = useFinishEditing(formState.isDirty);
+  const { finishSave, finishDeletion } = useFinishEditing(formState.isDirty);
   const { field: date } = useController({ control, name: 'date' });
   const { field: startTime } = useController({ control, name: 'startTime' });
   const { field: endTime } = useController({ control, name: 'endTime' });
@@ -62,15 +62,14 @@ function SpecialForm({
     upsertSpecial.mutate(
       {
         venueId: venue.id,
-        version: venue.version,
-        ...(special && { id: special.id }),
+        ...(special && { id: special.id, version: venue.version }),
         title,
         details,
         priceCents,
         startsAt: period.startsAt.toISOString(),
         endsAt: period.endsAt.toISOString(),
       },
-      { onSuccess: () => finishEditing() },
+      { onSuccess: () => finishSave() },
     );
   });
 
@@ -121,7 +120,7 @@ function SpecialForm({
           onDelete={() =>
             deleteSpecial.mutate(
               { venueId: venue.id, id: special.id },
-              { onSuccess: () => finishEditing() },
+              { onSuccess: finishDeletion },
             )
           }
         />

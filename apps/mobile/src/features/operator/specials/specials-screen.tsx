@@ -12,8 +12,7 @@ import { Badge } from '@/components/badge';
 import { QueryView } from '@/components/query-view';
 import { ScrollBody } from '@/components/scroll-body';
 import { Section } from '@/components/section';
-import { Column, Row } from '@/components/stack';
-import { Text } from '@/components/text';
+import { Column } from '@/components/stack';
 import { useFormat } from '@/i18n/use-format';
 import { useNow } from '@/state/use-now';
 import { EntryList } from '../editor/entry-list';
@@ -21,6 +20,7 @@ import { EntryRow } from '../editor/entry-row';
 import { HiddenBadge } from '../editor/hidden-content';
 import { openVenuePage } from '../editor/venue-routes';
 import { FormSkeleton, VenueScreen } from '../editor/venue-screen';
+import { WeeklySpecialRow } from './weekly-special-row';
 
 function SpecialList({
   venue,
@@ -30,7 +30,7 @@ function SpecialList({
   weeklySpecials: RecurringSpecial[];
 }): ReactElement {
   const { t } = useTranslation();
-  const { formatPrice, formatInstant, formatWeekday } = useFormat();
+  const { formatPrice, formatInstant } = useFormat();
   const now = useNow();
   const { id, specials } = venue;
   return (
@@ -71,31 +71,12 @@ function SpecialList({
         {weeklySpecials.length > 0 && (
           <Column>
             <Section title={t('operator.specials.weekly')} />
-            {weeklySpecials.map(({ id: specialId, title, days, startTime, endTime }) => (
-              <EntryRow
-                key={specialId}
-                title={title}
-                description={`${startTime}–${endTime}`}
-                onPress={() => openVenuePage(id, 'weekly-special', specialId)}
-              >
-                {days.map(({ weekday, dish, priceCents }) => (
-                  <Row key={weekday} gap="sm">
-                    <Text variant="secondaryStrong" style={{ minWidth: 32 }}>
-                      {formatWeekday(weekday, 'short')}
-                    </Text>
-                    <Column isFlexible>
-                      <Text variant="secondary" numberOfLines={1}>
-                        {dish}
-                      </Text>
-                    </Column>
-                    {priceCents !== null && (
-                      <Text variant="secondary" isTabular>
-                        {formatPrice(priceCents)}
-                      </Text>
-                    )}
-                  </Row>
-                ))}
-              </EntryRow>
+            {weeklySpecials.map((special) => (
+              <WeeklySpecialRow
+                key={special.id}
+                special={special}
+                onPress={() => openVenuePage(id, 'weekly-special', special.id)}
+              />
             ))}
           </Column>
         )}

@@ -1,12 +1,4 @@
-import {
-  defineText,
-  MAX_TITLE_LENGTH,
-  RecurringSpecialInput,
-  Weekday,
-  type Locale,
-  type RecurringSpecial,
-} from '@restaurant-finder/domain';
-import { type } from 'arktype';
+import { MAX_TITLE_LENGTH, type RecurringSpecial } from '@restaurant-finder/domain';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -27,38 +19,16 @@ import { useLocale } from '@/i18n/use-locale';
 import { DeleteRow } from '../editor/delete-row';
 import { MissingEntryState, Snapshot } from '../editor/editor-screen';
 import { FieldPair } from '../editor/field-pair';
+import { HiddenNotice } from '../editor/hidden-content';
 import { HourRow, TimeRow } from '../editor/picker-rows';
-import { OptionalPriceText, PriceField, toPriceText } from '../editor/price-field';
+import { PriceField } from '../editor/price-field';
 import { SaveFooter } from '../editor/save-footer';
 import { TitleField } from '../editor/title-field';
 import { useFinishEditing } from '../editor/use-finish-editing';
 import { useVenueParameters } from '../editor/venue-routes';
 import { FormSkeleton, OperatorScreen } from '../editor/venue-screen';
 import { WEEKDAYS } from '../hours/schedule-edits';
-
-const WeeklyValues = RecurringSpecialInput.merge({
-  days: type({
-    weekday: Weekday,
-    dish: defineText(0, MAX_TITLE_LENGTH),
-    priceCents: OptionalPriceText,
-  }).array(),
-});
-
-function toWeeklyValues(
-  special: RecurringSpecial | undefined,
-  defaultTitle: string,
-  locale: Locale,
-): typeof WeeklyValues.inferIn {
-  return {
-    title: special?.title ?? defaultTitle,
-    startTime: special?.startTime ?? '12:00',
-    endTime: special?.endTime ?? '14:00',
-    days: WEEKDAYS.map((weekday) => {
-      const day = special?.days.find((savedDay) => savedDay.weekday === weekday);
-      return { weekday, dish: day?.dish ?? '', priceCents: toPriceText(day?.priceCents, locale) };
-    }),
-  };
-}
+import { toWeeklyValues, WeeklyValues } from './weekly-values';
 
 function WeeklySpecialForm({
   venueId,
@@ -76,7 +46,7 @@ function WeeklySpecialForm({
     resolver: standardSchemaResolver(WeeklyValues),
     defaultValues: toWeeklyValues(special, t('operator.weekly.defaultTitle'), locale),
   });
-  const finishEditing = useFinishEditing(formState.isDirty);
+  const { finishSave, finishDeletion } = useFinishEditing(formState.isDirty);
   const { field: startTime } = useController({ control, name: 'startTime' });
   const { field: endTime } = useController({ control, name: 'endTime' });
 
@@ -87,11 +57,20 @@ function WeeklySpecialForm({
     );
     if (dayWithoutDish)
       setError(`days.${dayWithoutDish.weekday}.dish`, { type: 'required' }, { shouldFocus: true });
-    else saveSpecial.mutate({ ...values, days }, { onSuccess: () => finishEditing() });
+    else saveSpecial.mutate({ ...values, days }, { onSuccess: () => finishSave() });
   });
 
   return (
-    <FormBody footer={<SaveFooter mutation={saveSpecial} onSave={submit} />}>
+    <FormBody
+      footer={
+        <SaveFooter
+          hasFieldErrors={Object.keys(formState.errors).length > 0}
+          mutation={saveSpecial}
+          onSave={submit}
+        />
+      }
+    >
+      <HiddenNotice hiddenReason={special?.hiddenReason} />
       <TitleField control={control} name="title" />
       <Column gap="md">
         <HourRow
@@ -120,7 +99,6 @@ function WeeklySpecialForm({
               invalidMessage={t('operator.weekly.dishRequired')}
               maxLength={MAX_TITLE_LENGTH}
             />
-
             <PriceField
               control={control}
               name={`days.${weekday}.priceCents`}
@@ -134,9 +112,7 @@ function WeeklySpecialForm({
           label={t('operator.specials.delete')}
           name={special.title}
           isBusy={deleteSpecial.isPending}
-          onDelete={() =>
-            deleteSpecial.mutate({ id: special.id }, { onSuccess: () => finishEditing() })
-          }
+          onDelete={() => deleteSpecial.mutate({ id: special.id }, { onSuccess: finishDeletion })}
         />
       )}
     </FormBody>
