@@ -21,12 +21,13 @@ import { useNow } from '@/state/use-now';
 import { DeleteRow } from '../editor/delete-row';
 import { EntryEditorScreen } from '../editor/editor-screen';
 import { HiddenNotice } from '../editor/hidden-content';
-import { DateRow, HourRow, TimeRow } from '../editor/picker-rows';
+import { DateRow } from '../editor/picker-rows';
 import { PriceField } from '../editor/price-field';
 import { SaveFooter } from '../editor/save-footer';
 import { TitleField } from '../editor/title-field';
 import { useFinishEditing } from '../editor/use-finish-editing';
 import { SpecialValues, toSpecialValues } from './special-values';
+import { TimeRangeRows } from './time-range-rows';
 
 function SpecialForm({
   venue,
@@ -98,17 +99,7 @@ function SpecialForm({
       <PriceField control={control} name="priceCents" isOptional />
       <Section title={t('operator.fields.period')}>
         <DateRow label={t('operator.fields.date')} value={date.value} onChange={date.onChange} />
-        <HourRow
-          label={t('operator.fields.start')}
-          value={startTime.value}
-          onChange={startTime.onChange}
-        />
-        <TimeRow
-          label={t('operator.fields.end')}
-          value={endTime.value}
-          isNextDay={endsNextDay}
-          onChange={endTime.onChange}
-        />
+        <TimeRangeRows start={startTime} end={endTime} />
         <FieldError message={periodError && t(`errors.${periodError}`)} />
       </Section>
       {special && (

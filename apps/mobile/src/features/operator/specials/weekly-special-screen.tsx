@@ -20,7 +20,6 @@ import { DeleteRow } from '../editor/delete-row';
 import { MissingEntryState, Snapshot } from '../editor/editor-screen';
 import { FieldPair } from '../editor/field-pair';
 import { HiddenNotice } from '../editor/hidden-content';
-import { HourRow, TimeRow } from '../editor/picker-rows';
 import { PriceField } from '../editor/price-field';
 import { SaveFooter } from '../editor/save-footer';
 import { TitleField } from '../editor/title-field';
@@ -28,6 +27,7 @@ import { useFinishEditing } from '../editor/use-finish-editing';
 import { useVenueParameters } from '../editor/venue-routes';
 import { FormSkeleton, OperatorScreen } from '../editor/venue-screen';
 import { WEEKDAYS } from '../hours/schedule-edits';
+import { TimeRangeRows } from './time-range-rows';
 import { toWeeklyValues, WeeklyValues } from './weekly-values';
 
 function WeeklySpecialForm({
@@ -73,17 +73,7 @@ function WeeklySpecialForm({
       <HiddenNotice hiddenReason={special?.hiddenReason} />
       <TitleField control={control} name="title" />
       <Column gap="md">
-        <HourRow
-          label={t('operator.fields.start')}
-          value={startTime.value}
-          onChange={startTime.onChange}
-        />
-        <TimeRow
-          label={t('operator.fields.end')}
-          value={endTime.value}
-          isNextDay={endTime.value <= startTime.value}
-          onChange={endTime.onChange}
-        />
+        <TimeRangeRows start={startTime} end={endTime} />
       </Column>
       <Section title={t('operator.weekly.dishes')}>
         <Text variant="secondary" color="textSecondary">
