@@ -100,6 +100,27 @@ const hideVenue: Step = async ({ server: { database, dependencies } }) => {
     .execute();
 };
 
+const hideWeeklySpecial: Step = async ({ server: { database, dependencies } }) => {
+  const targetId = getDemoId('lunch', PUBLISHED_VENUE);
+  await database
+    .updateTable('recurringSpecials')
+    .set({ isHidden: true })
+    .where('id', '=', targetId)
+    .execute();
+  await database
+    .insertInto('reports')
+    .values({
+      venueId: getDemoVenueId(PUBLISHED_VENUE),
+      targetType: 'special',
+      targetId,
+      reason: 'incorrect',
+      status: 'hidden',
+      hiddenReason: 'Die Preise stimmen nicht.',
+      createdAt: dependencies.clock.now(),
+    })
+    .execute();
+};
+
 const save = tapButton((texts) => texts.common.save);
 const venues: Scenario = { screen: 'operator-venues', path: '/operator', account: 'operator' };
 const application: Scenario = {
@@ -243,6 +264,16 @@ export const scenarios: Scenario[] = [
   definePage('specials', 'Kurpfälzer Stuben'),
   { ...definePage('specials', 'Hotel Schlossterrassen'), state: 'running' },
   { ...definePage('specials', 'Alte Druckerei'), state: 'empty' },
+  { ...definePage('specials'), state: 'hidden', prepare: hideWeeklySpecial },
+  {
+    ...definePage(
+      'weekly-special',
+      PUBLISHED_VENUE,
+      `?entryId=${getDemoId('lunch', PUBLISHED_VENUE)}`,
+    ),
+    state: 'hidden',
+    prepare: hideWeeklySpecial,
+  },
   definePage('special'),
   { ...definePage('special'), state: 'start', interact: tapButton(() => /^Beginn/) },
   {

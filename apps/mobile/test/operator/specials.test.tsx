@@ -78,6 +78,18 @@ test('an event is saved in Berlin time', async () => {
   ]);
 });
 
+test('a deletion is confirmed as such', async () => {
+  const { device } = await renderEditor('specials', {
+    prepareVenue: (venueId) => server.createSpecial(venueId),
+  });
+  await pressButton(/Mittagstisch/);
+
+  await pressButton('Delete special');
+
+  await waitForToast(device, 'Deleted');
+  expect(device.toast.show).not.toHaveBeenCalledWith('Saved', 'success');
+});
+
 test('a deleted special leaves the list', async () => {
   await renderEditor('specials', { prepareVenue: (venueId) => server.createSpecial(venueId) });
   await pressButton(/Mittagstisch/);
