@@ -1,5 +1,3 @@
-import { DateTime } from 'luxon';
-
 export const TIME_ZONE = 'Europe/Berlin';
 export const MINUTES_PER_DAY = 24 * 60;
 export const MILLISECONDS_PER_MINUTE = 60_000;
@@ -66,13 +64,23 @@ export function addMinutes(instant: Date, minuteCount: number): Date {
 const offsetsByEpochHour = new Map<number, number>();
 const MAX_CACHED_OFFSETS = 10_000;
 
-/** Cached because each Luxon zone lookup calls `Intl`, and lists need one for every row. */
+// Berlin's offset is a whole number of hours, so the hour alone determines it. A date library
+// would read the same zone data from `Intl`, and add about 170 KB to the app's bundle.
+const berlinHourFormat = new Intl.DateTimeFormat('de-DE', {
+  timeZone: TIME_ZONE,
+  hour: 'numeric',
+  hour12: false,
+});
+
+/** Cached because `Intl` is slow, and lists need an offset for every row. */
 function getUtcOffsetMinutes(epochMinute: number): number {
   const epochHour = Math.floor(epochMinute / 60);
   let offset = offsetsByEpochHour.get(epochHour);
   if (offset === undefined) {
     if (offsetsByEpochHour.size >= MAX_CACHED_OFFSETS) offsetsByEpochHour.clear();
-    offset = DateTime.fromMillis(epochMinute * MILLISECONDS_PER_MINUTE, { zone: TIME_ZONE }).offset;
+    const instant = new Date(epochMinute * MILLISECONDS_PER_MINUTE);
+    const berlinHour = Number.parseInt(berlinHourFormat.format(instant), 10);
+    offset = ((berlinHour - instant.getUTCHours() + 24) % 24) * 60;
     offsetsByEpochHour.set(epochHour, offset);
   }
   return offset;
