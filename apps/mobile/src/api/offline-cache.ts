@@ -1,6 +1,6 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { VenueDetail } from '@restaurant-finder/domain';
-import type { Query, QueryClient } from '@tanstack/react-query';
+import type { InfiniteData, Query, QueryClient } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
@@ -11,8 +11,9 @@ import type { Unsubscribe } from '@/adapters/subscription';
 
 /** Increase it when the shape of a cached response changes; the cache is then discarded. */
 const CACHE_VERSION = '1';
-const MAX_SAVED_PUBLIC_QUERIES = 40;
-const MAX_SAVED_OTHER_QUERIES = 150;
+/** Applies twice. On Android, AsyncStorage cannot read a value of more than 2 MB. */
+const MAX_GROUP_JSON_LENGTH = 400_000;
+const MAX_SAVED_PAGES = 5;
 const SAVE_INTERVAL_MS = 500;
 
 export interface OfflineCache {
@@ -21,15 +22,46 @@ export interface OfflineCache {
   removePrivateData(): void;
 }
 
-/** Keeps the newest queries. Venue lists have their own limit, so that they evict no booking. */
+type SavedQuery = PersistedClient['clientState']['queries'][number];
+
+function isPagedData(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === 'object' && data !== null && 'pageParams' in data;
+}
+
+/** Drops the error of a failed refresh, and the later pages of a long list. */
+function trimQuery(query: SavedQuery): SavedQuery {
+  const { data } = query.state;
+  const savedData = isPagedData(data)
+    ? {
+        pages: data.pages.slice(0, MAX_SAVED_PAGES),
+        pageParams: data.pageParams.slice(0, MAX_SAVED_PAGES),
+      }
+    : data;
+  return { ...query, state: { ...query.state, data: savedData, status: 'success', error: null } };
+}
+
+function selectNewestQueries(queries: SavedQuery[]): SavedQuery[] {
+  const newestFirst = queries
+    .map(trimQuery)
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt);
+  const selectedQueries: SavedQuery[] = [];
+  let totalLength = 0;
+  for (const query of newestFirst) {
+    const { length } = JSON.stringify(query);
+    if (totalLength + length > MAX_GROUP_JSON_LENGTH) continue;
+    totalLength += length;
+    selectedQueries.push(query);
+  }
+  return selectedQueries;
+}
+
+/** Public lists are a group with its own limit, so that they evict no booking. */
 function serializeCache(client: PersistedClient): string {
-  const queries = [...client.clientState.queries].sort(
-    (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
-  );
+  const { queries } = client.clientState;
   const savedQueries = [
-    ...queries.filter((query) => query.meta?.isPublic).slice(0, MAX_SAVED_PUBLIC_QUERIES),
-    ...queries.filter((query) => !query.meta?.isPublic).slice(0, MAX_SAVED_OTHER_QUERIES),
-  ].map((query) => ({ ...query, state: { ...query.state, status: 'success', error: null } }));
+    ...selectNewestQueries(queries.filter((query) => query.meta?.isPublic)),
+    ...selectNewestQueries(queries.filter((query) => !query.meta?.isPublic)),
+  ];
   return JSON.stringify({ ...client, clientState: { mutations: [], queries: savedQueries } });
 }
 

@@ -2,7 +2,7 @@ import { gzipSync } from 'node:zlib';
 import { screen } from '@testing-library/react-native';
 
 import { buildWeeklyHours, createApiClient, getPositionAt, HEIDELBERG, server } from '../support';
-import { pressButton, pressControl, renderEnglishApp } from '../support/interactions';
+import { pressButton, renderEnglishApp } from '../support/interactions';
 
 const MAX_COLD_RESPONSE_BYTES = 15_000;
 

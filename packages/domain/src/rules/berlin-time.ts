@@ -65,7 +65,7 @@ const offsetsByEpochHour = new Map<number, number>();
 const MAX_CACHED_OFFSETS = 10_000;
 
 // Berlin's offset is a whole number of hours, so the hour alone determines it. A date library
-// would read the same zone data from `Intl`, and add about 170 KB to the app's bundle.
+// would read the same zone data from `Intl`, and add about 120 KB to the app's bundle.
 const berlinHourFormat = new Intl.DateTimeFormat('de-DE', {
   timeZone: TIME_ZONE,
   hour: 'numeric',

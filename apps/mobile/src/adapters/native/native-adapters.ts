@@ -1,5 +1,5 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
-import Storage from 'expo-sqlite/kv-store';
 
 import type { Adapters } from '../adapters';
 import { systemAppState } from '../app-state';
@@ -45,7 +45,7 @@ export function createNativeAdapters({ apiUrl, easProjectId }: NativeAdapterOpti
     photoPicker: nativePhotoPicker,
     push: createNativePush(easProjectId),
     secureStorage: nativeSecureStorage,
-    storage: Storage,
+    storage: AsyncStorage,
     TimePicker: NativeTimePicker,
     toast: nativeToast,
     uploader: nativeUploader,
