@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
@@ -24,8 +24,8 @@ test('a dish is saved with its sizes, diet and allergens', async () => {
   await enterText('Price in €', '8');
   await enterText('Size', '26 cm');
   await pressButton('Add a size');
-  fireEvent.changeText(screen.getAllByLabelText('Price in €')[1]!, '10,5');
-  fireEvent.changeText(screen.getAllByLabelText('Size')[1]!, '32 cm');
+  await enterText('Price in € 2', '10,5');
+  await enterText('Size 2', '32 cm');
   await pressControl('radio', 'Vegetarian');
   await pressControl('checkbox', 'Milk');
 

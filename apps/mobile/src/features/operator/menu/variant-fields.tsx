@@ -19,17 +19,28 @@ const REMOVE_BUTTON_OFFSET = 32;
 export function VariantFields({ control }: { control: DishControl }): ReactElement {
   const { t } = useTranslation();
   const { fields, append, remove } = useFieldArray({ control, name: 'variants' });
+
+  /** Numbers the fields of further sizes, so that a screen reader can tell them apart. */
+  function getFieldLabel(label: string, index: number): string {
+    return index === 0 ? label : `${label} ${index + 1}`;
+  }
+
   return (
     <Column gap="sm">
       {fields.map((field, index) => (
         <Row key={field.id} gap="sm" align="flex-start">
           <Column isFlexible>
             <FieldPair widths={[1, 1]}>
-              <PriceField control={control} name={`variants.${index}.priceCents`} />
+              <PriceField
+                control={control}
+                name={`variants.${index}.priceCents`}
+                aria-label={getFieldLabel(t('operator.fields.price'), index)}
+              />
               <FormTextField
                 control={control}
                 name={`variants.${index}.label`}
                 label={t('operator.menu.variant')}
+                aria-label={getFieldLabel(t('operator.menu.variant'), index)}
                 placeholder={t('common.optional')}
                 autoCapitalize="none"
                 maxLength={MAX_LABEL_LENGTH}
