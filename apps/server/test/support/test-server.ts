@@ -1,4 +1,5 @@
 import { mkdtemp, rm } from 'node:fs/promises';
+import { setTimeout } from 'node:timers/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -21,6 +22,8 @@ import { townFileGeocoder } from '../../src/towns/geocoder';
 import { createApiClient } from './api-client';
 import { createTestDatabase } from './test-database';
 import { TEST_START_TIME } from './venue-values';
+
+const JOB_POLL_INTERVAL_MS = 10;
 
 export interface TestServer {
   /** The origin, without `/api`. */
@@ -53,6 +56,18 @@ async function deleteAllRows(database: Database): Promise<void> {
     delete from bookings; delete from venues; delete from users; delete from feedback;
     delete from sign_in_codes; delete from rate_limits; delete from moderation_actions;
     delete from graphile_worker._private_jobs`.execute(database);
+}
+
+async function getDatabaseTime(database: Database): Promise<string> {
+  const { rows } = await sql<{ time: string }>`select now()::text as time`.execute(database);
+  return rows[0]!.time;
+}
+
+/** `runOnce` resolves without waiting for the queries that store the outcome of its jobs. */
+async function waitUntilJobsAreReleased(database: Database, startTime: string): Promise<void> {
+  const lockedJobs = sql`select 1 from graphile_worker.jobs where locked_at >= ${startTime}`;
+  while ((await lockedJobs.execute(database)).rows.length > 0)
+    await setTimeout(JOB_POLL_INTERVAL_MS);
 }
 
 /** Starts a server on loopback, with its own database. Jobs run only if a test asks for it. */
@@ -96,12 +111,14 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     api: createApiClient(url),
     async runJobs() {
       for (const runTask of Object.values(SCHEDULED_TASKS)) await runTask(dependencies);
+      const startTime = await getDatabaseTime(dependencies.database);
       await runOnce({
         pgPool: dependencies.pool,
         taskList: createTaskList(dependencies),
         logger: silentJobLogger,
         noHandleSignals: true,
       });
+      await waitUntilJobsAreReleased(dependencies.database, startTime);
     },
     async reset() {
       await deleteAllRows(dependencies.database);
