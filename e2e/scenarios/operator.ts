@@ -1,12 +1,17 @@
 import { DEMO_ACCOUNTS } from '../../dev/demo-data/accounts';
 import { getDemoId, getDemoVenueId } from '../../dev/demo-data/demo-id';
-import { composePicture } from '../../dev/demo-data/pictures/compose-picture';
-import { addNetworkStates, type Scenario, type ScenarioContext } from '../screenshots/scenario';
+import {
+  hideVenue,
+  hideWeeklySpecial,
+  previewMenu,
+  PUBLISHED_VENUE,
+  runSteps,
+  scrollToEnd,
+  tapButton,
+  uploadPhoto,
+} from '../screenshots/operator-steps';
+import { addNetworkStates, type Scenario } from '../screenshots/scenario';
 
-type Texts = ScenarioContext['texts'];
-type Step = (context: ScenarioContext) => Promise<unknown>;
-
-const PUBLISHED_VENUE = 'Zur Alten Kelter';
 const DRAFT_VENUE = 'Milchschaum';
 const EDITOR_PAGES = [
   'profile',
@@ -39,87 +44,6 @@ function definePage(page: string, venueName = PUBLISHED_VENUE, query = ''): Scen
   const path = `/operator/venue/${getDemoVenueId(venueName)}/${page}${query}`;
   return { screen: `operator-${page || 'venue'}`, path, account: 'operator' };
 }
-
-function tapButton(selectName: (texts: Texts) => string | RegExp): Step {
-  return ({ page, texts }) =>
-    page
-      .getByRole('button', { name: selectName(texts) })
-      .first()
-      .tap();
-}
-
-function runSteps(...steps: Step[]): Step {
-  return async (context) => {
-    for (const step of steps) await step(context).then(context.waitUntilIdle);
-  };
-}
-
-const scrollToEnd: Step = ({ page }) =>
-  page.evaluate(() =>
-    document
-      .querySelectorAll('div')
-      .forEach((element) => (element.scrollTop = element.scrollHeight)),
-  );
-
-function previewMenu(text: string): Step {
-  return runSteps(
-    ({ page, texts }) => page.getByLabel(texts.operator.import.paste).fill(text),
-    tapButton((texts) => texts.operator.import.showPreview),
-  );
-}
-
-const uploadPhoto: Step = async (context) => {
-  const buffer = await composePicture({
-    illustrations: ['1f370', '2615'],
-    hue: 20,
-    layoutIndex: 0,
-  });
-  const fileChooser = context.page.waitForEvent('filechooser');
-  await tapButton((texts) => texts.operator.photos.add)(context);
-  await (await fileChooser).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
-};
-
-const hideVenue: Step = async ({ server: { database, dependencies } }) => {
-  const venueId = getDemoVenueId(PUBLISHED_VENUE);
-  await database
-    .updateTable('venues')
-    .set({ status: 'hidden' })
-    .where('id', '=', venueId)
-    .execute();
-  await database
-    .insertInto('reports')
-    .values({
-      venueId,
-      targetType: 'venue',
-      targetId: venueId,
-      reason: 'incorrect',
-      status: 'hidden',
-      hiddenReason: 'Die Adresse stimmt nicht.',
-      createdAt: dependencies.clock.now(),
-    })
-    .execute();
-};
-
-const hideWeeklySpecial: Step = async ({ server: { database, dependencies } }) => {
-  const targetId = getDemoId('lunch', PUBLISHED_VENUE);
-  await database
-    .updateTable('recurringSpecials')
-    .set({ isHidden: true })
-    .where('id', '=', targetId)
-    .execute();
-  await database
-    .insertInto('reports')
-    .values({
-      venueId: getDemoVenueId(PUBLISHED_VENUE),
-      targetType: 'special',
-      targetId,
-      reason: 'incorrect',
-      status: 'hidden',
-      hiddenReason: 'Die Preise stimmen nicht.',
-      createdAt: dependencies.clock.now(),
-    })
-    .execute();
-};
 
 const save = tapButton((texts) => texts.common.save);
 const venues: Scenario = { screen: 'operator-venues', path: '/operator', account: 'operator' };

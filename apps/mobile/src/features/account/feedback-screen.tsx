@@ -1,37 +1,28 @@
-import { standardSchemaResolver } from '@/components/standard-schema-resolver';
 import { FeedbackInput, MAX_FEEDBACK_LENGTH } from '@restaurant-finder/domain';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useAdapters } from '@/adapters/context';
 import { useSendFeedback } from '@/api/account';
 import { FormBody } from '@/components/form-body';
 import { FormTextField } from '@/components/form-text-field';
 import { Header } from '@/components/header';
 import { Intro } from '@/components/intro';
-import { navigateBack } from '@/components/navigate-back';
 import { Screen } from '@/components/screen';
 import { SignInGate } from '@/components/sign-in-gate';
+import { standardSchemaResolver } from '@/components/standard-schema-resolver';
 import { SubmitButton } from '@/components/submit-button';
-import { useDiscardConfirmation } from '@/components/use-discard-confirmation';
+import { useLeaveForm } from './use-leave-form';
 
 const FeedbackValues = FeedbackInput.pick('text');
 
 function FeedbackForm(): ReactElement {
   const { t } = useTranslation();
-  const { toast } = useAdapters();
   const sendFeedback = useSendFeedback();
   const { control, handleSubmit, formState } = useForm({
     defaultValues: { text: '' },
     resolver: standardSchemaResolver(FeedbackValues),
   });
-  const markSaved = useDiscardConfirmation(formState.isDirty);
-
-  function leaveForm(): void {
-    toast.show(t('account.feedback.sent'), 'success');
-    markSaved();
-    navigateBack();
-  }
+  const leaveForm = useLeaveForm(formState.isDirty, t('account.feedback.sent'));
 
   return (
     <FormBody

@@ -1,23 +1,21 @@
-import { standardSchemaResolver } from '@/components/standard-schema-resolver';
 import { normalizePhone } from '@restaurant-finder/domain';
 import { type } from 'arktype';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useAdapters } from '@/adapters/context';
 import { useUpdateProfile } from '@/api/account';
 import { NAME_INPUT_PROPS, PHONE_INPUT_PROPS } from '@/components/contact-input-props';
 import { FormBody } from '@/components/form-body';
 import { FormTextField } from '@/components/form-text-field';
 import { Header } from '@/components/header';
-import { navigateBack } from '@/components/navigate-back';
 import { Screen } from '@/components/screen';
 import { SignInGate } from '@/components/sign-in-gate';
+import { standardSchemaResolver } from '@/components/standard-schema-resolver';
 import { SubmitButton } from '@/components/submit-button';
 import { Text } from '@/components/text';
 import { TextField } from '@/components/text-field';
-import { useDiscardConfirmation } from '@/components/use-discard-confirmation';
 import { useUser } from '@/state/use-session';
+import { useLeaveForm } from './use-leave-form';
 
 const ProfileValues = type({
   displayName: 'string',
@@ -26,20 +24,13 @@ const ProfileValues = type({
 
 function ProfileForm(): ReactElement {
   const { t } = useTranslation();
-  const { toast } = useAdapters();
   const user = useUser();
   const updateProfile = useUpdateProfile();
   const { control, handleSubmit, formState, setFocus } = useForm({
     defaultValues: { displayName: user?.displayName ?? '', phone: user?.phone ?? '' },
     resolver: standardSchemaResolver(ProfileValues),
   });
-  const markSaved = useDiscardConfirmation(formState.isDirty);
-
-  function leaveForm(): void {
-    toast.show(t('common.saved'), 'success');
-    markSaved();
-    navigateBack();
-  }
+  const leaveForm = useLeaveForm(formState.isDirty, t('common.saved'));
 
   return (
     <FormBody
