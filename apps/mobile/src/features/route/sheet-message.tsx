@@ -1,31 +1,19 @@
 import type { ComponentProps, ReactElement } from 'react';
+
 import { Button } from '@/components/button';
 import type { EmptyState } from '@/components/empty-state';
-import { Illustration } from '@/components/illustration';
-import { Column, Row } from '@/components/stack';
-import { Text } from '@/components/text';
+import { IllustratedMessage } from '@/components/illustrated-message';
+import { Column } from '@/components/stack';
 import { spacing } from '@/theme/tokens';
 
 /** An `EmptyState` that fits into the half-open sheet. */
 export function SheetMessage({
-  illustration,
-  title,
-  message,
   action,
+  ...messageProps
 }: Omit<ComponentProps<typeof EmptyState>, 'children'>): ReactElement {
   return (
     <Column gap="lg" isInset style={{ paddingTop: spacing.md }}>
-      <Row gap="lg">
-        <Illustration name={illustration} size={68} />
-        <Column gap="xs" isFlexible>
-          <Text role="heading" variant="section">
-            {title}
-          </Text>
-          <Text variant="secondary" color="textSecondary">
-            {message}
-          </Text>
-        </Column>
-      </Row>
+      <IllustratedMessage size="large" {...messageProps} />
       {action && <Button variant="secondary" {...action} />}
     </Column>
   );
