@@ -54,7 +54,7 @@ export interface PictureRecipe {
 
 const require = createRequire(import.meta.url);
 
-async function placeIllustration(code: string, placement: Placement): Promise<OverlayOptions> {
+async function createOverlay(code: string, placement: Placement): Promise<OverlayOptions> {
   const [x, y, size, rotation] = placement;
   const { data, info } = await sharp(
     require.resolve(`@lobehub/fluent-emoji-3d/assets/${code}.webp`),
@@ -96,7 +96,7 @@ export async function composePicture(recipe: PictureRecipe): Promise<Buffer> {
   const layout = getCyclic(LAYOUTS, recipe.layoutIndex);
   const overlays = await Promise.all(
     layout.map((placement, index) =>
-      placeIllustration(getCyclic(recipe.illustrations, index), placement),
+      createOverlay(getCyclic(recipe.illustrations, index), placement),
     ),
   );
   const background = await sharp(drawBackground(recipe.hue, layout)).png().toBuffer();

@@ -4,7 +4,6 @@ export interface UploadRequest {
   photoUri: string;
   /** `fraction` runs from 0 to 1. */
   onProgress: (fraction: number) => void;
-  signal?: AbortSignal;
 }
 
 export interface UploadResponse {
@@ -15,7 +14,7 @@ export interface UploadResponse {
 export interface Uploader {
   /**
    * POSTs the photo as the multipart field `file`. Resolves for every HTTP status, and rejects on
-   * a network error or abort.
+   * a network error.
    */
   uploadPhoto(request: UploadRequest): Promise<UploadResponse>;
 }

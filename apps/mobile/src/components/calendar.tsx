@@ -18,9 +18,11 @@ const MAX_DAYS_PER_MONTH = 31;
 interface CalendarProps {
   minDate: string;
   maxDate: string;
-  startDate: string | null;
+  startDate?: string | null;
   /** Makes the selection a range. */
   endDate?: string | null;
+  /** Selects single dates, besides those from `startDate` to `endDate`. */
+  isDateSelected?: (date: string) => boolean;
   isDateDisabled?: (date: string) => boolean;
   onSelect: (date: string) => void;
 }
@@ -42,8 +44,9 @@ function getWeeks(firstOfMonth: string): (string | null)[][] {
 export function Calendar({
   minDate,
   maxDate,
-  startDate,
+  startDate = null,
   endDate,
+  isDateSelected,
   isDateDisabled,
   onSelect,
 }: CalendarProps): ReactElement {
@@ -91,8 +94,8 @@ export function Calendar({
                 key={weekday}
                 date={date}
                 label={formatDate(date, 'long')}
-                startDate={startDate}
-                endDate={endDate ?? startDate}
+                startDate={isDateSelected?.(date) ? date : startDate}
+                endDate={isDateSelected?.(date) ? date : (endDate ?? startDate)}
                 isDisabled={date < minDate || date > maxDate || isDateDisabled?.(date) === true}
                 onPress={() => onSelect(date)}
               />

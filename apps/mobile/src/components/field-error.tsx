@@ -1,15 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement } from 'react';
 import { Icon } from './icon';
 import { Row } from './stack';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
-  // VoiceOver has no live regions, so the message is announced explicitly.
-  useEffect(() => {
-    if (message !== undefined) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   if (message === undefined) return null;
   return (

@@ -8,6 +8,7 @@ import { Icon } from './icon';
 import { Column, Row } from './stack';
 import { Text } from './text';
 import { TextButton } from './text-button';
+import { useAnnouncement } from './use-announcement';
 
 interface NoticeProps {
   tone: Tone;
@@ -20,6 +21,7 @@ interface NoticeProps {
 export function Notice({ tone, icon, message, action }: NoticeProps): ReactElement {
   const colors = useColors();
   const { foreground, background } = toneColors[tone];
+  useAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <Row gap="md" style={[styles.notice, { backgroundColor: colors[background] }]}>
       <Icon icon={icon} size={18} color={foreground} />

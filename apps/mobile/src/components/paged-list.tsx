@@ -87,6 +87,6 @@ export function PagedList<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  emptyContent: { flexGrow: 1 },
+  emptyContent: { flexGrow: 1, display: 'flex', flexDirection: 'column' },
   row: { paddingHorizontal: spacing.screen },
 });

@@ -3,7 +3,7 @@ import { File, UploadType } from 'expo-file-system';
 import type { Uploader } from '../uploader';
 
 export const nativeUploader: Uploader = {
-  uploadPhoto: ({ url, headers, photoUri, onProgress, signal }) =>
+  uploadPhoto: ({ url, headers, photoUri, onProgress }) =>
     new File(photoUri).upload(url, {
       uploadType: UploadType.MULTIPART,
       fieldName: 'file',
@@ -11,7 +11,6 @@ export const nativeUploader: Uploader = {
       // An iOS background session waits for the network indefinitely instead of failing.
       sessionType: 'foreground',
       headers,
-      signal,
       onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes),
     }),
 };

@@ -24,13 +24,18 @@ export function FilterButton({
   const filter = useSearchFilter();
   const { updateFilter } = useSearchFilterActions();
   const [isOpen, setIsOpen] = useState(false);
+  const conditionCount = countFilterConditions(filter);
   return (
     <>
       <IconButton
         icon={SlidersHorizontal}
         variant={variant}
-        label={t('filter.title')}
-        badgeCount={countFilterConditions(filter)}
+        label={
+          conditionCount > 0
+            ? t('filter.titleWithCount', { count: conditionCount })
+            : t('filter.title')
+        }
+        badgeCount={conditionCount}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

@@ -1,23 +1,23 @@
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { useAdapters } from '@/adapters/context';
 import { applyOpacity } from '@/theme/colors';
 import { radius } from '@/theme/tokens';
 import { createStyles } from '@/theme/use-theme';
 import { Text } from '../text';
 import { Touchable } from '../touchable';
+import { useLinks } from '../use-links';
 
 const COPYRIGHT_URL = 'https://www.openstreetmap.org/copyright';
 const ATTRIBUTION = '© OpenMapTiles © OpenStreetMap';
 
 export function MapAttribution({ style }: { style?: StyleProp<ViewStyle> }): ReactElement {
-  const { links } = useAdapters();
+  const links = useLinks();
   const styles = useStyles();
   return (
     <Touchable
       role="link"
       hitSlop={14}
-      onPress={() => void links.openUrl(COPYRIGHT_URL)}
+      onPress={() => links.openUrl(COPYRIGHT_URL)}
       style={[styles.link, style]}
     >
       <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.2} style={styles.text}>

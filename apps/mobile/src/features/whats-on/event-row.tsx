@@ -66,7 +66,7 @@ export function EventRow({
           {venueLabel}
         </Text>
         <Text variant="secondaryStrong" isTabular>
-          {joinParts(timeLabel, event.priceCents === 0 && t('whatsOn.free'))}
+          {joinParts(timeLabel, event.priceCents === 0 && t('venue.free'))}
         </Text>
       </VenueRow>
     </Column>

@@ -1,5 +1,6 @@
 export const filter = {
   title: 'Filter',
+  titleWithCount: 'Filter, {{count}} aktiv',
   openNow: 'Jetzt geöffnet',
   area: 'Bereich',
   allAreas: 'Alle Bereiche',

@@ -7,7 +7,7 @@ export const hours = {
   allDay: '24 Stunden',
   until: 'bis {{time}}',
   reopens: 'wieder ab {{time}}',
-  opensToday: 'öffnet {{time}}',
+  opensToday: 'öffnet um {{time}}',
   opensTomorrow: 'öffnet morgen {{time}}',
   opensOn: 'öffnet {{day}} {{time}}',
   unknown: 'Öffnungszeiten nicht bekannt',

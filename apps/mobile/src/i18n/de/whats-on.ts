@@ -5,7 +5,7 @@ export const whatsOn = {
   until: 'Bis {{time}}',
   untilTomorrow: 'Bis morgen {{time}}',
   untilDay: 'Bis {{day}}',
-  free: 'Eintritt frei',
+
   seeLater: 'Später heute ansehen',
   empty: {
     now: {

@@ -2,6 +2,7 @@ import type { filter as german } from '../de/filter';
 
 export const filter: typeof german = {
   title: 'Filters',
+  titleWithCount: 'Filters, {{count}} active',
   openNow: 'Open now',
   area: 'Category',
   allAreas: 'All categories',

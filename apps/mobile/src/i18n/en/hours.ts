@@ -9,7 +9,7 @@ export const hours: typeof german = {
   allDay: '24 hours',
   until: 'until {{time}}',
   reopens: 'again from {{time}}',
-  opensToday: 'opens {{time}}',
+  opensToday: 'opens at {{time}}',
   opensTomorrow: 'opens tomorrow {{time}}',
   opensOn: 'opens {{day}} {{time}}',
   unknown: 'Opening hours unknown',

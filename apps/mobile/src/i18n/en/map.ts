@@ -7,7 +7,7 @@ export const map: typeof german = {
   list: 'List',
   cluster: '{{count}} venues, zoom in',
   empty: 'No venues in this area',
-  loadFailed: 'Venues not loaded. Try again',
+  loadFailed: 'Couldn’t load venues. Try again',
   positionUnavailable: 'Your location is not available right now.',
   sameLocation: '{{number}} of {{total}} here · Next',
   hoursToday: 'Today {{hours}}',

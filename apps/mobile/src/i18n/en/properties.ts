@@ -8,7 +8,7 @@ export const properties: typeof german = {
   dogs: 'Dogs welcome',
   card_payment: 'Card payment',
   takeaway: 'Takeaway',
-  delivery: 'Delivers',
+  delivery: 'Home delivery',
   children: 'Child-friendly',
   vegetarian: 'Vegetarian options',
   vegan: 'Vegan options',

@@ -7,8 +7,8 @@ export const whatsOn: typeof german = {
   until: 'Until {{time}}',
   untilTomorrow: 'Until {{time}} tomorrow',
   untilDay: 'Until {{day}}',
-  free: 'Free entry',
-  seeLater: 'See later today',
+
+  seeLater: 'See what’s on later',
   empty: {
     now: {
       title: 'No specials right now',
