@@ -1,4 +1,4 @@
-import type { ManagedVenue, UpsertTarget, User } from '@restaurant-finder/domain';
+import type { ManagedVenue, UpsertTarget, User, VenueEdit } from '@restaurant-finder/domain';
 
 import { ApiError } from '../api/api-error';
 import { requireOwnedVenue } from '../auth/authorization';
@@ -21,19 +21,20 @@ export function assertVersionPresent({ id, version }: UpsertTarget): void {
 export function editVenue(
   { database, clock }: Dependencies,
   user: User,
-  { venueId, version }: { venueId: string; version?: number },
+  { venueId, version, idempotencyKey }: Pick<VenueEdit, 'venueId'> & Partial<VenueEdit>,
   applyEdit: (transaction: Database, venue: Row<'venues'>, now: Date) => Promise<unknown>,
 ): Promise<ManagedVenue> {
   const now = clock.now();
   return database.transaction().execute(async (transaction) => {
     const venue = await requireOwnedVenue(transaction, user, venueId);
-    if (version !== undefined && version !== venue.version) {
+    const isRetry = idempotencyKey === venue.lastEditKey;
+    if (version !== undefined && version !== venue.version && !isRetry) {
       throw new ApiError('STALE_VERSION', `version is ${version}, expected ${venue.version}`);
     }
     await applyEdit(transaction, venue, now);
     await transaction
       .updateTable('venues')
-      .set({ version: venue.version + 1, updatedAt: now })
+      .set({ version: venue.version + 1, lastEditKey: idempotencyKey ?? null, updatedAt: now })
       .where('id', '=', venueId)
       .execute();
     await refreshListings(transaction, [venueId], now);

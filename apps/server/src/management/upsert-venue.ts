@@ -58,7 +58,7 @@ export async function upsertVenue(
   input: VenueUpsert,
 ): Promise<ManagedVenue> {
   assertVersionPresent(input);
-  const { id, version, name, description, areas, properties, bookingTypes } = input;
+  const { id, version, idempotencyKey, name, description, areas, properties, bookingTypes } = input;
   const { street, postcode, town, phone, website } = input;
   const { lat, lng, state } = await geocodeAddress(dependencies, {
     postcode,
@@ -82,9 +82,9 @@ export async function upsertVenue(
   };
 
   if (id === undefined) {
-    return createDraft(dependencies, user, getCreationId(user.id, input.idempotencyKey), columns);
+    return createDraft(dependencies, user, getCreationId(user.id, idempotencyKey), columns);
   }
-  return editVenue(dependencies, user, { venueId: id, version }, (transaction) =>
+  return editVenue(dependencies, user, { venueId: id, version, idempotencyKey }, (transaction) =>
     transaction.updateTable('venues').set(columns).where('id', '=', id).execute(),
   );
 }

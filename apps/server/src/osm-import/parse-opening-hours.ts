@@ -4,11 +4,10 @@ import {
   MAX_INTERVALS_PER_DAY,
   type OpeningSchedule,
   type TimeInterval,
+  WEEKDAYS,
 } from '@restaurant-finder/domain';
 
 import { parseHoursRules, type HoursRule } from './hours-rules';
-
-const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 
 function evaluateRules(rules: HoursRule[], weekday: number, isHoliday: boolean): TimeInterval[] {
   let intervals: TimeInterval[] = [];

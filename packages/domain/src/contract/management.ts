@@ -17,8 +17,11 @@ import {
   Version,
 } from '../schemas/venue-input';
 
-/** Identifies the copy of a venue from which an edit was made. */
-export const VenueEdit = type({ venueId: Id, version: Version });
+/**
+ * Identifies the copy of a venue from which an edit was made. An edit that repeats the
+ * `idempotencyKey` of the venue's latest edit is a retry, and its outdated `version` is accepted.
+ */
+export const VenueEdit = Retryable.merge({ venueId: Id, version: Version });
 export type VenueEdit = typeof VenueEdit.infer;
 
 /** Without `id`, an upsert creates its subject. With `id`, the venue's `version` is required. */

@@ -28,6 +28,7 @@ export const Timestamp = type(
   );
 
 /** 0 is Monday and 6 is Sunday. */
+export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 export const Weekday = type('0 <= number.integer <= 6');
 
 export const PriceCents = type('number.integer >= 0').atMost(MAX_PRICE_CENTS);

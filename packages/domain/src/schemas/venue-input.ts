@@ -19,6 +19,7 @@ export const MAX_TITLE_LENGTH = 120;
 export const MAX_LABEL_LENGTH = 40;
 export const MAX_DETAILS_LENGTH = 500;
 export const MAX_DESCRIPTION_LENGTH = 2000;
+export const MAX_WEBSITE_LENGTH = 300;
 
 /** Trims the text before it checks the length. */
 export function defineText(
@@ -55,9 +56,12 @@ export const VenueProfile = type({
   phone: type('string <= 50').pipe(
     (text, context) => normalizePhone(text) ?? context.error('a phone number'),
   ),
-  website: type('string <= 300 | null').pipe((text, context) =>
-    text?.trim() ? (normalizeWebsite(text) ?? context.error('a web address')) : null,
-  ),
+  website: type.string
+    .atMostLength(MAX_WEBSITE_LENGTH)
+    .or('null')
+    .pipe((text, context) =>
+      text?.trim() ? (normalizeWebsite(text) ?? context.error('a web address')) : null,
+    ),
 });
 export type VenueProfile = typeof VenueProfile.infer;
 

@@ -7,6 +7,7 @@ export const venuesMigration = `
     osm_id text unique,
     status text not null default 'draft' check (status in ('draft', 'published', 'hidden')),
     version integer not null default 1,
+    last_edit_key uuid,
     name text not null,
     areas text[] not null check (cardinality(areas) between 1 and 3),
     description text not null default '',

@@ -27,6 +27,8 @@ export interface VenueTables {
     osmId: string | null;
     status: Generated<VenueStatus>;
     version: Generated<number>;
+    /** The idempotency key of the edit that set `version`. */
+    lastEditKey: string | null;
     name: string;
     areas: Area[];
     description: Generated<string>;
