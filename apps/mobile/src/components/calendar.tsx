@@ -1,4 +1,4 @@
-import { addDays, getWeekday } from '@restaurant-finder/domain';
+import { addDays, getWeekday, WEEKDAYS } from '@restaurant-finder/domain';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
@@ -10,7 +10,6 @@ import { IconButton } from './icon-button';
 import { Column, Row } from './stack';
 import { Text } from './text';
 
-const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 const MAX_WEEKS_PER_MONTH = 6;
 const MAX_DAYS_PER_MONTH = 31;
 

@@ -1,7 +1,7 @@
 import {
+  createRouteLine,
   getRouteMeters,
-  projectOntoSegments,
-  splitIntoSegments,
+  projectOntoLine,
   toVector,
   type Coordinates,
   type Route,
@@ -10,7 +10,7 @@ import { useMemo } from 'react';
 
 /** The share of `route`, from 0 to 1, that lies ahead of `position`. Without a position it is 1. */
 export function useRemainingShare(route: Route, position: Coordinates | undefined): number {
-  const segments = useMemo(() => splitIntoSegments(route.coordinates, Infinity), [route]);
-  const progress = position && projectOntoSegments(toVector(position), segments);
-  return progress ? 1 - progress.alongMeters / Math.max(getRouteMeters(segments), 1) : 1;
+  const line = useMemo(() => createRouteLine(route.coordinates), [route]);
+  const progress = position && projectOntoLine(toVector(position), line);
+  return progress ? 1 - progress.alongMeters / Math.max(getRouteMeters(line), 1) : 1;
 }

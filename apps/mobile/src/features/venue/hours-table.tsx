@@ -5,6 +5,7 @@ import {
   getWeekdayIntervals,
   hasKnownHours,
   type OpeningHours,
+  WEEKDAYS,
 } from '@restaurant-finder/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,8 +14,6 @@ import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { useFormat } from '@/i18n/use-format';
 import { useNow } from '@/state/use-now';
-
-const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 
 function HoursRow({
   label,
