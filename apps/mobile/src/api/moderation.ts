@@ -2,8 +2,6 @@ import type {
   ContentReport,
   FeedbackEntry,
   OperatorRequest,
-  OperatorRequestInput,
-  Page,
   ReportDecision,
   ReportInput,
   ReportsQuery,
@@ -12,37 +10,13 @@ import type {
 import {
   useInfiniteQuery,
   useMutation,
-  useQuery,
   useQueryClient,
   type UseMutationResult,
-  type UseQueryResult,
 } from '@tanstack/react-query';
 import { useServices } from '@/state/services';
 import { useIdempotencyKey } from './idempotency-key';
-import { useInvalidateVenues } from './management';
 import { CURSOR_PAGING, type PagedQuery } from './paging';
-
-export function useOwnOperatorRequests(): UseQueryResult<Page<OperatorRequest>> {
-  return useQuery(
-    useServices().api.operatorRequests.listForCurrentUser.queryOptions({ staleTime: 0 }),
-  );
-}
-
-export function useCreateOperatorRequest(): UseMutationResult<
-  unknown,
-  Error,
-  OperatorRequestInput
-> {
-  const { api } = useServices();
-  const queryClient = useQueryClient();
-  return useMutation(
-    api.operatorRequests.create.mutationOptions({
-      meta: { showsErrorInline: true },
-      // A request whose response was lost is open too.
-      onSettled: () => void queryClient.invalidateQueries({ queryKey: api.operatorRequests.key() }),
-    }),
-  );
-}
+import { useInvalidateVenues } from './venue-mutation';
 
 export function useCreateReport(): UseMutationResult<unknown, Error, ReportInput> {
   const { api } = useServices();
@@ -97,14 +71,26 @@ function useInvalidateQueue(): () => Promise<void> {
   };
 }
 
-export function useDecideRequest(): UseMutationResult<unknown, Error, RequestDecision> {
+/** `onDecided` runs before the reloaded list unmounts the caller. */
+export function useDecideRequest(
+  onDecided: (decision: RequestDecision) => void,
+): UseMutationResult<unknown, Error, RequestDecision> {
   return useMutation(
-    useServices().api.moderation.decideRequest.mutationOptions({ onSettled: useInvalidateQueue() }),
+    useServices().api.moderation.decideRequest.mutationOptions({
+      onSuccess: (_result, decision) => onDecided(decision),
+      onSettled: useInvalidateQueue(),
+    }),
   );
 }
 
-export function useDecideReport(): UseMutationResult<unknown, Error, ReportDecision> {
+/** `onDecided` runs before the reloaded list unmounts the caller. */
+export function useDecideReport(
+  onDecided: (decision: ReportDecision) => void,
+): UseMutationResult<unknown, Error, ReportDecision> {
   return useMutation(
-    useServices().api.moderation.decideReport.mutationOptions({ onSettled: useInvalidateQueue() }),
+    useServices().api.moderation.decideReport.mutationOptions({
+      onSuccess: (_result, decision) => onDecided(decision),
+      onSettled: useInvalidateQueue(),
+    }),
   );
 }

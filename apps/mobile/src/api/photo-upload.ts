@@ -7,7 +7,7 @@ import { useServices } from '@/state/services';
 import { useSessionToken } from '@/state/use-session';
 import { NetworkError } from './errors';
 import { useIdempotencyKey } from './idempotency-key';
-import { useInvalidateVenues } from './management';
+import { useInvalidateVenues } from './venue-mutation';
 
 const parseJson = type('string.json.parse');
 const ErrorBody = type({ code: 'string' });

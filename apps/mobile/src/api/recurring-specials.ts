@@ -7,12 +7,17 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useServices } from '@/state/services';
+import { useUser } from '@/state/use-session';
 import { useIdempotencyKey } from './idempotency-key';
-import { refetchIfStale, useInvalidateVenues } from './management';
+import { refetchIfStale, useInvalidateVenues } from './venue-mutation';
 
 export function useRecurringSpecials(venueId: string): UseQueryResult<Page<RecurringSpecial>> {
   return useQuery(
-    useServices().api.recurringSpecials.list.queryOptions({ input: { venueId }, staleTime: 0 }),
+    useServices().api.recurringSpecials.list.queryOptions({
+      input: { venueId },
+      enabled: useUser() !== null,
+      staleTime: 0,
+    }),
   );
 }
 
@@ -48,6 +53,9 @@ export function useSaveRecurringSpecial(
 export function useDeleteRecurringSpecial(): UseMutationResult<unknown, Error, { id: string }> {
   const { api } = useServices();
   return useMutation(
-    api.recurringSpecials.delete.mutationOptions({ onSettled: useInvalidateRecurringSpecials() }),
+    api.recurringSpecials.delete.mutationOptions({
+      meta: { showsErrorInline: true },
+      onSettled: useInvalidateRecurringSpecials(),
+    }),
   );
 }

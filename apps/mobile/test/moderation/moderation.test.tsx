@@ -10,26 +10,32 @@ import {
 } from '../support/interactions';
 
 async function renderPanel() {
-  await renderEnglishApp({
+  return renderEnglishApp({
     user: await server.createUser({ role: 'moderator' }),
     path: '/moderation',
   });
 }
 
-test('a guest reports a special', async () => {
-  const venue = await server.createVenue();
-  await server.createSpecial(venue.id);
-  const { device } = await renderEnglishApp({ path: `/venues/${venue.id}/report` });
-  await pressButton(/The venue as a whole/);
-  await pressControl('radio', 'Special · Mittagstisch');
-  await pressControl('radio', 'Advertising or spam');
+test('an approved claim transfers the venue', async () => {
+  const applicant = await server.createUser();
+  const venue = await server.createVenue({ osmId: 'node/1' });
+  await server.createOperatorRequest(applicant.id, { venueId: venue.id });
+  const { device } = await renderPanel();
 
-  await pressButton('Send report');
+  await pressButton('Approve');
 
-  await waitForToast(device, 'Thank you for your report');
-  expect(await server.runSql('select target_type, reason from reports')).toEqual([
-    { target_type: 'special', reason: 'spam' },
-  ]);
+  await waitForToast(device, 'Application approved');
+  expect((await applicant.api.venues.listManaged()).items).toMatchObject([{ id: venue.id }]);
+});
+
+test('a rejection needs a reason', async () => {
+  await server.createOperatorRequest((await server.createUser()).id);
+  await renderPanel();
+  await pressButton('Reject');
+
+  await pressButton('Send rejection');
+
+  expect(await screen.findByText('Please give a reason.')).toBeOnTheScreen();
 });
 
 test('a hidden venue shows its operator the reason', async () => {
@@ -67,14 +73,14 @@ test('hidden content can be shown again', async () => {
   });
 });
 
-test('a rejection needs a reason', async () => {
-  await server.createOperatorRequest((await server.createUser()).id);
+test('a dismissed report leaves the queue', async () => {
+  await server.createReport((await server.createVenue()).id);
   await renderPanel();
-  await pressButton('Reject');
+  await pressControl('tab', 'Reports');
 
-  await pressButton('Send rejection');
+  await pressButton('Dismiss');
 
-  expect(await screen.findByText('Please give a reason.')).toBeOnTheScreen();
+  expect(await screen.findByText('No open reports')).toBeOnTheScreen();
 });
 
 test('feedback is listed', async () => {

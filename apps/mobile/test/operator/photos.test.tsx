@@ -49,12 +49,23 @@ test('any photo can become the cover', async () => {
   expect((await getSavedVenue()).coverPhoto?.id).toBe(secondPhoto?.id);
 });
 
+test('a deleted photo leaves the gallery', async () => {
+  await renderEditor('photos', {
+    prepareVenue: (venueId) => server.createPhoto(venueId, { sortOrder: 0 }),
+  });
+  await pressButton('Photo 1');
+
+  await pressButton('Delete photo');
+
+  expect(await screen.findByText('No photos yet')).toBeOnTheScreen();
+});
+
 test('an event is saved with its photo', async () => {
   const { device, getSavedVenue } = await renderEditor('event');
   device.photoPicker.pickPhotos.mockResolvedValue([PNG_PHOTO]);
   await enterText('Title', 'Wine tasting');
   await pressButton('Add a photo');
-  await screen.findByLabelText('Remove photo');
+  await screen.findByRole('button', { name: 'Remove photo' });
 
   await pressButton('Save');
 

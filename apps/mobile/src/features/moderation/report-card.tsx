@@ -6,6 +6,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useAdapters } from '@/adapters/context';
 import { useDecideReport } from '@/api/moderation';
 import { Badge } from '@/components/badge';
 import { Button } from '@/components/button';
@@ -28,7 +29,10 @@ export function ReportCard({ report }: { report: ContentReport }): ReactElement 
   const { t } = useTranslation();
   const { formatInstant } = useFormat();
   const isOffline = useIsOffline();
-  const decideReport = useDecideReport();
+  const { toast } = useAdapters();
+  const decideReport = useDecideReport(({ action }) =>
+    toast.show(t(`moderation.decisions.${action}`), 'success'),
+  );
   const [isHiding, setIsHiding] = useState(false);
   const { id, targetType, venue, photo, text, note, hiddenReason } = report;
   const isVenueTitle = report.title === venue.name;

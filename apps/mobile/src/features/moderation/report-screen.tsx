@@ -20,11 +20,13 @@ import { navigateBack } from '@/components/navigate-back';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
-import { CardsSkeleton } from '@/components/skeleton';
+import { Skeleton, SkeletonBlock } from '@/components/skeleton';
+import { Column } from '@/components/stack';
 import { SubmitButton } from '@/components/submit-button';
 import { Text } from '@/components/text';
 import { TextField } from '@/components/text-field';
 import { useDiscardConfirmation } from '@/components/use-discard-confirmation';
+import { spacing } from '@/theme/tokens';
 import { ReportTargetPicker, type ReportTarget } from './report-target-picker';
 
 function ReportForm({ venue }: { venue: VenueDetail }): ReactElement {
@@ -93,13 +95,28 @@ function ReportForm({ venue }: { venue: VenueDetail }): ReactElement {
   );
 }
 
+function ReportSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      <Column gap="sm" style={{ paddingTop: spacing.md }}>
+        <SkeletonBlock height={14} />
+        <SkeletonBlock width="50%" height={14} />
+      </Column>
+      <SkeletonBlock width="36%" height={16} />
+      <SkeletonBlock height={62} />
+      <SkeletonBlock width="42%" height={16} />
+      <SkeletonBlock height={317} />
+    </Skeleton>
+  );
+}
+
 export function ReportScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useVenue(useLocalSearchParams<{ id: string }>().id);
   return (
     <Screen>
       <Header title={t('moderation.report.title')} />
-      <QueryView query={query} skeleton={<CardsSkeleton height={160} />}>
+      <QueryView query={query} skeleton={<ReportSkeleton />}>
         {(venue) => <ReportForm venue={venue} />}
       </QueryView>
     </Screen>

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import Store from 'lucide-react-native/icons/store';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAdapters } from '@/adapters/context';
 import { useDecideRequest } from '@/api/moderation';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
@@ -20,18 +21,34 @@ export function RequestCard({ request }: { request: OperatorRequest }): ReactEle
   const { t } = useTranslation();
   const { formatInstant } = useFormat();
   const isOffline = useIsOffline();
-  const decideRequest = useDecideRequest();
+  const { alert, toast } = useAdapters();
+  const decideRequest = useDecideRequest(({ status }) =>
+    toast.show(t(`moderation.decisions.${status}`), 'success'),
+  );
   const [isRejecting, setIsRejecting] = useState(false);
-  const { id, claimedVenue } = request;
+  const { id, companyName, applicantEmail, claimedVenue } = request;
+
+  /** An approval cannot be revoked, so it is confirmed first. */
+  async function approveRequest(): Promise<void> {
+    const isConfirmed = await alert.confirm({
+      title: t('moderation.approveTitle', { name: companyName }),
+      message: claimedVenue
+        ? t('moderation.approveClaimMessage', { email: applicantEmail, name: claimedVenue.name })
+        : t('moderation.approveMessage', { email: applicantEmail }),
+      confirmLabel: t('moderation.approve'),
+      cancelLabel: t('common.cancel'),
+    });
+    if (isConfirmed) decideRequest.mutate({ id, status: 'approved' });
+  }
 
   return (
     <Card>
       <Column>
         <Text role="heading" variant="cardTitle">
-          {request.companyName}
+          {companyName}
         </Text>
         <Text variant="secondary" color="textSecondary">
-          {joinParts(request.applicantEmail, formatInstant(request.createdAt))}
+          {joinParts(applicantEmail, formatInstant(request.createdAt))}
         </Text>
       </Column>
       <Text variant="secondary" selectable>
@@ -62,14 +79,14 @@ export function RequestCard({ request }: { request: OperatorRequest }): ReactEle
           isFlexible
           isBusy={decideRequest.isPending && !isRejecting}
           isDisabled={isOffline}
-          onPress={() => decideRequest.mutate({ id, status: 'approved' })}
+          onPress={approveRequest}
         />
       </Row>
       {isRejecting && (
         <ReasonSheet
           title={t('moderation.rejectTitle')}
           hint={t('moderation.rejectHint')}
-          subject={request.companyName}
+          subject={companyName}
           label={t('moderation.reasonLabel')}
           suggestions={SUGGESTIONS.map((key) =>
             t(`moderation.suggestions.${key}`, { returnObjects: true }),

@@ -4,7 +4,7 @@ export const managementErrors = {
   OPERATOR_NOT_VERIFIED: 'Veröffentlichen können Sie, sobald wir Ihren Antrag bestätigt haben.',
   VENUE_INCOMPLETE: 'Zum Veröffentlichen fehlen noch Angaben im Profil.',
   CONTENT_HIDDEN:
-    'Die Moderation hat diesen Inhalt ausgeblendet. Nur sie kann ihn wieder einblenden.',
+    'Die Moderation hat diesen Inhalt ausgeblendet. Nur unser Team kann ihn wieder einblenden.',
   CONTENT_LIMIT_REACHED:
     'Die Höchstzahl an Einträgen ist erreicht. Bitte löschen Sie zuerst einen.',
   PHOTO_LIMIT_REACHED: 'Sie können bis zu 12 Fotos zeigen.',

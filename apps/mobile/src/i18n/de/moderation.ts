@@ -3,6 +3,9 @@ export const moderation = {
   forbidden: 'Nur für die Moderation',
   refresh: 'Aktualisieren',
   approve: 'Bestätigen',
+  approveTitle: '„{{name}}“ bestätigen?',
+  approveMessage: '{{email}} kann danach Betriebe veröffentlichen.',
+  approveClaimMessage: '{{email}} verwaltet danach „{{name}}“ und kann Betriebe veröffentlichen.',
   reject: 'Ablehnen',
   rejectSubmit: 'Ablehnung senden',
   hideSubmit: 'Jetzt ausblenden',
@@ -17,6 +20,13 @@ export const moderation = {
   reasonLabel: 'Grund',
   deletedAccount: 'Gelöschtes Konto',
   appVersion: 'Version {{version}}',
+  decisions: {
+    approved: 'Antrag bestätigt',
+    rejected: 'Antrag abgelehnt',
+    dismiss: 'Meldung verworfen',
+    hide: 'Inhalt ausgeblendet',
+    unhide: 'Inhalt wieder sichtbar',
+  },
   tabs: {
     requests: 'Anträge',
     reports: 'Meldungen',
@@ -72,7 +82,7 @@ export const moderation = {
       text: 'Die Angaben treffen nicht zu.',
     },
     rights: {
-      label: 'Fremde Rechte',
+      label: 'Rechtsverletzung',
       text: 'Der Inhalt verletzt die Rechte anderer.',
     },
     offensive: {

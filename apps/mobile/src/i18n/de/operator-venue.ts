@@ -22,8 +22,8 @@ export const operatorVenue = {
   },
   pin: {
     title: 'Lage auf der Karte',
-    placed: 'Gesetzt',
-    missing: 'Setzen',
+    placed: 'Markiert',
+    missing: 'Festlegen',
     required: 'Bitte markieren Sie Ihren Betrieb auf der Karte.',
     instruction: 'Tippen Sie auf Ihren Eingang. Dorthin führen wir Ihre Gäste.',
     unknownAddress:
@@ -51,7 +51,8 @@ export const operatorVenue = {
   },
   hours: {
     title: 'Öffnungszeiten',
-    unknownHint: 'Schalten Sie die Tage ein, an denen Sie öffnen. Alle anderen gelten als Ruhetag.',
+    unknownHint:
+      'Schalten Sie die Tage ein, an denen Sie geöffnet haben. Alle anderen gelten als Ruhetag.',
     enter: 'Zeiten eintragen',
     isOpenOn: '{{day}} geöffnet',
     opens: 'Beginn von Zeitraum {{number}}',
@@ -106,13 +107,13 @@ export const operatorVenue = {
       durationMinutes: 'Minuten pro Besuch',
       leadMinutes: 'Minuten vor dem Besuch',
     },
-    hint: 'Alle anderen Anfragen beantworten Sie weiter selbst. Auch Ihre eigenen Zusagen belegen Plätze.',
+    hint: 'Alle anderen Anfragen beantworten Sie weiterhin selbst. Auch Ihre eigenen Zusagen belegen Plätze.',
   },
   blockedDates: {
-    title: 'Anfragen stoppen',
+    title: 'Tage sperren',
     introduction:
-      'Ausgebucht? Tippen Sie auf einen Tag, um keine neuen Anfragen mehr zu erhalten. Bestehende Buchungen bleiben.',
-    listTitle: 'Gestoppte Tage',
+      'Ausgebucht? Tippen Sie auf einen Tag, um ihn für neue Anfragen zu sperren. Bestehende Buchungen bleiben gültig.',
+    listTitle: 'Gesperrte Tage',
     none: 'Sie nehmen für alle Tage Anfragen an.',
     count_one: '1 Tag',
     count_other: '{{count}} Tage',

@@ -4,7 +4,7 @@ export const managementErrors: typeof german = {
   ADDRESS_NOT_FOUND: 'The pin must be in Germany. Please check the location on the map.',
   OPERATOR_NOT_VERIFIED: 'You can publish as soon as we have approved your application.',
   VENUE_INCOMPLETE: 'The profile needs more details before you can publish it.',
-  CONTENT_HIDDEN: 'A moderator has hidden this content. Only a moderator can show it again.',
+  CONTENT_HIDDEN: 'A moderator has hidden this content. Only a moderator can restore it.',
   CONTENT_LIMIT_REACHED: 'You have reached the maximum number of entries. Please delete one first.',
   PHOTO_LIMIT_REACHED: 'You can show up to 12 photos.',
   PHOTO_FORMAT_UNSUPPORTED: 'Please choose a JPEG or PNG photo.',

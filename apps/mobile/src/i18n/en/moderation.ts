@@ -5,20 +5,30 @@ export const moderation: typeof german = {
   forbidden: 'For moderators only',
   refresh: 'Refresh',
   approve: 'Approve',
+  approveTitle: 'Approve “{{name}}”?',
+  approveMessage: '{{email}} will be able to publish venues.',
+  approveClaimMessage: '{{email}} will manage “{{name}}” and be able to publish venues.',
   reject: 'Reject',
   rejectSubmit: 'Send rejection',
   hideSubmit: 'Hide now',
   rejectTitle: 'Reject application',
-  rejectHint: 'The applicant receives this text and can apply again.',
-  claims: 'Claims “{{name}}”',
+  rejectHint: 'The applicant will see this and can apply again.',
+  claims: 'Claim for “{{name}}”',
   dismiss: 'Dismiss',
   hide: 'Hide',
   unhide: 'Unhide',
   hideTitle: 'Hide content',
-  hideHint: 'The operator receives this text.',
+  hideHint: 'The operator will see this.',
   reasonLabel: 'Reason',
   deletedAccount: 'Deleted account',
   appVersion: 'Version {{version}}',
+  decisions: {
+    approved: 'Application approved',
+    rejected: 'Application rejected',
+    dismiss: 'Report dismissed',
+    hide: 'Content hidden',
+    unhide: 'Content visible again',
+  },
   tabs: {
     requests: 'Applications',
     reports: 'Reports',
@@ -35,11 +45,11 @@ export const moderation: typeof german = {
     },
     open: {
       title: 'No open reports',
-      message: 'Whatever guests report appears here.',
+      message: 'Reports from guests appear here.',
     },
     hidden: {
       title: 'Nothing is hidden',
-      message: 'You can unhide hidden content here.',
+      message: 'Anything you hide appears here and can be restored.',
     },
     feedback: {
       title: 'No feedback yet',
@@ -63,10 +73,10 @@ export const moderation: typeof german = {
   suggestions: {
     proofMissing: {
       label: 'No proof',
-      text: 'Please name a proof that we can check, such as your business registration.',
+      text: 'Please provide proof that we can verify, such as your business registration.',
     },
     notReachable: {
-      label: 'Not reachable',
+      label: 'No answer',
       text: 'We could not reach anyone at the venue. Please give us a number to call.',
     },
     incorrect: {
@@ -74,7 +84,7 @@ export const moderation: typeof german = {
       text: 'The details are not correct.',
     },
     rights: {
-      label: 'Others’ rights',
+      label: 'Infringement',
       text: 'The content infringes the rights of others.',
     },
     offensive: {
@@ -84,11 +94,11 @@ export const moderation: typeof german = {
   },
   report: {
     title: 'Report content',
-    introduction: 'Our team looks at every report. You remain anonymous.',
-    target: 'What is it about?',
+    introduction: 'Our team reviews every report. You remain anonymous.',
+    target: 'What are you reporting?',
     wholeVenue: 'The venue as a whole',
     photo: 'Photo {{number}}',
-    reason: 'What is wrong?',
+    reason: 'What’s wrong?',
     reasonRequired: 'Please choose a reason.',
     note: 'Details (optional)',
     submit: 'Send report',

@@ -6,7 +6,7 @@ export const operator: typeof german = {
   ...operatorVenue,
   ...operatorContent,
   apply: 'Apply',
-  checkFields: 'Please check the marked fields.',
+  checkFields: 'Please check the highlighted fields.',
   reload: 'Load the latest version',
   hiddenNotice: 'Hidden by a moderator: “{{reason}}”',
   status: {
@@ -31,7 +31,7 @@ export const operator: typeof german = {
     optionalDescription: 'Description (optional)',
     price: 'Price in €',
     optionalPrice: 'Price in € (optional)',
-    priceInvalid: 'Enter a price such as 12.50.',
+    priceInvalid: 'Please enter a price such as 12.50.',
     period: 'When',
     date: 'Date',
     start: 'Start',
@@ -50,12 +50,12 @@ export const operator: typeof german = {
     heading: 'Show guests your venue',
     claimHeading: 'Is this your venue?',
     introduction:
-      'We check once that you act for the business. You can prepare your listing in the meantime.',
-    claimIntroduction: 'After our review, you manage “{{name}}” yourself and can take bookings.',
+      'We do a one-time check that you represent the business. You can prepare your listing in the meantime.',
+    claimIntroduction: 'Once approved, you can manage “{{name}}” yourself and take bookings.',
     companyName: 'Company name',
     proofNote: 'Proof',
     proofHint:
-      'For example your business registration, your website’s imprint or a number at the venue that we can call.',
+      'For example, your business registration, your website’s legal notice or a number we can call at the venue.',
     proofRequired: 'Please describe your proof in at least {{count}} characters.',
     submit: 'Send application',
     sent: 'Application sent',
@@ -63,12 +63,12 @@ export const operator: typeof german = {
     reapply: 'Apply again',
     noneTitle: 'Get verified',
     noneMessage:
-      'You can create drafts right away. Before you publish, we check your details once.',
+      'You can create drafts right away. Before you publish, we need to verify your details.',
     openTitle: 'Application under review',
-    openMessage: 'We will get back to you about “{{name}}” by notification and email.',
+    openMessage: 'We’ll get back to you about “{{name}}” by notification and email.',
     rejectedTitle: 'Application rejected',
     rejectedMessage: '{{name}}: “{{reason}}”',
-    approvedTitle: 'You are verified',
+    approvedTitle: 'You’re verified',
     approvedMessage: 'You can now publish your venue.',
   },
   overview: {
@@ -81,10 +81,10 @@ export const operator: typeof german = {
     unpublish: 'Unpublish',
     unpublishTitle: 'Unpublish this venue?',
     unpublishMessage:
-      'It becomes a draft again, and guests can no longer find it. Existing bookings remain valid.',
+      'It will go back to being a draft, and guests won’t be able to find it. Existing bookings remain valid.',
     delete: 'Delete venue',
     deleteMessage:
-      'All content and photos are deleted. Future bookings are cancelled and their guests are notified.',
+      'All content and photos will be deleted. Upcoming bookings will be cancelled and the guests notified.',
   },
   checklist: {
     ready: 'Ready to publish',

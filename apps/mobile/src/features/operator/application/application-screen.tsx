@@ -10,17 +10,18 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '@/adapters/context';
-import { useCreateOperatorRequest } from '@/api/moderation';
+import { useCreateOperatorRequest } from '@/api/operator-requests';
 import { useVenue } from '@/api/venues';
 import { FormBody } from '@/components/form-body';
 import { FormTextField } from '@/components/form-text-field';
 import { Intro } from '@/components/intro';
-import { QueryView } from '@/components/query-view';
 import { standardSchemaResolver } from '@/components/standard-schema-resolver';
 import { useDiscardConfirmation } from '@/components/use-discard-confirmation';
+import { NEXT_INPUT_PROPS } from '../editor/input-props';
+import { OperatorScreen, QueryScreen } from '../editor/operator-screen';
 import { SaveFooter } from '../editor/save-footer';
+import { FieldsSkeleton, IntroSkeleton, ScreenSkeleton } from '../editor/skeletons';
 import { useVenueParameters } from '../editor/venue-routes';
-import { FormSkeleton, OperatorScreen } from '../editor/venue-screen';
 
 const ApplicationValues = OperatorRequestInput.omit('venueId');
 
@@ -76,6 +77,7 @@ function ApplicationForm({ claimedVenue }: { claimedVenue?: VenueDetail }): Reac
         maxLength={MAX_TITLE_LENGTH}
         textContentType="organizationName"
         autoCapitalize="words"
+        {...NEXT_INPUT_PROPS}
       />
       <FormTextField
         control={control}
@@ -101,12 +103,18 @@ export function ApplicationScreen(): ReactElement {
 
 export function ClaimScreen(): ReactElement {
   const { t } = useTranslation();
-  const query = useVenue(useVenueParameters().venueId);
   return (
-    <OperatorScreen title={t('operator.application.claimTitle')}>
-      <QueryView query={query} skeleton={<FormSkeleton />}>
-        {(venue) => <ApplicationForm claimedVenue={venue} />}
-      </QueryView>
-    </OperatorScreen>
+    <QueryScreen
+      title={t('operator.application.claimTitle')}
+      query={useVenue(useVenueParameters().venueId)}
+      skeleton={
+        <ScreenSkeleton>
+          <IntroSkeleton />
+          <FieldsSkeleton fieldCount={2} />
+        </ScreenSkeleton>
+      }
+    >
+      {(venue) => <ApplicationForm claimedVenue={venue} />}
+    </QueryScreen>
   );
 }

@@ -2,12 +2,11 @@ import { isVerifiedOperator, type OperatorRequest } from '@restaurant-finder/dom
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOwnOperatorRequests } from '@/api/moderation';
+import { useOwnOperatorRequests } from '@/api/operator-requests';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
-import { Illustration } from '@/components/illustration';
-import { Column, Row } from '@/components/stack';
-import { Text } from '@/components/text';
+import { IllustratedMessage } from '@/components/illustrated-message';
+import { Column } from '@/components/stack';
 import { useIsOffline } from '@/state/use-connection';
 import { useUser } from '@/state/use-session';
 import type { IllustrationName } from '@/theme/illustrations';
@@ -19,21 +18,11 @@ interface StatusCardProps {
   action?: { label: string; onPress: () => void };
 }
 
-function StatusCard({ illustration, title, message, action }: StatusCardProps): ReactElement {
+function StatusCard({ action, ...messageProps }: StatusCardProps): ReactElement {
   const isOffline = useIsOffline();
   return (
     <Card>
-      <Row gap="md" align="flex-start">
-        <Illustration name={illustration} size={44} />
-        <Column gap="xs" isFlexible>
-          <Text role="heading" variant="cardTitle">
-            {title}
-          </Text>
-          <Text variant="secondary" color="textSecondary">
-            {message}
-          </Text>
-        </Column>
-      </Row>
+      <IllustratedMessage size="small" {...messageProps} />
       {action && <Button {...action} variant="secondary" isCompact isDisabled={isOffline} />}
     </Card>
   );

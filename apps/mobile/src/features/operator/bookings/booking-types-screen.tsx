@@ -3,17 +3,18 @@ import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBookingSettings } from '@/api/booking-settings';
-import { useSetBookingTypes } from '@/api/management';
+import { useBookingSettings, useSetBookingTypes } from '@/api/booking-settings';
 import { ErrorNotice } from '@/components/error-notice';
 import { toggleItem } from '@/components/filter/toggle-item';
 import { ListGroup, ListRow } from '@/components/list-group';
 import { ScrollBody } from '@/components/scroll-body';
+import { SkeletonBlock } from '@/components/skeleton';
 import { Text } from '@/components/text';
 import { useIsOffline } from '@/state/use-connection';
+import { VenueScreen } from '../editor/operator-screen';
+import { EntriesSkeleton, ParagraphSkeleton, ScreenSkeleton } from '../editor/skeletons';
 import { ToggleRow } from '../editor/toggle';
 import { openVenuePage } from '../editor/venue-routes';
-import { VenueScreen } from '../editor/venue-screen';
 
 function BookingTypeSettings({ venue }: { venue: ManagedVenue }): ReactElement {
   const { t } = useTranslation();
@@ -24,7 +25,6 @@ function BookingTypeSettings({ venue }: { venue: ManagedVenue }): ReactElement {
   const { bookingTypes } = setBookingTypes.isPending ? setBookingTypes.variables : venue;
 
   function toggleBookingType(bookingType: BookingType): void {
-    if (setBookingTypes.isPending) return;
     setBookingTypes.mutate({
       venueId: venue.id,
       version: venue.version,
@@ -69,10 +69,20 @@ function BookingTypeSettings({ venue }: { venue: ManagedVenue }): ReactElement {
   );
 }
 
+function BookingTypesSkeleton(): ReactElement {
+  return (
+    <ScreenSkeleton hasFooter={false}>
+      <ParagraphSkeleton />
+      <EntriesSkeleton rowCount={BOOKING_TYPES.length} trailing="switch" />
+      <SkeletonBlock height={104} />
+    </ScreenSkeleton>
+  );
+}
+
 export function BookingTypesScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <VenueScreen title={t('operator.bookingTypes.title')}>
+    <VenueScreen title={t('operator.bookingTypes.title')} skeleton={<BookingTypesSkeleton />}>
       {(venue) => <BookingTypeSettings venue={venue} />}
     </VenueScreen>
   );

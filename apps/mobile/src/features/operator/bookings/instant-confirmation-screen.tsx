@@ -1,8 +1,12 @@
-import type { InstantConfirmation, ManagedVenue } from '@restaurant-finder/domain';
+import {
+  INSTANT_CONFIRMATION_RANGES,
+  type InstantConfirmation,
+  type ManagedVenue,
+} from '@restaurant-finder/domain';
 import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSetInstantConfirmation } from '@/api/management';
+import { useSetInstantConfirmation } from '@/api/booking-settings';
 import { Divider } from '@/components/divider';
 import { FormBody } from '@/components/form-body';
 import { Intro } from '@/components/intro';
@@ -10,6 +14,7 @@ import { Notice } from '@/components/notice';
 import { Stepper } from '@/components/stepper';
 import { EditorScreen } from '../editor/editor-screen';
 import { SaveFooter } from '../editor/save-footer';
+import { EntriesSkeleton, IntroSkeleton, ScreenSkeleton } from '../editor/skeletons';
 import { ToggleRow } from '../editor/toggle';
 import { useFinishEditing } from '../editor/use-finish-editing';
 
@@ -20,11 +25,11 @@ const DEFAULT_SETTINGS: InstantConfirmation = {
   leadMinutes: 60,
 };
 
-const STEPPER_RANGES = [
-  { name: 'seatCount', min: 1, max: 2000, step: 1 },
-  { name: 'maxPartySize', min: 1, max: 50, step: 1 },
-  { name: 'durationMinutes', min: 30, max: 480, step: 30 },
-  { name: 'leadMinutes', min: 0, max: 10080, step: 30 },
+const STEPPERS = [
+  { name: 'seatCount', step: 1 },
+  { name: 'maxPartySize', step: 1 },
+  { name: 'durationMinutes', step: 30 },
+  { name: 'leadMinutes', step: 30 },
 ] as const;
 
 function InstantConfirmationForm({ venue }: { venue: ManagedVenue }): ReactElement {
@@ -56,10 +61,11 @@ function InstantConfirmationForm({ venue }: { venue: ManagedVenue }): ReactEleme
       {settings && (
         <>
           <Divider />
-          {STEPPER_RANGES.map(({ name, ...range }) => (
+          {STEPPERS.map(({ name, step }) => (
             <Stepper
               key={name}
-              {...range}
+              {...INSTANT_CONFIRMATION_RANGES[name]}
+              step={step}
               label={t(`operator.instant.labels.${name}`)}
               description={t(`operator.instant.descriptions.${name}`)}
               value={settings[name]}
@@ -76,7 +82,15 @@ function InstantConfirmationForm({ venue }: { venue: ManagedVenue }): ReactEleme
 export function InstantConfirmationScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <EditorScreen title={t('operator.instant.title')}>
+    <EditorScreen
+      title={t('operator.instant.title')}
+      skeleton={
+        <ScreenSkeleton>
+          <IntroSkeleton />
+          <EntriesSkeleton rowCount={1} trailing="switch" />
+        </ScreenSkeleton>
+      }
+    >
       {(venue) => <InstantConfirmationForm venue={venue} />}
     </EditorScreen>
   );

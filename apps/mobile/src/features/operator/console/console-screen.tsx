@@ -5,24 +5,23 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useManagedVenues } from '@/api/management';
-import { useOwnOperatorRequests } from '@/api/moderation';
+import { useManagedVenues } from '@/api/managed-venues';
+import { useOwnOperatorRequests } from '@/api/operator-requests';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { Footer } from '@/components/footer';
 import { Icon } from '@/components/icon';
-import { QueryView } from '@/components/query-view';
 import { ScrollBody } from '@/components/scroll-body';
-import { RowsSkeleton } from '@/components/skeleton';
 import { Column } from '@/components/stack';
 import { Touchable } from '@/components/touchable';
 import { useRefreshControl } from '@/components/use-refresh-control';
 import { useIsOffline } from '@/state/use-connection';
 import { spacing } from '@/theme/tokens';
 import { ApplicationStatus } from '../application/application-status';
+import { QueryScreen } from '../editor/operator-screen';
+import { ScreenSkeleton } from '../editor/skeletons';
 import { getOverviewPath } from '../editor/venue-routes';
-import { OperatorScreen } from '../editor/venue-screen';
-import { VenueHeading } from './venue-heading';
+import { VenueHeading, VenueHeadingSkeleton } from './venue-heading';
 
 function VenueList({ venues }: { venues: ManagedVenueSummary[] }): ReactElement {
   const { t } = useTranslation();
@@ -81,20 +80,22 @@ function VenueList({ venues }: { venues: ManagedVenueSummary[] }): ReactElement 
   );
 }
 
-function ConsoleContent(): ReactElement {
-  return (
-    <QueryView query={useManagedVenues()} skeleton={<RowsSkeleton rowCount={3} />}>
-      {({ items }) => <VenueList venues={items} />}
-    </QueryView>
-  );
-}
-
 export function ConsoleScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <OperatorScreen title={t('operator.console.title')}>
-      <ConsoleContent />
-    </OperatorScreen>
+    <QueryScreen
+      title={t('operator.console.title')}
+      query={useManagedVenues()}
+      skeleton={
+        <ScreenSkeleton>
+          {Array.from({ length: 3 }, (_, index) => (
+            <VenueHeadingSkeleton key={index} />
+          ))}
+        </ScreenSkeleton>
+      }
+    >
+      {({ items }) => <VenueList venues={items} />}
+    </QueryScreen>
   );
 }
 

@@ -5,9 +5,12 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/badge';
+import { SkeletonBlock } from '@/components/skeleton';
 import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { VenuePicture } from '@/components/venue/venue-picture';
+
+const PICTURE_SIZE = 76;
 
 const STATUS_APPEARANCES = {
   draft: { tone: 'warning', icon: PencilLine },
@@ -20,7 +23,7 @@ export function VenueHeading({ venue }: { venue: ManagedVenueSummary }): ReactEl
   const { t } = useTranslation();
   return (
     <Row gap="md" isFlexible>
-      <VenuePicture venue={venue} size={76} isRestricted />
+      <VenuePicture venue={venue} size={PICTURE_SIZE} isRestricted />
       <Column gap="xs" isFlexible>
         <Column>
           <Text variant="cardTitle" numberOfLines={2}>
@@ -31,6 +34,19 @@ export function VenueHeading({ venue }: { venue: ManagedVenueSummary }): ReactEl
           </Text>
         </Column>
         <Badge {...STATUS_APPEARANCES[venue.status]} label={t(`operator.status.${venue.status}`)} />
+      </Column>
+    </Row>
+  );
+}
+
+export function VenueHeadingSkeleton(): ReactElement {
+  return (
+    <Row gap="md">
+      <SkeletonBlock width={PICTURE_SIZE} height={PICTURE_SIZE} />
+      <Column gap="sm" isFlexible>
+        <SkeletonBlock width="55%" height={16} />
+        <SkeletonBlock width="75%" height={12} />
+        <SkeletonBlock width={112} height={24} />
       </Column>
     </Row>
   );

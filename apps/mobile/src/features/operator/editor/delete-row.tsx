@@ -5,14 +5,15 @@ import { useAdapters } from '@/adapters/context';
 import { ErrorNotice } from '@/components/error-notice';
 import { ListGroup, ListRow } from '@/components/list-group';
 import { useIsOffline } from '@/state/use-connection';
+import type { MutationState } from './save-footer';
 
-interface DeleteRowProps {
+export interface DeleteRowProps {
   label: string;
   /** The name of what is deleted, for the confirmation. */
   name: string;
   message?: string;
-  isBusy?: boolean;
-  error?: Error | null;
+  /** Omitted where the form shows the state of the deletion. */
+  mutation?: MutationState;
   onDelete: () => void;
 }
 
@@ -33,8 +34,7 @@ export function DeleteRow({
   label,
   name,
   message,
-  isBusy,
-  error = null,
+  mutation,
   onDelete,
 }: DeleteRowProps): ReactElement {
   const { t } = useTranslation();
@@ -47,14 +47,14 @@ export function DeleteRow({
 
   return (
     <>
-      <ErrorNotice error={error} />
+      <ErrorNotice error={mutation?.error ?? null} />
       <ListGroup>
         <ListRow
           icon={Trash2}
           label={label}
           trailingIcon={null}
           isDestructive
-          isDisabled={isOffline || isBusy}
+          isDisabled={isOffline || mutation?.isPending}
           onPress={handlePress}
         />
       </ListGroup>

@@ -14,6 +14,7 @@ interface EntryListProps {
   emptyState: { illustration: IllustrationName; title: string; message: string };
   addLabel: string;
   onAdd: () => void;
+  isAdding?: boolean;
   /** Shown below the button of the empty state, and beside that of the footer. */
   secondaryAction?: { label: string; onPress: () => void };
   children: ReactNode;
@@ -26,14 +27,16 @@ export function EntryList({
   emptyState,
   addLabel,
   onAdd,
+  isAdding,
   secondaryAction,
   children,
 }: EntryListProps): ReactElement {
   const isDisabled = useIsOffline();
+  const addAction = { label: addLabel, onPress: onAdd, isBusy: isAdding };
   if (isEmpty) {
     return (
       <ScrollBody isInset={false}>
-        <EmptyState {...emptyState} action={{ label: addLabel, onPress: onAdd, isDisabled }}>
+        <EmptyState {...emptyState} action={{ ...addAction, isDisabled }}>
           {secondaryAction && <TextButton {...secondaryAction} isDisabled={isDisabled} />}
         </EmptyState>
       </ScrollBody>
@@ -47,7 +50,7 @@ export function EntryList({
           {secondaryAction && (
             <Button {...secondaryAction} variant="secondary" isFlexible isDisabled={isDisabled} />
           )}
-          <Button label={addLabel} isFlexible isDisabled={isDisabled || isFull} onPress={onAdd} />
+          <Button {...addAction} isFlexible isDisabled={isDisabled || isFull} />
         </Row>
       </Footer>
     </>

@@ -15,16 +15,15 @@ import { radius, spacing, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 import { createStyles } from '@/theme/use-theme';
 
 const MAX_PLANNING_DAYS = 730;
-const FULL_HOURS = Array.from({ length: 24 }, (_, hour) => `${String(hour).padStart(2, '0')}:00`);
 
-interface PickerRowProps {
+export interface PickerRowProps {
   label: string;
   value: string;
   onChange: (value: string) => void;
 }
 
 /** A labelled value that opens a sheet. */
-function SheetRow({
+export function SheetRow({
   label,
   valueLabel,
   children,
@@ -84,35 +83,6 @@ export function DateRow({ label, value, onChange }: PickerRowProps): ReactElemen
   );
 }
 
-/** The system's time pickers cannot be limited to full hours. */
-export function HourRow({ label, value, onChange }: PickerRowProps): ReactElement {
-  const styles = useStyles();
-  return (
-    <SheetRow label={label} valueLabel={value}>
-      {(closeSheet) => (
-        <Row gap="sm" isWrapping>
-          {FULL_HOURS.map((time) => (
-            <Touchable
-              key={time}
-              role="radio"
-              aria-checked={time === value}
-              onPress={() => {
-                closeSheet();
-                onChange(time);
-              }}
-              style={[styles.hour, time === value && styles.selectedHour]}
-            >
-              <Text variant="bodyStrong" color={time === value ? 'background' : 'text'} isTabular>
-                {time}
-              </Text>
-            </Touchable>
-          ))}
-        </Row>
-      )}
-    </SheetRow>
-  );
-}
-
 export function TimeRow({
   isNextDay,
   ...props
@@ -137,15 +107,4 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radius.small,
     backgroundColor: colors.surface,
   },
-  hour: {
-    flexGrow: 1,
-    minWidth: '22%',
-    minHeight: TOUCH_TARGET_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.small,
-    borderWidth: 1,
-    borderColor: colors.border,
-  },
-  selectedHour: { borderColor: colors.text, backgroundColor: colors.text },
 }));

@@ -1,14 +1,17 @@
 import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getFailureCode } from '@/api/errors';
-import { Button } from '@/components/button';
-import { ErrorNotice } from '@/components/error-notice';
 import { FieldError } from '@/components/field-error';
-import { useIsOffline } from '@/state/use-connection';
-import { ReloadContext } from './editor-screen';
+import { SubmitButton } from '@/components/submit-button';
+import { ReloadContext } from './snapshot';
+
+export interface MutationState {
+  error: Error | null;
+  isPending: boolean;
+}
 
 interface SaveFooterProps {
-  mutation: { error: Error | null; isPending: boolean };
+  mutation: MutationState;
   onSave: () => void;
   label?: string;
   isDisabled?: boolean;
@@ -16,7 +19,7 @@ interface SaveFooterProps {
   hasFieldErrors?: boolean;
 }
 
-/** The content of a form's footer: the reason of a failed save, and the button that retries it. */
+/** The content of an editor's footer. After a version conflict, its button reloads the form. */
 export function SaveFooter({
   mutation,
   onSave,
@@ -25,23 +28,19 @@ export function SaveFooter({
   hasFieldErrors,
 }: SaveFooterProps): ReactElement {
   const { t } = useTranslation();
-  const isOffline = useIsOffline();
-  const reload = use(ReloadContext);
-  const isStale = getFailureCode(mutation.error) === 'STALE_VERSION';
+  const reloadForm = use(ReloadContext);
+  if (reloadForm && getFailureCode(mutation.error) === 'STALE_VERSION') {
+    return <SubmitButton mutation={mutation} label={t('operator.reload')} onPress={reloadForm} />;
+  }
   return (
     <>
       <FieldError message={hasFieldErrors ? t('operator.checkFields') : undefined} />
-      <ErrorNotice error={mutation.error} />
-      {isStale && reload ? (
-        <Button label={t('operator.reload')} onPress={reload} />
-      ) : (
-        <Button
-          label={label ?? t('common.save')}
-          isBusy={mutation.isPending}
-          isDisabled={isOffline || isDisabled}
-          onPress={onSave}
-        />
-      )}
+      <SubmitButton
+        mutation={mutation}
+        label={label ?? t('common.save')}
+        isDisabled={isDisabled}
+        onPress={onSave}
+      />
     </>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components/form-text-field';
+import { NEXT_INPUT_PROPS } from './input-props';
 
 interface TitleFieldProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -17,6 +18,7 @@ export function TitleField<Values extends FieldValues, Output>(
   return (
     <FormTextField
       {...props}
+      {...NEXT_INPUT_PROPS}
       label={t('operator.fields.title')}
       invalidMessage={t('operator.fields.titleRequired')}
       maxLength={MAX_TITLE_LENGTH}

@@ -33,7 +33,7 @@ export function EventPhotoField({
   const { t } = useTranslation();
   const styles = useStyles();
   const isOffline = useIsOffline();
-  const pickPhotos = usePickPhotos();
+  const { pickPhotos, isPicking } = usePickPhotos();
   const { field } = useController({ control, name: 'photo' });
 
   async function pickPhoto(): Promise<void> {
@@ -65,6 +65,7 @@ export function EventPhotoField({
         variant="secondary"
         icon={ImagePlus}
         label={t('operator.events.addPhoto')}
+        isBusy={isPicking}
         isDisabled={isOffline}
         onPress={pickPhoto}
       />

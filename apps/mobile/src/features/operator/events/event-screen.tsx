@@ -1,79 +1,59 @@
 import {
-  findEventPeriodIssue,
-  isSkippedTime,
   MAX_DESCRIPTION_LENGTH,
-  toBerlinInstant,
   type ManagedEvent,
   type ManagedVenue,
 } from '@restaurant-finder/domain';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useDeleteEvent, useUpsertEvent } from '@/api/management';
-import { FormBody } from '@/components/form-body';
+import { useDeleteEvent, useUpsertEvent } from '@/api/venue-content';
 import { FormTextField } from '@/components/form-text-field';
 import { standardSchemaResolver } from '@/components/standard-schema-resolver';
 import { useLocale } from '@/i18n/use-locale';
 import { useNow } from '@/state/use-now';
-import { DeleteRow } from '../editor/delete-row';
 import { EntryEditorScreen } from '../editor/editor-screen';
-import { HiddenNotice } from '../editor/hidden-content';
+import { EntryForm } from '../editor/entry-form';
+import { useRouteVenue } from '../editor/operator-screen';
 import { PriceField } from '../editor/price-field';
-import { SaveFooter } from '../editor/save-footer';
 import { TitleField } from '../editor/title-field';
-import { useFinishEditing } from '../editor/use-finish-editing';
+import { getUpsertTarget } from '../editor/upsert-target';
 import { EventPeriodFields } from './event-period-fields';
 import { EventPhotoField } from './event-photo-field';
-import { EventValues, toEventValues } from './event-values';
+import { EventValues, findPeriodError, toEventInput, toEventValues } from './event-values';
 
 function EventForm({ venue, event }: { venue: ManagedVenue; event?: ManagedEvent }): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
-  const locale = useLocale();
   const upsertEvent = useUpsertEvent();
   const deleteEvent = useDeleteEvent();
   const [pendingUri, setPendingUri] = useState<string | null>(null);
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: standardSchemaResolver(EventValues),
-    defaultValues: toEventValues(event, now, locale),
+    defaultValues: toEventValues(event, now, useLocale()),
   });
-  const { finishSave, finishDeletion } = useFinishEditing(formState.isDirty || pendingUri !== null);
-
+  const { control } = form;
   const [start, end] = useWatch({ control, name: ['start', 'end'] });
-  const period = { startsAt: toBerlinInstant(start), endsAt: end && toBerlinInstant(end) };
-  const periodError = [start, end ?? start].some(isSkippedTime)
-    ? 'TIME_SKIPPED'
-    : findEventPeriodIssue(period, now, event && new Date(event.startsAt))?.code;
-
-  const submit = handleSubmit(({ title, description, priceCents, photo }) => {
-    if (periodError) return;
-    upsertEvent.mutate(
-      {
-        venueId: venue.id,
-        ...(event && { id: event.id, version: venue.version }),
-        title,
-        description,
-        priceCents,
-        photoId: photo?.id ?? null,
-        startsAt: period.startsAt.toISOString(),
-        endsAt: period.endsAt?.toISOString() ?? null,
-      },
-      { onSuccess: () => finishSave() },
-    );
-  });
+  const periodError = findPeriodError({ start, end }, now, event);
 
   return (
-    <FormBody
-      footer={
-        <SaveFooter
-          hasFieldErrors={formState.isSubmitted && periodError !== undefined}
-          mutation={upsertEvent}
-          isDisabled={pendingUri !== null}
-          onSave={submit}
-        />
+    <EntryForm
+      form={form}
+      mutation={upsertEvent}
+      onSave={(values, options) =>
+        upsertEvent.mutate({ ...getUpsertTarget(venue, event), ...toEventInput(values) }, options)
       }
+      deletion={
+        event && {
+          label: t('operator.events.delete'),
+          name: event.title,
+          mutation: deleteEvent,
+          onDelete: (options) => deleteEvent.mutate({ venueId: venue.id, id: event.id }, options),
+        }
+      }
+      hiddenReason={event?.hiddenReason}
+      hasPeriodError={periodError !== undefined}
+      hasPendingUpload={pendingUri !== null}
     >
-      <HiddenNotice hiddenReason={event?.hiddenReason} />
       <EventPhotoField
         control={control}
         venueId={venue.id}
@@ -94,18 +74,7 @@ function EventForm({ venue, event }: { venue: ManagedVenue; event?: ManagedEvent
       />
       <PriceField control={control} name="priceCents" isOptional />
       <EventPeriodFields control={control} error={periodError && t(`errors.${periodError}`)} />
-      {event && (
-        <DeleteRow
-          label={t('operator.events.delete')}
-          name={event.title}
-          isBusy={deleteEvent.isPending}
-          error={deleteEvent.error}
-          onDelete={() =>
-            deleteEvent.mutate({ venueId: venue.id, id: event.id }, { onSuccess: finishDeletion })
-          }
-        />
-      )}
-    </FormBody>
+    </EntryForm>
   );
 }
 
@@ -114,6 +83,7 @@ export function EventScreen(): ReactElement {
   return (
     <EntryEditorScreen
       titles={{ add: t('operator.events.add'), edit: t('operator.events.edit') }}
+      query={useRouteVenue()}
       listEntries={(venue) => venue.events}
     >
       {(venue, event) => <EventForm venue={venue} event={event} />}

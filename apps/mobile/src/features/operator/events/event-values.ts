@@ -1,9 +1,13 @@
 import {
   addDays,
   EventInput,
+  findEventPeriodIssue,
   getBerlinDate,
   getBerlinDateTime,
+  isSkippedTime,
   Photo,
+  toBerlinInstant,
+  type ErrorCode,
   type Locale,
   type ManagedEvent,
 } from '@restaurant-finder/domain';
@@ -40,5 +44,29 @@ export function toEventValues(
       : { date: addDays(getBerlinDate(now), 1), time: DEFAULT_START_TIME },
     end: event?.endsAt ? getBerlinDateTime(event.endsAt) : null,
     photo: event?.photo ?? null,
+  };
+}
+
+export function findPeriodError(
+  { start, end }: Pick<typeof EventValues.infer, 'start' | 'end'>,
+  now: Date,
+  savedEvent: ManagedEvent | undefined,
+): ErrorCode | undefined {
+  if (isSkippedTime(start) || (end && isSkippedTime(end))) return 'TIME_SKIPPED';
+  const period = { startsAt: toBerlinInstant(start), endsAt: end && toBerlinInstant(end) };
+  return findEventPeriodIssue(period, now, savedEvent && new Date(savedEvent.startsAt))?.code;
+}
+
+export function toEventInput({
+  start,
+  end,
+  photo,
+  ...values
+}: typeof EventValues.infer): EventInput {
+  return {
+    ...values,
+    startsAt: toBerlinInstant(start).toISOString(),
+    endsAt: end && toBerlinInstant(end).toISOString(),
+    photoId: photo?.id ?? null,
   };
 }

@@ -9,14 +9,15 @@ import { useFormat } from '@/i18n/use-format';
 import { EntryList } from '../editor/entry-list';
 import { EntryRow } from '../editor/entry-row';
 import { HiddenBadge } from '../editor/hidden-content';
+import { VenueScreen } from '../editor/operator-screen';
+import { EntryListSkeleton } from '../editor/skeletons';
 import { openVenuePage } from '../editor/venue-routes';
-import { VenueScreen } from '../editor/venue-screen';
 
 export function EventsScreen(): ReactElement {
   const { t } = useTranslation();
   const { formatPrice, formatInstant } = useFormat();
   return (
-    <VenueScreen title={t('operator.events.title')}>
+    <VenueScreen title={t('operator.events.title')} skeleton={<EntryListSkeleton />}>
       {({ id, events }) => (
         <EntryList
           isEmpty={events.length === 0}

@@ -39,7 +39,7 @@ export function HolidaySheet({
           role="radio"
           label={t('operator.hours.ownHours')}
           isSelected={Boolean(holiday?.length)}
-          onPress={() => setHoliday(suggestIntervals(schedule, 0))}
+          onPress={() => setHoliday(holiday?.length ? holiday : suggestIntervals(schedule, 0))}
         />
       </ChipGroup>
       {holiday !== null && holiday.length > 0 && (

@@ -1,12 +1,15 @@
-import { hasKnownHours, type ManagedVenue } from '@restaurant-finder/domain';
+import { hasKnownHours, WEEKDAYS, type ManagedVenue } from '@restaurant-finder/domain';
 import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSetSchedule } from '@/api/management';
+import { useSetSchedule } from '@/api/managed-venues';
 import { FormBody } from '@/components/form-body';
 import { Notice } from '@/components/notice';
+import { SkeletonBlock } from '@/components/skeleton';
+import { Row } from '@/components/stack';
 import { EditorScreen } from '../editor/editor-screen';
 import { SaveFooter } from '../editor/save-footer';
+import { ScreenSkeleton } from '../editor/skeletons';
 import { useFinishEditing } from '../editor/use-finish-editing';
 import { ExceptionRows } from './exception-rows';
 import { WeekdayRows } from './weekday-rows';
@@ -35,10 +38,28 @@ function HoursForm({ venue }: { venue: ManagedVenue }): ReactElement {
   );
 }
 
+function HoursSkeleton(): ReactElement {
+  return (
+    <ScreenSkeleton>
+      {WEEKDAYS.map((weekday) => (
+        <Row key={weekday} gap="lg">
+          <SkeletonBlock width={26} height={16} />
+          <Row isFlexible>
+            <SkeletonBlock width="60%" height={34} borderRadius={10} />
+          </Row>
+          <SkeletonBlock width={52} height={31} />
+        </Row>
+      ))}
+      <SkeletonBlock width="36%" height={22} />
+      <SkeletonBlock height={104} />
+    </ScreenSkeleton>
+  );
+}
+
 export function HoursScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <EditorScreen title={t('operator.hours.title')}>
+    <EditorScreen title={t('operator.hours.title')} skeleton={<HoursSkeleton />}>
       {(venue) => <HoursForm venue={venue} />}
     </EditorScreen>
   );

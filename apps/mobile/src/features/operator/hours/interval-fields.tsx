@@ -25,6 +25,7 @@ export function IntervalFields({ intervals, onChange }: IntervalFieldsProps): Re
 
   function renderInterval(interval: TimeInterval, index: number): ReactElement {
     const number = index + 1;
+    const isAllDay = interval.opens === interval.closes;
     const changeInterval = (values: Partial<TimeInterval>): void =>
       onChange(
         intervals.map((other, otherIndex) =>
@@ -45,16 +46,10 @@ export function IntervalFields({ intervals, onChange }: IntervalFieldsProps): Re
             value={interval.closes}
             onChange={(closes) => changeInterval({ closes })}
           />
-          {interval.opens === interval.closes ? (
+          {(isAllDay || endsNextDay(interval)) && (
             <Text variant="secondary" color="textSecondary">
-              {t('hours.allDay')}
+              {t(isAllDay ? 'hours.allDay' : 'operator.fields.nextDay')}
             </Text>
-          ) : (
-            endsNextDay(interval) && (
-              <Text variant="secondary" color="textSecondary">
-                {t('operator.fields.nextDay')}
-              </Text>
-            )
           )}
         </Row>
         <IconButton

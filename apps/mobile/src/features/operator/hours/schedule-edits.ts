@@ -1,10 +1,10 @@
 import {
   getWeekdayIntervals,
+  WEEKDAYS,
   type OpeningSchedule,
   type TimeInterval,
 } from '@restaurant-finder/domain';
 
-export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 export const DEFAULT_INTERVAL: TimeInterval = { opens: '11:00', closes: '22:00' };
 
 export interface ScheduleEditorProps {

@@ -1,4 +1,9 @@
-import { getWeekdayIntervals, hasKnownHours, type TimeInterval } from '@restaurant-finder/domain';
+import {
+  getWeekdayIntervals,
+  hasKnownHours,
+  WEEKDAYS,
+  type TimeInterval,
+} from '@restaurant-finder/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,7 +19,6 @@ import {
   endsNextDay,
   setWeekdayIntervals,
   suggestIntervals,
-  WEEKDAYS,
   type ScheduleEditorProps,
 } from './schedule-edits';
 import { WeekdaySheet } from './weekday-sheet';

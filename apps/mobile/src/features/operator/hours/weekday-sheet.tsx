@@ -1,4 +1,4 @@
-import { getWeekdayIntervals } from '@restaurant-finder/domain';
+import { getWeekdayIntervals, WEEKDAYS } from '@restaurant-finder/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/section';
@@ -6,12 +6,7 @@ import { useFormat } from '@/i18n/use-format';
 import { ChoiceChips } from '../editor/choice-chips';
 import { DraftSheet } from './draft-sheet';
 import { IntervalFields } from './interval-fields';
-import {
-  setWeekdayIntervals,
-  suggestIntervals,
-  WEEKDAYS,
-  type ScheduleEditorProps,
-} from './schedule-edits';
+import { setWeekdayIntervals, suggestIntervals, type ScheduleEditorProps } from './schedule-edits';
 
 export function WeekdaySheet({
   weekday,

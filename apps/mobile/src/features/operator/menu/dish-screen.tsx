@@ -8,17 +8,16 @@ import {
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useReplaceMenu } from '@/api/management';
+import { useReplaceMenu } from '@/api/venue-content';
 import { Chip, ChipGroup } from '@/components/chip';
-import { FormBody } from '@/components/form-body';
 import { FormTextField } from '@/components/form-text-field';
 import { Column } from '@/components/stack';
 import { standardSchemaResolver } from '@/components/standard-schema-resolver';
 import { useLocale } from '@/i18n/use-locale';
-import { DeleteRow } from '../editor/delete-row';
 import { EntryEditorScreen } from '../editor/editor-screen';
-import { SaveFooter } from '../editor/save-footer';
-import { useFinishEditing } from '../editor/use-finish-editing';
+import { EntryForm, type MutateOptions } from '../editor/entry-form';
+import { NEXT_INPUT_PROPS } from '../editor/input-props';
+import { useRouteVenue } from '../editor/operator-screen';
 import { DietaryFields } from './dietary-fields';
 import { DishValues, toDishValues } from './dish-values';
 import { removeDish, upsertDish } from './menu-edits';
@@ -28,34 +27,45 @@ function DishForm({ venue, dish }: { venue: ManagedVenue; dish?: MenuItem }): Re
   const { t } = useTranslation();
   const locale = useLocale();
   const replaceMenu = useReplaceMenu();
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: standardSchemaResolver(DishValues),
     defaultValues: toDishValues(venue.menu, dish, locale),
   });
-  const { finishSave, finishDeletion } = useFinishEditing(formState.isDirty);
+  const { control } = form;
 
-  function saveMenu(sections: MenuSectionInput[], onSuccess: () => void): void {
-    replaceMenu.mutate({ venueId: venue.id, version: venue.version, sections }, { onSuccess });
+  function saveMenu(sections: MenuSectionInput[], options: MutateOptions): void {
+    replaceMenu.mutate({ venueId: venue.id, version: venue.version, sections }, options);
   }
 
-  const submit = handleSubmit(({ section, ...values }) =>
-    saveMenu(upsertDish(venue.menu, dish, section, values), () => finishSave()),
-  );
-
   return (
-    <FormBody footer={<SaveFooter mutation={replaceMenu} onSave={submit} />}>
+    <EntryForm
+      form={form}
+      mutation={replaceMenu}
+      onSave={({ section, ...values }, options) =>
+        saveMenu(upsertDish(venue.menu, dish, section, values), options)
+      }
+      deletion={
+        dish && {
+          label: t('operator.menu.delete'),
+          name: dish.name,
+          onDelete: (options) => saveMenu(removeDish(venue.menu, dish), options),
+        }
+      }
+    >
       <FormTextField
         control={control}
         name="name"
         label={t('operator.menu.dishName')}
         invalidMessage={t('operator.fields.nameRequired')}
         maxLength={MAX_TITLE_LENGTH}
+        {...NEXT_INPUT_PROPS}
       />
       <FormTextField
         control={control}
         name="description"
         label={t('operator.fields.optionalDescription')}
         maxLength={MAX_DETAILS_LENGTH}
+        {...NEXT_INPUT_PROPS}
       />
       <Column gap="sm">
         <FormTextField
@@ -65,6 +75,7 @@ function DishForm({ venue, dish }: { venue: ManagedVenue; dish?: MenuItem }): Re
           placeholder={t('operator.menu.sectionPlaceholder')}
           invalidMessage={t('operator.menu.sectionRequired')}
           maxLength={MAX_TITLE_LENGTH}
+          {...NEXT_INPUT_PROPS}
         />
         <Controller
           control={control}
@@ -86,15 +97,7 @@ function DishForm({ venue, dish }: { venue: ManagedVenue; dish?: MenuItem }): Re
       </Column>
       <VariantFields control={control} />
       <DietaryFields control={control} />
-      {dish && (
-        <DeleteRow
-          label={t('operator.menu.delete')}
-          name={dish.name}
-          isBusy={replaceMenu.isPending}
-          onDelete={() => saveMenu(removeDish(venue.menu, dish), finishDeletion)}
-        />
-      )}
-    </FormBody>
+    </EntryForm>
   );
 }
 
@@ -103,6 +106,7 @@ export function DishScreen(): ReactElement {
   return (
     <EntryEditorScreen
       titles={{ add: t('operator.menu.add'), edit: t('operator.menu.edit') }}
+      query={useRouteVenue()}
       listEntries={(venue) => venue.menu.flatMap(({ items }) => items)}
     >
       {(venue, dish) => <DishForm venue={venue} dish={dish} />}

@@ -26,8 +26,8 @@ export function ImportErrors({
           {title ?? t('operator.import.failed')}
         </Text>
       </Row>
-      {errors.map(({ row, code, value }) => (
-        <Text key={row} variant="secondary">
+      {errors.map(({ row, code, value }, index) => (
+        <Text key={index} variant="secondary">
           {row !== null && (
             <Text variant="secondaryStrong">{t('operator.import.row', { row })}</Text>
           )}

@@ -7,7 +7,7 @@ import {
 import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useReplaceMenu } from '@/api/management';
+import { useReplaceMenu } from '@/api/venue-content';
 import { FieldError } from '@/components/field-error';
 import { Footer } from '@/components/footer';
 import { Notice } from '@/components/notice';
@@ -40,14 +40,14 @@ export function ImportPreview({
   const confirmDeletion = useConfirmDeletion();
   const [mode, setMode] = useState<'append' | 'replace'>('append');
   const { sections: importedSections, errors, ignoredColumns } = preview;
-  const sections =
-    mode === 'append'
-      ? appendSections(venue.menu, omitSavedDishes(venue.menu, importedSections))
-      : importedSections;
+  const addedSections =
+    mode === 'append' ? omitSavedDishes(venue.menu, importedSections) : importedSections;
+  const sections = mode === 'append' ? appendSections(venue.menu, addedSections) : addedSections;
+  const addedCount = countMenuItems(addedSections);
+  const duplicateCount = countMenuItems(importedSections) - addedCount;
   const isTooLong = countMenuItems(sections) > MAX_MENU_ITEMS;
 
   async function save(): Promise<void> {
-    if (isTooLong) return;
     if (mode === 'replace' && !(await confirmDeletion(t('operator.import.replaceTitle')))) return;
     replaceMenu.mutate(
       { venueId: venue.id, version: venue.version, sections },
@@ -79,6 +79,13 @@ export function ImportPreview({
         errors={errors}
         title={t('operator.import.skippedRows', { count: errors.length })}
       />
+      {duplicateCount > 0 && (
+        <Notice
+          tone="neutral"
+          icon={Info}
+          message={t('operator.import.duplicates', { count: duplicateCount })}
+        />
+      )}
       {ignoredColumns.length > 0 && (
         <Notice
           tone="warning"
@@ -96,7 +103,8 @@ export function ImportPreview({
         <FieldError message={isTooLong ? t('operator.import.errors.too_many_items') : undefined} />
         <SaveFooter
           mutation={replaceMenu}
-          label={t('operator.import.save', { count: countMenuItems(importedSections) })}
+          label={t('operator.import.save', { count: addedCount })}
+          isDisabled={addedCount === 0 || isTooLong}
           onSave={save}
         />
       </Footer>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useAdapters } from '@/adapters/context';
-import type { MenuImportMutation } from '@/api/management';
+import type { MenuImportMutation } from '@/api/venue-content';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { FieldError } from '@/components/field-error';

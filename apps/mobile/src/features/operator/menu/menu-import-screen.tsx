@@ -1,9 +1,11 @@
 import type { ManagedVenue } from '@restaurant-finder/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMenuImport } from '@/api/management';
+import { useMenuImport } from '@/api/venue-content';
+import { SkeletonBlock } from '@/components/skeleton';
+import { VenueScreen } from '../editor/operator-screen';
+import { FieldsSkeleton, ParagraphSkeleton, ScreenSkeleton } from '../editor/skeletons';
 import { useFinishEditing } from '../editor/use-finish-editing';
-import { VenueScreen } from '../editor/venue-screen';
 import { ImportPreview } from './import-preview';
 import { ImportSource } from './import-source';
 
@@ -26,10 +28,22 @@ function MenuImportFlow({ venue }: { venue: ManagedVenue }): ReactElement {
   );
 }
 
+function MenuImportSkeleton(): ReactElement {
+  return (
+    <ScreenSkeleton>
+      <ParagraphSkeleton />
+      <SkeletonBlock height={104} />
+      <ParagraphSkeleton />
+      <SkeletonBlock height={52} />
+      <FieldsSkeleton fieldCount={1} />
+    </ScreenSkeleton>
+  );
+}
+
 export function MenuImportScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <VenueScreen title={t('operator.import.title')}>
+    <VenueScreen title={t('operator.import.title')} skeleton={<MenuImportSkeleton />}>
       {(venue) => <MenuImportFlow venue={venue} />}
     </VenueScreen>
   );

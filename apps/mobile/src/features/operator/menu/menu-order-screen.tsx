@@ -1,13 +1,15 @@
 import type { ManagedVenue, MenuSection } from '@restaurant-finder/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useReplaceMenu } from '@/api/management';
+import { useReplaceMenu } from '@/api/venue-content';
 import { FormBody } from '@/components/form-body';
+import { SkeletonBlock } from '@/components/skeleton';
 import { Column } from '@/components/stack';
 import { Text } from '@/components/text';
 import { EditorScreen } from '../editor/editor-screen';
 import { upsertItem } from '../editor/list-edits';
 import { SaveFooter } from '../editor/save-footer';
+import { ParagraphSkeleton, ScreenSkeleton } from '../editor/skeletons';
 import { useFinishEditing } from '../editor/use-finish-editing';
 import { MoveButtons } from './move-buttons';
 import { SectionCard } from './section-card';
@@ -64,10 +66,23 @@ function MenuOrderForm({ venue }: { venue: ManagedVenue }): ReactElement {
   );
 }
 
+function MenuOrderSkeleton(): ReactElement {
+  return (
+    <ScreenSkeleton>
+      <ParagraphSkeleton />
+      <Column gap="md">
+        {Array.from({ length: 4 }, (_, index) => (
+          <SkeletonBlock key={index} height={74} />
+        ))}
+      </Column>
+    </ScreenSkeleton>
+  );
+}
+
 export function MenuOrderScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <EditorScreen title={t('operator.menu.arrange')}>
+    <EditorScreen title={t('operator.menu.arrange')} skeleton={<MenuOrderSkeleton />}>
       {(venue) => <MenuOrderForm venue={venue} />}
     </EditorScreen>
   );

@@ -1,7 +1,7 @@
 import { MAX_TITLE_LENGTH, type MenuSection } from '@restaurant-finder/domain';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useState, type ReactElement } from 'react';
+import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/card';
@@ -53,24 +53,28 @@ export function SectionCard({
       </Row>
       {(isExpanded || !hasName) && (
         <>
-          <Divider />
-          <Column gap="xs">
+          <Column>
+            <Divider />
             {items.map((dish, index) => (
-              <Row key={dish.id} gap="sm" justify="space-between">
-                <Text>{dish.name}</Text>
-                <MoveButtons
-                  items={items}
-                  index={index}
-                  name={dish.name}
-                  onChange={(movedItems) => onChange({ name, items: movedItems })}
-                />
-              </Row>
+              <Fragment key={dish.id}>
+                <Row gap="md" justify="space-between" style={styles.dish}>
+                  <Text>{dish.name}</Text>
+                  <MoveButtons
+                    items={items}
+                    index={index}
+                    name={dish.name}
+                    onChange={(movedItems) => onChange({ name, items: movedItems })}
+                  />
+                </Row>
+                <Divider />
+              </Fragment>
             ))}
           </Column>
           <TextField
             label={t('operator.menu.sectionName')}
             value={name}
             error={hasName ? undefined : t('operator.fields.nameRequired')}
+            returnKeyType="done"
             maxLength={MAX_TITLE_LENGTH}
             onChangeText={(text) => onChange({ name: text, items })}
           />
@@ -94,4 +98,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
+  dish: { paddingVertical: spacing.sm },
 });

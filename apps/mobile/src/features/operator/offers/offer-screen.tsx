@@ -8,19 +8,17 @@ import {
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useReplaceOffers } from '@/api/management';
-import { FormBody } from '@/components/form-body';
+import { useReplaceOffers } from '@/api/venue-content';
 import { FormTextField } from '@/components/form-text-field';
 import { standardSchemaResolver } from '@/components/standard-schema-resolver';
 import { useLocale } from '@/i18n/use-locale';
-import { DeleteRow } from '../editor/delete-row';
 import { EntryEditorScreen } from '../editor/editor-screen';
+import { EntryForm, type MutateOptions } from '../editor/entry-form';
 import { upsertItem } from '../editor/list-edits';
+import { useRouteVenue } from '../editor/operator-screen';
 import { PriceField, PriceText, toPriceText } from '../editor/price-field';
-import { SaveFooter } from '../editor/save-footer';
 import { TitleField } from '../editor/title-field';
 import { ToggleRow } from '../editor/toggle';
-import { useFinishEditing } from '../editor/use-finish-editing';
 
 const OfferValues = OfferInput.merge({
   priceCents: PriceText,
@@ -31,7 +29,7 @@ function OfferForm({ venue, offer }: { venue: ManagedVenue; offer?: ManagedOffer
   const { t } = useTranslation();
   const locale = useLocale();
   const replaceOffers = useReplaceOffers();
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: standardSchemaResolver(OfferValues),
     defaultValues: {
       title: offer?.title ?? '',
@@ -40,18 +38,31 @@ function OfferForm({ venue, offer }: { venue: ManagedVenue; offer?: ManagedOffer
       isActive: offer?.isActive ?? true,
     },
   });
-  const { finishSave, finishDeletion } = useFinishEditing(formState.isDirty);
+  const { control } = form;
 
-  function saveOffers(offers: OfferInput[], onSuccess: () => void): void {
-    replaceOffers.mutate({ venueId: venue.id, version: venue.version, offers }, { onSuccess });
+  function saveOffers(offers: OfferInput[], options: MutateOptions): void {
+    replaceOffers.mutate({ venueId: venue.id, version: venue.version, offers }, options);
   }
 
-  const submit = handleSubmit((values) =>
-    saveOffers(upsertItem<OfferInput>(venue.offers, offer, values), () => finishSave()),
-  );
-
   return (
-    <FormBody footer={<SaveFooter mutation={replaceOffers} onSave={submit} />}>
+    <EntryForm
+      form={form}
+      mutation={replaceOffers}
+      onSave={(values, options) =>
+        saveOffers(upsertItem<OfferInput>(venue.offers, offer, values), options)
+      }
+      deletion={
+        offer && {
+          label: t('operator.offers.delete'),
+          name: offer.title,
+          onDelete: (options) =>
+            saveOffers(
+              venue.offers.filter((other) => other !== offer),
+              options,
+            ),
+        }
+      }
+    >
       <TitleField
         control={control}
         name="title"
@@ -64,6 +75,7 @@ function OfferForm({ venue, offer }: { venue: ManagedVenue; offer?: ManagedOffer
         label={t('operator.offers.unit')}
         placeholder={t('operator.offers.unitPlaceholder')}
         autoCapitalize="none"
+        returnKeyType="done"
         maxLength={MAX_LABEL_LENGTH}
       />
       <Controller
@@ -78,20 +90,7 @@ function OfferForm({ venue, offer }: { venue: ManagedVenue; offer?: ManagedOffer
           />
         )}
       />
-      {offer && (
-        <DeleteRow
-          label={t('operator.offers.delete')}
-          name={offer.title}
-          isBusy={replaceOffers.isPending}
-          onDelete={() =>
-            saveOffers(
-              venue.offers.filter((other) => other !== offer),
-              finishDeletion,
-            )
-          }
-        />
-      )}
-    </FormBody>
+    </EntryForm>
   );
 }
 
@@ -100,6 +99,7 @@ export function OfferScreen(): ReactElement {
   return (
     <EntryEditorScreen
       titles={{ add: t('operator.offers.add'), edit: t('operator.offers.edit') }}
+      query={useRouteVenue()}
       listEntries={(venue) => venue.offers}
     >
       {(venue, offer) => <OfferForm venue={venue} offer={offer} />}

@@ -8,14 +8,15 @@ import { Column } from '@/components/stack';
 import { useFormat } from '@/i18n/use-format';
 import { EntryList } from '../editor/entry-list';
 import { EntryRow } from '../editor/entry-row';
+import { VenueScreen } from '../editor/operator-screen';
+import { EntryListSkeleton } from '../editor/skeletons';
 import { openVenuePage } from '../editor/venue-routes';
-import { VenueScreen } from '../editor/venue-screen';
 
 export function OffersScreen(): ReactElement {
   const { t } = useTranslation();
   const { formatPrice } = useFormat();
   return (
-    <VenueScreen title={t('operator.offers.title')}>
+    <VenueScreen title={t('operator.offers.title')} skeleton={<EntryListSkeleton />}>
       {({ id, offers }) => (
         <EntryList
           isEmpty={offers.length === 0}

@@ -27,7 +27,9 @@ export function EditorLinks({ venue }: { venue: ManagedVenue }): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
   const recurringCount = useRecurringSpecials(venue.id).data?.items.length ?? 0;
-  const activeCount = venue.specials.filter((special) => isSpecialActive(special, now)).length;
+  const activeCount = venue.specials.filter(
+    (special) => !special.hiddenReason && isSpecialActive(special, now),
+  ).length;
   const dishCount = countMenuItems(venue.menu);
   const openPage = (page: VenuePage) => () => openVenuePage(venue.id, page);
   return (

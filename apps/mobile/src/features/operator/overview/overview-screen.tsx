@@ -1,76 +1,52 @@
 import { listUnmetRequirements, type ManagedVenue } from '@restaurant-finder/domain';
 import { router } from 'expo-router';
 import Eye from 'lucide-react-native/icons/eye';
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAdapters } from '@/adapters/context';
-import { useDeleteVenue, useManagedVenue, useSetVenueStatus } from '@/api/management';
-import { Button } from '@/components/button';
-import { ErrorNotice } from '@/components/error-notice';
-import { Footer } from '@/components/footer';
+import { useDeleteVenue } from '@/api/managed-venues';
 import { IconButton } from '@/components/icon-button';
-import { ListGroup, ListRow } from '@/components/list-group';
 import { ScrollBody } from '@/components/scroll-body';
-import { RowsSkeleton, Skeleton, SkeletonBlock } from '@/components/skeleton';
+import { SkeletonBlock } from '@/components/skeleton';
 import { Column, Row } from '@/components/stack';
 import { useRefreshControl } from '@/components/use-refresh-control';
-import { useIsOffline } from '@/state/use-connection';
 import { useUser } from '@/state/use-session';
-import { VenueHeading } from '../console/venue-heading';
+import { VenueHeading, VenueHeadingSkeleton } from '../console/venue-heading';
 import { DeleteRow } from '../editor/delete-row';
 import { HiddenNotice } from '../editor/hidden-content';
-import { useVenueParameters } from '../editor/venue-routes';
-import { VenueScreen } from '../editor/venue-screen';
+import { QueryScreen, useRouteVenue } from '../editor/operator-screen';
+import { ScreenSkeleton } from '../editor/skeletons';
 import { BookingTiles } from './booking-tiles';
 import { EditorLinks } from './editor-links';
+import { PublishFooter, UnpublishRow } from './publication-actions';
 import { PublicationChecklist } from './publication-checklist';
 
 function OverviewSkeleton(): ReactElement {
   return (
-    <Column gap="lg">
-      <RowsSkeleton rowCount={1} />
-      <Skeleton>
-        <SkeletonBlock height={76} />
-        <SkeletonBlock height={208} />
-        <SkeletonBlock height={208} />
-      </Skeleton>
-    </Column>
+    <ScreenSkeleton hasFooter={false}>
+      <Column gap="lg">
+        <VenueHeadingSkeleton />
+        <Row gap="sm">
+          <SkeletonBlock flex={1} height={78} />
+          <SkeletonBlock flex={1} height={78} />
+        </Row>
+        <SkeletonBlock height={211} />
+        <SkeletonBlock height={211} />
+      </Column>
+    </ScreenSkeleton>
   );
 }
 
-function Overview({ venue }: { venue: ManagedVenue }): ReactElement {
+interface OverviewProps {
+  venue: ManagedVenue;
+  onRefresh: () => Promise<unknown>;
+}
+
+function Overview({ venue, onRefresh }: OverviewProps): ReactElement {
   const { t } = useTranslation();
-  const { alert, toast, haptics } = useAdapters();
-  const isOffline = useIsOffline();
-  const role = useUser()?.role ?? 'guest';
-  const setStatus = useSetVenueStatus();
   const deleteVenue = useDeleteVenue();
-  const unmetRequirements = listUnmetRequirements(venue, role);
+  const refreshControl = useRefreshControl(onRefresh);
+  const unmetRequirements = listUnmetRequirements(venue, useUser()?.role ?? 'guest');
   const { id, status } = venue;
-  const refreshControl = useRefreshControl(useManagedVenue(id).refetch);
-
-  function publishVenue(): void {
-    setStatus.mutate(
-      { id, status: 'published' },
-      {
-        onSuccess() {
-          haptics.play('success');
-          toast.show(t('operator.overview.published'), 'success');
-        },
-      },
-    );
-  }
-
-  async function unpublishVenue(): Promise<void> {
-    const isConfirmed = await alert.confirm({
-      title: t('operator.overview.unpublishTitle'),
-      message: t('operator.overview.unpublishMessage'),
-      confirmLabel: t('operator.overview.unpublish'),
-      cancelLabel: t('common.cancel'),
-    });
-    if (isConfirmed) setStatus.mutate({ id, status: 'draft' });
-  }
 
   return (
     <>
@@ -85,40 +61,19 @@ function Overview({ venue }: { venue: ManagedVenue }): ReactElement {
           <BookingTiles venueId={id} />
         )}
         <EditorLinks venue={venue} />
-        {status === 'published' && (
-          <>
-            <ErrorNotice error={setStatus.error} />
-            <ListGroup>
-              <ListRow
-                icon={EyeOff}
-                label={t('operator.overview.unpublish')}
-                trailingIcon={null}
-                isDisabled={isOffline || setStatus.isPending}
-                onPress={unpublishVenue}
-              />
-            </ListGroup>
-          </>
-        )}
+        {status === 'published' && <UnpublishRow venueId={id} />}
         <DeleteRow
           label={t('operator.overview.delete')}
           name={venue.name}
           message={t('operator.overview.deleteMessage')}
-          isBusy={deleteVenue.isPending}
+          mutation={deleteVenue}
           onDelete={() =>
             deleteVenue.mutate({ id }, { onSuccess: () => router.dismissTo('/operator') })
           }
         />
       </ScrollBody>
       {status === 'draft' && (
-        <Footer>
-          <ErrorNotice error={setStatus.error} />
-          <Button
-            label={t('operator.overview.publish')}
-            isBusy={setStatus.isPending}
-            isDisabled={isOffline || unmetRequirements.length > 0}
-            onPress={publishVenue}
-          />
-        </Footer>
+        <PublishFooter venueId={id} isReady={unmetRequirements.length === 0} />
       )}
     </>
   );
@@ -126,20 +81,21 @@ function Overview({ venue }: { venue: ManagedVenue }): ReactElement {
 
 export function OverviewScreen(): ReactElement {
   const { t } = useTranslation();
-  const { venueId } = useVenueParameters();
+  const query = useRouteVenue();
   return (
-    <VenueScreen
+    <QueryScreen
       title={t('operator.overview.title')}
+      query={query}
       skeleton={<OverviewSkeleton />}
-      action={
+      renderAction={({ id }) => (
         <IconButton
           icon={Eye}
           label={t('operator.overview.preview')}
-          onPress={() => router.navigate(`/venues/${venueId}`)}
+          onPress={() => router.navigate(`/venues/${id}`)}
         />
-      }
+      )}
     >
-      {(venue) => <Overview venue={venue} />}
-    </VenueScreen>
+      {(venue) => <Overview venue={venue} onRefresh={query.refetch} />}
+    </QueryScreen>
   );
 }

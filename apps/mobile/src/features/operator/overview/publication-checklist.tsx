@@ -28,13 +28,8 @@ interface Step {
 function StepRow({ name, isDone, isOptional, onPress }: Step): ReactElement {
   const { t } = useTranslation();
   const label = t(`operator.checklist.${name}`);
-  const state = t(
-    isDone
-      ? 'operator.checklist.done'
-      : isOptional
-        ? 'operator.checklist.recommended'
-        : 'operator.checklist.missing',
-  );
+  const openState = isOptional ? 'recommended' : 'missing';
+  const state = t(`operator.checklist.${isDone ? 'done' : openState}`);
   return (
     <Touchable aria-label={`${label}, ${state}`} onPress={onPress} style={styles.row}>
       <Icon

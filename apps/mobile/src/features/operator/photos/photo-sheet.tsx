@@ -4,7 +4,7 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDeletePhoto, useReorderPhotos } from '@/api/management';
+import { useDeletePhoto, useReorderPhotos } from '@/api/venue-content';
 import { ErrorNotice } from '@/components/error-notice';
 import { ListGroup, ListRow } from '@/components/list-group';
 import { Sheet } from '@/components/sheet';
@@ -40,7 +40,7 @@ export function PhotoSheet({ venue, photo, onClose }: PhotoSheetProps): ReactEle
     <Sheet title={title} onClose={onClose}>
       <VenuePicture venue={{ ...venue, coverPhoto: photo }} isRestricted />
       <HiddenNotice hiddenReason={photo.hiddenReason} />
-      <ErrorNotice error={reorderPhotos.error ?? deletePhoto.error} />
+      <ErrorNotice error={reorderPhotos.error} />
       <ListGroup>
         <ListRow
           icon={Star}
@@ -67,7 +67,7 @@ export function PhotoSheet({ venue, photo, onClose }: PhotoSheetProps): ReactEle
       <DeleteRow
         label={t('operator.photos.delete')}
         name={title}
-        isBusy={deletePhoto.isPending}
+        mutation={deletePhoto}
         onDelete={() => deletePhoto.mutate({ venueId: venue.id, id: photo.id })}
       />
     </Sheet>

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/badge';
 import { ScrollBody } from '@/components/scroll-body';
-import { CardsSkeleton } from '@/components/skeleton';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { useDiscardConfirmation } from '@/components/use-discard-confirmation';
@@ -15,7 +14,8 @@ import { radius } from '@/theme/tokens';
 import { createStyles } from '@/theme/use-theme';
 import { EntryList } from '../editor/entry-list';
 import { HiddenBadge } from '../editor/hidden-content';
-import { VenueScreen } from '../editor/venue-screen';
+import { VenueScreen } from '../editor/operator-screen';
+import { ParagraphSkeleton, ScreenSkeleton } from '../editor/skeletons';
 import { PhotoSheet } from './photo-sheet';
 import { UploadTile } from './upload-tile';
 import { usePickPhotos } from './use-pick-photos';
@@ -23,7 +23,7 @@ import { usePickPhotos } from './use-pick-photos';
 function Gallery({ venue }: { venue: ManagedVenue }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const pickPhotos = usePickPhotos();
+  const { pickPhotos, isPicking } = usePickPhotos();
   const [pendingUris, setPendingUris] = useState<string[]>([]);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const { photos } = venue;
@@ -44,6 +44,7 @@ function Gallery({ venue }: { venue: ManagedVenue }): ReactElement {
     <Touchable
       key={photo.id}
       aria-label={t('operator.photos.number', { number: index + 1 })}
+      accessibilityHint={photo.hiddenReason ? t('operator.status.hidden') : undefined}
       onPress={() => setSelectedId(photo.id)}
       style={[styles.tile, index === 0 && styles.cover]}
     >
@@ -68,6 +69,7 @@ function Gallery({ venue }: { venue: ManagedVenue }): ReactElement {
       }}
       addLabel={t('operator.photos.add')}
       onAdd={addPhotos}
+      isAdding={isPicking}
     >
       <ScrollBody>
         <Text variant="secondary" color="textSecondary">
@@ -97,10 +99,24 @@ function Gallery({ venue }: { venue: ManagedVenue }): ReactElement {
   );
 }
 
+function GallerySkeleton(): ReactElement {
+  const styles = useStyles();
+  return (
+    <ScreenSkeleton>
+      <ParagraphSkeleton />
+      <View style={styles.grid}>
+        {Array.from({ length: 5 }, (_, index) => (
+          <View key={index} style={[styles.tile, index === 0 && styles.cover]} />
+        ))}
+      </View>
+    </ScreenSkeleton>
+  );
+}
+
 export function PhotosScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <VenueScreen title={t('operator.photos.title')} skeleton={<CardsSkeleton height={196} />}>
+    <VenueScreen title={t('operator.photos.title')} skeleton={<GallerySkeleton />}>
       {(venue) => <Gallery venue={venue} />}
     </VenueScreen>
   );

@@ -34,20 +34,18 @@ export function UploadTile({
   const styles = useStyles();
   const { mutate, error } = useUploadPhoto();
   const [progress, setProgress] = useState(0);
-  const [attemptCount, setAttemptCount] = useState(1);
-  const handleUploaded = useEffectEvent(onUploaded);
 
-  useEffect(() => {
-    mutate(
-      { venueId, usage, photoUri, onProgress: setProgress },
-      { onSuccess: (photo) => handleUploaded(photo) },
-    );
-  }, [mutate, venueId, usage, photoUri, attemptCount]);
+  function startUpload(): void {
+    mutate({ venueId, usage, photoUri, onProgress: setProgress }, { onSuccess: onUploaded });
+  }
 
   function retryUpload(): void {
     setProgress(0);
-    setAttemptCount(attemptCount + 1);
+    startUpload();
   }
+
+  const handleMount = useEffectEvent(startUpload);
+  useEffect(() => handleMount(), []);
 
   const percent = Math.round(progress * 100);
   return (

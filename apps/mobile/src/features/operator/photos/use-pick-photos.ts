@@ -1,17 +1,30 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '@/adapters/context';
 
-/** Returns a function that resolves to the addresses of the picked photos. */
-export function usePickPhotos(): (maxCount: number) => Promise<string[]> {
+interface PhotoPicking {
+  /** Resolves to the URIs of the picked photos. */
+  pickPhotos: (maxCount: number) => Promise<string[]>;
+  /** Stays true while the picked photos are converted, which takes seconds for several. */
+  isPicking: boolean;
+}
+
+export function usePickPhotos(): PhotoPicking {
   const { t } = useTranslation();
   const { photoPicker, toast } = useAdapters();
-  return async (maxCount) => {
+  const [isPicking, setIsPicking] = useState(false);
+
+  async function pickPhotos(maxCount: number): Promise<string[]> {
+    setIsPicking(true);
     try {
-      const photos = await photoPicker.pickPhotos(maxCount);
-      return photos.slice(0, maxCount).map((photo) => photo.uri);
+      return (await photoPicker.pickPhotos(maxCount)).map((photo) => photo.uri);
     } catch {
       toast.show(t('operator.photos.unreadable'), 'error');
       return [];
+    } finally {
+      setIsPicking(false);
     }
-  };
+  }
+
+  return { pickPhotos, isPicking };
 }

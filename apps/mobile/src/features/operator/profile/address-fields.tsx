@@ -10,6 +10,7 @@ import { FormTextField } from '@/components/form-text-field';
 import { ListGroup, ListRow } from '@/components/list-group';
 import { Section } from '@/components/section';
 import { FieldPair } from '../editor/field-pair';
+import { NEXT_INPUT_PROPS } from '../editor/input-props';
 import { PinModal } from './pin-modal';
 import type { ProfileControl } from './profile-values';
 
@@ -32,6 +33,8 @@ export function AddressFields({ control }: { control: ProfileControl }): ReactEl
         label={t('operator.profile.street')}
         invalidMessage={t('operator.profile.streetRequired')}
         autoComplete="street-address"
+        autoCapitalize="words"
+        {...NEXT_INPUT_PROPS}
         maxLength={MAX_TITLE_LENGTH}
       />
       <FieldPair widths={[2, 3]}>
@@ -43,6 +46,7 @@ export function AddressFields({ control }: { control: ProfileControl }): ReactEl
           inputMode="numeric"
           autoComplete="postal-code"
           maxLength={5}
+          {...NEXT_INPUT_PROPS}
         />
         <FormTextField
           control={control}
@@ -50,6 +54,8 @@ export function AddressFields({ control }: { control: ProfileControl }): ReactEl
           label={t('operator.profile.town')}
           invalidMessage={t('operator.profile.townRequired')}
           textContentType="addressCity"
+          autoCapitalize="words"
+          returnKeyType="done"
           maxLength={MAX_TITLE_LENGTH}
         />
       </FieldPair>

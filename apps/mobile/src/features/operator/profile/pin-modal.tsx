@@ -4,7 +4,8 @@ import MapPinIcon from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal } from 'react-native';
-import { useTownCenter } from '@/api/management';
+import { getFailureCode } from '@/api/errors';
+import { useTownCenter } from '@/api/managed-venues';
 import { Button } from '@/components/button';
 import { Chip, ChipGroup } from '@/components/chip';
 import { Footer } from '@/components/footer';
@@ -40,10 +41,11 @@ export function PinModal({
   const locateUser = useLocateGuest();
   const confirmDiscard = useConfirmDiscard();
   const position = usePosition();
-  const { data: townCenter, isLoading } = useTownCenter(address);
-  const [initialPin] = useState(savedPin);
+  const { data: townCenter, error } = useTownCenter(address);
   const [placedPin, setPlacedPin] = useState(savedPin);
   const pin = placedPin ?? townCenter ?? position ?? CENTER_OF_GERMANY;
+  const isTownUnknown =
+    !placedPin && address.town !== '' && getFailureCode(error) === 'ADDRESS_NOT_FOUND';
 
   async function moveToPosition(): Promise<void> {
     const currentPosition = await locateUser();
@@ -51,7 +53,7 @@ export function PinModal({
   }
 
   async function dismiss(): Promise<void> {
-    if (placedPin === initialPin || (await confirmDiscard())) onClose();
+    if (placedPin === savedPin || (await confirmDiscard())) onClose();
   }
 
   function confirmPin(): void {
@@ -70,11 +72,7 @@ export function PinModal({
         <Header title={t('operator.pin.title')} dismissal="close" onDismiss={dismiss} />
         <Column gap="sm" isInset isFlexible style={{ paddingBottom: spacing.sm }}>
           <Text color="textSecondary">
-            {t(
-              placedPin || townCenter || isLoading
-                ? 'operator.pin.instruction'
-                : 'operator.pin.unknownAddress',
-            )}
+            {t(isTownUnknown ? 'operator.pin.unknownAddress' : 'operator.pin.instruction')}
           </Text>
           <PinPlacementMap area={area} value={pin} onChange={setPlacedPin} />
           <ChipGroup>

@@ -1,22 +1,24 @@
 import {
   MAX_DESCRIPTION_LENGTH,
   MAX_TITLE_LENGTH,
+  MAX_WEBSITE_LENGTH,
   type ManagedVenue,
 } from '@restaurant-finder/domain';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useUpsertVenue } from '@/api/management';
+import { useUpsertVenue } from '@/api/managed-venues';
 import { PHONE_INPUT_PROPS } from '@/components/contact-input-props';
 import { FormBody } from '@/components/form-body';
 import { FormTextField } from '@/components/form-text-field';
 import { Section } from '@/components/section';
 import { standardSchemaResolver } from '@/components/standard-schema-resolver';
 import { EditorScreen } from '../editor/editor-screen';
+import { OperatorScreen } from '../editor/operator-screen';
 import { SaveFooter } from '../editor/save-footer';
+import { FormSkeleton } from '../editor/skeletons';
 import { useFinishEditing } from '../editor/use-finish-editing';
 import { getOverviewPath } from '../editor/venue-routes';
-import { OperatorScreen } from '../editor/venue-screen';
 import { AddressFields } from './address-fields';
 import { AreaField, BookingTypeField, PropertyFields } from './choice-fields';
 import { ProfileValues, toProfileValues } from './profile-values';
@@ -33,7 +35,7 @@ function ProfileForm({ venue }: { venue?: ManagedVenue }): ReactElement {
   const submit = handleSubmit(({ pin, ...profile }) =>
     upsertVenue.mutate(
       { ...profile, ...pin, ...(venue && { id: venue.id, version: venue.version }) },
-      { onSuccess: ({ id }) => (venue ? finishSave() : finishSave(getOverviewPath(id))) },
+      { onSuccess: ({ id }) => finishSave(venue ? undefined : getOverviewPath(id)) },
     ),
   );
 
@@ -55,6 +57,8 @@ function ProfileForm({ venue }: { venue?: ManagedVenue }): ReactElement {
         invalidMessage={t('operator.fields.nameRequired')}
         maxLength={MAX_TITLE_LENGTH}
         autoCapitalize="words"
+        textContentType="organizationName"
+        returnKeyType="done"
       />
       <AreaField control={control} />
       <FormTextField
@@ -82,7 +86,8 @@ function ProfileForm({ venue }: { venue?: ManagedVenue }): ReactElement {
           inputMode="url"
           autoCapitalize="none"
           autoCorrect={false}
-          maxLength={300}
+          returnKeyType="done"
+          maxLength={MAX_WEBSITE_LENGTH}
         />
       </Section>
       {!venue && <BookingTypeField control={control} />}
@@ -103,7 +108,7 @@ export function NewVenueScreen(): ReactElement {
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <EditorScreen title={t('operator.profile.title')}>
+    <EditorScreen title={t('operator.profile.title')} skeleton={<FormSkeleton />}>
       {(venue) => <ProfileForm venue={venue} />}
     </EditorScreen>
   );

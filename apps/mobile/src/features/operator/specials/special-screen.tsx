@@ -1,32 +1,27 @@
 import {
-  addDays,
-  findSpecialPeriodIssue,
-  isSkippedTime,
   MAX_DETAILS_LENGTH,
-  toBerlinInstant,
   type ManagedSpecial,
   type ManagedVenue,
 } from '@restaurant-finder/domain';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useDeleteSpecial, useUpsertSpecial } from '@/api/management';
+import { useDeleteSpecial, useUpsertSpecial } from '@/api/venue-content';
 import { FieldError } from '@/components/field-error';
-import { FormBody } from '@/components/form-body';
 import { FormTextField } from '@/components/form-text-field';
 import { Section } from '@/components/section';
 import { standardSchemaResolver } from '@/components/standard-schema-resolver';
 import { useLocale } from '@/i18n/use-locale';
 import { useNow } from '@/state/use-now';
-import { DeleteRow } from '../editor/delete-row';
 import { EntryEditorScreen } from '../editor/editor-screen';
-import { HiddenNotice } from '../editor/hidden-content';
+import { EntryForm } from '../editor/entry-form';
+import { NEXT_INPUT_PROPS } from '../editor/input-props';
+import { useRouteVenue } from '../editor/operator-screen';
 import { DateRow } from '../editor/picker-rows';
 import { PriceField } from '../editor/price-field';
-import { SaveFooter } from '../editor/save-footer';
 import { TitleField } from '../editor/title-field';
-import { useFinishEditing } from '../editor/use-finish-editing';
-import { SpecialValues, toSpecialValues } from './special-values';
+import { getUpsertTarget } from '../editor/upsert-target';
+import { findPeriodError, SpecialValues, toSpecialInput, toSpecialValues } from './special-values';
 import { TimeRangeRows } from './time-range-rows';
 
 function SpecialForm({
@@ -38,53 +33,44 @@ function SpecialForm({
 }): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
-  const locale = useLocale();
   const upsertSpecial = useUpsertSpecial();
   const deleteSpecial = useDeleteSpecial();
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: standardSchemaResolver(SpecialValues),
-    defaultValues: toSpecialValues(special, now, locale),
+    defaultValues: toSpecialValues(special, now, useLocale()),
   });
-  const { finishSave, finishDeletion } = useFinishEditing(formState.isDirty);
+  const { control } = form;
   const { field: date } = useController({ control, name: 'date' });
   const { field: startTime } = useController({ control, name: 'startTime' });
   const { field: endTime } = useController({ control, name: 'endTime' });
-
-  const endsNextDay = endTime.value <= startTime.value;
-  const start = { date: date.value, time: startTime.value };
-  const end = { date: addDays(date.value, endsNextDay ? 1 : 0), time: endTime.value };
-  const period = { startsAt: toBerlinInstant(start), endsAt: toBerlinInstant(end) };
-  const periodError = [start, end].some(isSkippedTime)
-    ? 'TIME_SKIPPED'
-    : findSpecialPeriodIssue(period, now, special && new Date(special.startsAt))?.code;
-
-  const submit = handleSubmit(({ title, details, priceCents }) => {
-    if (periodError) return;
-    upsertSpecial.mutate(
-      {
-        venueId: venue.id,
-        ...(special && { id: special.id, version: venue.version }),
-        title,
-        details,
-        priceCents,
-        startsAt: period.startsAt.toISOString(),
-        endsAt: period.endsAt.toISOString(),
-      },
-      { onSuccess: () => finishSave() },
-    );
-  });
+  const periodError = findPeriodError(
+    { date: date.value, startTime: startTime.value, endTime: endTime.value },
+    now,
+    special,
+  );
 
   return (
-    <FormBody
-      footer={
-        <SaveFooter
-          hasFieldErrors={formState.isSubmitted && periodError !== undefined}
-          mutation={upsertSpecial}
-          onSave={submit}
-        />
+    <EntryForm
+      form={form}
+      mutation={upsertSpecial}
+      onSave={(values, options) =>
+        upsertSpecial.mutate(
+          { ...getUpsertTarget(venue, special), ...toSpecialInput(values) },
+          options,
+        )
       }
+      deletion={
+        special && {
+          label: t('operator.specials.delete'),
+          name: special.title,
+          mutation: deleteSpecial,
+          onDelete: (options) =>
+            deleteSpecial.mutate({ venueId: venue.id, id: special.id }, options),
+        }
+      }
+      hiddenReason={special?.hiddenReason}
+      hasPeriodError={periodError !== undefined}
     >
-      <HiddenNotice hiddenReason={special?.hiddenReason} />
       <TitleField
         control={control}
         name="title"
@@ -95,6 +81,7 @@ function SpecialForm({
         name="details"
         label={t('operator.fields.optionalDescription')}
         maxLength={MAX_DETAILS_LENGTH}
+        {...NEXT_INPUT_PROPS}
       />
       <PriceField control={control} name="priceCents" isOptional />
       <Section title={t('operator.fields.period')}>
@@ -102,21 +89,7 @@ function SpecialForm({
         <TimeRangeRows start={startTime} end={endTime} />
         <FieldError message={periodError && t(`errors.${periodError}`)} />
       </Section>
-      {special && (
-        <DeleteRow
-          label={t('operator.specials.delete')}
-          name={special.title}
-          isBusy={deleteSpecial.isPending}
-          error={deleteSpecial.error}
-          onDelete={() =>
-            deleteSpecial.mutate(
-              { venueId: venue.id, id: special.id },
-              { onSuccess: finishDeletion },
-            )
-          }
-        />
-      )}
-    </FormBody>
+    </EntryForm>
   );
 }
 
@@ -125,6 +98,7 @@ export function SpecialScreen(): ReactElement {
   return (
     <EntryEditorScreen
       titles={{ add: t('operator.specials.add'), edit: t('operator.specials.edit') }}
+      query={useRouteVenue()}
       listEntries={(venue) => venue.specials}
     >
       {(venue, special) => <SpecialForm venue={venue} special={special} />}

@@ -1,7 +1,13 @@
 import {
+  addDays,
   addMinutes,
+  findSpecialPeriodIssue,
   getBerlinDateTime,
+  isSkippedTime,
   SpecialInput,
+  toBerlinInstant,
+  type ErrorCode,
+  type LocalDateTime,
   type Locale,
   type ManagedSpecial,
 } from '@restaurant-finder/domain';
@@ -32,5 +38,46 @@ export function toSpecialValues(
     startTime: start.time,
     endTime: getBerlinDateTime(special?.endsAt ?? addMinutes(nextHour, DEFAULT_DURATION_MINUTES))
       .time,
+  };
+}
+
+type PeriodValues = Pick<typeof SpecialValues.infer, 'date' | 'startTime' | 'endTime'>;
+
+/** An `endTime` that is not after `startTime` lies on the next day. */
+function getLocalPeriod({
+  date,
+  startTime,
+  endTime,
+}: PeriodValues): Record<'start' | 'end', LocalDateTime> {
+  return {
+    start: { date, time: startTime },
+    end: { date: endTime <= startTime ? addDays(date, 1) : date, time: endTime },
+  };
+}
+
+export function findPeriodError(
+  values: PeriodValues,
+  now: Date,
+  savedSpecial: ManagedSpecial | undefined,
+): ErrorCode | undefined {
+  const { start, end } = getLocalPeriod(values);
+  if (isSkippedTime(start) || isSkippedTime(end)) return 'TIME_SKIPPED';
+  const period = { startsAt: toBerlinInstant(start), endsAt: toBerlinInstant(end) };
+  return findSpecialPeriodIssue(period, now, savedSpecial && new Date(savedSpecial.startsAt))?.code;
+}
+
+export function toSpecialInput({
+  title,
+  details,
+  priceCents,
+  ...period
+}: typeof SpecialValues.infer): SpecialInput {
+  const { start, end } = getLocalPeriod(period);
+  return {
+    title,
+    details,
+    priceCents,
+    startsAt: toBerlinInstant(start).toISOString(),
+    endsAt: toBerlinInstant(end).toISOString(),
   };
 }

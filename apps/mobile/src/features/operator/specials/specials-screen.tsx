@@ -18,8 +18,9 @@ import { useNow } from '@/state/use-now';
 import { EntryList } from '../editor/entry-list';
 import { EntryRow } from '../editor/entry-row';
 import { HiddenBadge } from '../editor/hidden-content';
-import { openVenuePage } from '../editor/venue-routes';
-import { FormSkeleton, VenueScreen } from '../editor/venue-screen';
+import { VenueScreen } from '../editor/operator-screen';
+import { EntryListSkeleton } from '../editor/skeletons';
+import { openVenuePage, useVenueParameters } from '../editor/venue-routes';
 import { WeeklySpecialRow } from './weekly-special-row';
 
 function SpecialList({
@@ -85,19 +86,16 @@ function SpecialList({
   );
 }
 
-function SpecialsContent({ venue }: { venue: ManagedVenue }): ReactElement {
-  return (
-    <QueryView query={useRecurringSpecials(venue.id)} skeleton={<FormSkeleton />}>
-      {({ items }) => <SpecialList venue={venue} weeklySpecials={items} />}
-    </QueryView>
-  );
-}
-
 export function SpecialsScreen(): ReactElement {
   const { t } = useTranslation();
+  const weeklyQuery = useRecurringSpecials(useVenueParameters().venueId);
   return (
-    <VenueScreen title={t('operator.specials.title')}>
-      {(venue) => <SpecialsContent venue={venue} />}
+    <VenueScreen title={t('operator.specials.title')} skeleton={<EntryListSkeleton />}>
+      {(venue) => (
+        <QueryView query={weeklyQuery} skeleton={<EntryListSkeleton />}>
+          {({ items }) => <SpecialList venue={venue} weeklySpecials={items} />}
+        </QueryView>
+      )}
     </VenueScreen>
   );
 }

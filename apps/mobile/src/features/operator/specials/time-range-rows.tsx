@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { HourRow, TimeRow } from '../editor/picker-rows';
+import { TimeRow } from '../editor/picker-rows';
+import { HourRow } from './hour-row';
 
 interface TimeValue {
   value: string;

@@ -1,4 +1,4 @@
-import { MAX_TITLE_LENGTH, type RecurringSpecial } from '@restaurant-finder/domain';
+import { MAX_TITLE_LENGTH, WEEKDAYS, type RecurringSpecial } from '@restaurant-finder/domain';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,26 +7,20 @@ import {
   useRecurringSpecials,
   useSaveRecurringSpecial,
 } from '@/api/recurring-specials';
-import { FormBody } from '@/components/form-body';
 import { FormTextField } from '@/components/form-text-field';
-import { QueryView } from '@/components/query-view';
 import { Section } from '@/components/section';
 import { Column } from '@/components/stack';
 import { standardSchemaResolver } from '@/components/standard-schema-resolver';
 import { Text } from '@/components/text';
 import { useFormat } from '@/i18n/use-format';
 import { useLocale } from '@/i18n/use-locale';
-import { DeleteRow } from '../editor/delete-row';
-import { MissingEntryState, Snapshot } from '../editor/editor-screen';
+import { EntryEditorScreen } from '../editor/editor-screen';
+import { EntryForm } from '../editor/entry-form';
 import { FieldPair } from '../editor/field-pair';
-import { HiddenNotice } from '../editor/hidden-content';
+import { NEXT_INPUT_PROPS } from '../editor/input-props';
 import { PriceField } from '../editor/price-field';
-import { SaveFooter } from '../editor/save-footer';
 import { TitleField } from '../editor/title-field';
-import { useFinishEditing } from '../editor/use-finish-editing';
 import { useVenueParameters } from '../editor/venue-routes';
-import { FormSkeleton, OperatorScreen } from '../editor/venue-screen';
-import { WEEKDAYS } from '../hours/schedule-edits';
 import { TimeRangeRows } from './time-range-rows';
 import { toWeeklyValues, WeeklyValues } from './weekly-values';
 
@@ -42,35 +36,29 @@ function WeeklySpecialForm({
   const { formatWeekday } = useFormat();
   const saveSpecial = useSaveRecurringSpecial(venueId, special);
   const deleteSpecial = useDeleteRecurringSpecial();
-  const { control, handleSubmit, setError, formState } = useForm({
+  const form = useForm({
     resolver: standardSchemaResolver(WeeklyValues),
     defaultValues: toWeeklyValues(special, t('operator.weekly.defaultTitle'), locale),
   });
-  const { finishSave, finishDeletion } = useFinishEditing(formState.isDirty);
+  const { control } = form;
   const { field: startTime } = useController({ control, name: 'startTime' });
   const { field: endTime } = useController({ control, name: 'endTime' });
 
-  const submit = handleSubmit((values) => {
-    const days = values.days.filter(({ dish }) => dish !== '');
-    const dayWithoutDish = values.days.find(
-      ({ dish, priceCents }) => dish === '' && (priceCents !== null || days.length === 0),
-    );
-    if (dayWithoutDish)
-      setError(`days.${dayWithoutDish.weekday}.dish`, { type: 'required' }, { shouldFocus: true });
-    else saveSpecial.mutate({ ...values, days }, { onSuccess: () => finishSave() });
-  });
-
   return (
-    <FormBody
-      footer={
-        <SaveFooter
-          hasFieldErrors={Object.keys(formState.errors).length > 0}
-          mutation={saveSpecial}
-          onSave={submit}
-        />
+    <EntryForm
+      form={form}
+      mutation={saveSpecial}
+      onSave={saveSpecial.mutate}
+      deletion={
+        special && {
+          label: t('operator.weekly.delete'),
+          name: special.title,
+          mutation: deleteSpecial,
+          onDelete: (options) => deleteSpecial.mutate({ id: special.id }, options),
+        }
       }
+      hiddenReason={special?.hiddenReason}
     >
-      <HiddenNotice hiddenReason={special?.hiddenReason} />
       <TitleField control={control} name="title" />
       <Column gap="md">
         <TimeRangeRows start={startTime} end={endTime} />
@@ -88,6 +76,7 @@ function WeeklySpecialForm({
               placeholder={t('operator.weekly.noDish')}
               invalidMessage={t('operator.weekly.dishRequired')}
               maxLength={MAX_TITLE_LENGTH}
+              {...NEXT_INPUT_PROPS}
             />
             <PriceField
               control={control}
@@ -97,42 +86,20 @@ function WeeklySpecialForm({
           </FieldPair>
         ))}
       </Section>
-      {special && (
-        <DeleteRow
-          label={t('operator.specials.delete')}
-          name={special.title}
-          isBusy={deleteSpecial.isPending}
-          onDelete={() => deleteSpecial.mutate({ id: special.id }, { onSuccess: finishDeletion })}
-        />
-      )}
-    </FormBody>
-  );
-}
-
-function WeeklySpecialContent(): ReactElement {
-  const { venueId, entryId } = useVenueParameters();
-
-  function renderForm(specials: RecurringSpecial[]): ReactElement {
-    const special = specials.find(({ id }) => id === entryId);
-    return entryId && !special ? (
-      <MissingEntryState />
-    ) : (
-      <WeeklySpecialForm venueId={venueId} special={special} />
-    );
-  }
-
-  return (
-    <QueryView query={useRecurringSpecials(venueId)} skeleton={<FormSkeleton />}>
-      {({ items }) => <Snapshot data={items}>{renderForm}</Snapshot>}
-    </QueryView>
+    </EntryForm>
   );
 }
 
 export function WeeklySpecialScreen(): ReactElement {
   const { t } = useTranslation();
+  const { venueId } = useVenueParameters();
   return (
-    <OperatorScreen title={t('operator.weekly.title')}>
-      <WeeklySpecialContent />
-    </OperatorScreen>
+    <EntryEditorScreen
+      titles={{ add: t('operator.weekly.add'), edit: t('operator.weekly.edit') }}
+      query={useRecurringSpecials(venueId)}
+      listEntries={({ items }) => items}
+    >
+      {(_page, special) => <WeeklySpecialForm venueId={venueId} special={special} />}
+    </EntryEditorScreen>
   );
 }

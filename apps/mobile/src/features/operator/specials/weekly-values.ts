@@ -3,21 +3,31 @@ import {
   MAX_TITLE_LENGTH,
   RecurringSpecialInput,
   Weekday,
+  WEEKDAYS,
   type Locale,
   type RecurringSpecial,
 } from '@restaurant-finder/domain';
 import { type } from 'arktype';
 import { OptionalPriceText, toPriceText } from '../editor/price-field';
-import { WEEKDAYS } from '../hours/schedule-edits';
 
-/** The form has a row for each weekday. A row with an empty `dish` is not saved. */
-export const WeeklyValues = RecurringSpecialInput.merge({
-  days: type({
-    weekday: Weekday,
-    dish: defineText(0, MAX_TITLE_LENGTH),
-    priceCents: OptionalPriceText,
-  }).array(),
+const DayValues = type({
+  weekday: Weekday,
+  dish: defineText(0, MAX_TITLE_LENGTH),
+  priceCents: OptionalPriceText,
 });
+
+/** The form has a row for each weekday. At least one needs a dish, as does each with a price. */
+export const WeeklyValues = RecurringSpecialInput.merge({ days: DayValues.array() }).pipe(
+  (values, context) => {
+    const days = values.days.filter(({ dish }) => dish !== '');
+    const incompleteDay = values.days.find(
+      ({ dish, priceCents }) => dish === '' && (priceCents !== null || days.length === 0),
+    );
+    return incompleteDay
+      ? context.error({ expected: 'a dish', path: ['days', incompleteDay.weekday, 'dish'] })
+      : { ...values, days };
+  },
+);
 
 export function toWeeklyValues(
   special: RecurringSpecial | undefined,
