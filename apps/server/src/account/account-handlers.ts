@@ -2,12 +2,16 @@ import { publicApi, signedInApi } from '../api/implementers';
 import { createFeedback } from './create-feedback';
 import { deleteAccount } from './delete-account';
 import { exportAccount } from './export-account';
+import { getAccountOverview } from './get-account-overview';
 import { updateProfile } from './update-profile';
 
 const { account, feedback } = signedInApi;
 
 export const accountHandlers = {
   get: account.get.handler(({ context }) => context.user),
+  getOverview: account.getOverview.handler(({ context }) =>
+    getAccountOverview(context.dependencies, context),
+  ),
   update: account.update.handler(({ context, input }) =>
     updateProfile(context.dependencies, context.user, input),
   ),

@@ -14,7 +14,7 @@ import { attachBookings, toUserNotification } from './notification-records';
 
 const SequenceCursor = type(['number.integer & number.safe']);
 
-async function countUnread(database: Database, userId: string): Promise<number> {
+export async function countUnread(database: Database, userId: string): Promise<number> {
   const { count } = await database
     .selectFrom('notifications')
     .select(({ fn }) => fn.countAll<number>().as('count'))

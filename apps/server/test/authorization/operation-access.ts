@@ -65,6 +65,7 @@ export function buildInputsByAccess(fixture: Fixture): Record<Access, Record<str
       'account.delete': undefined,
       'account.export': undefined,
       'account.get': undefined,
+      'account.getOverview': undefined,
       'account.update': { displayName: 'Demo' },
       'addresses.geocode': { postcode: '69117', town: 'Heidelberg' },
       'auth.signOut': undefined,
