@@ -1,5 +1,5 @@
 import { createTanstackQueryUtils } from '@orpc/tanstack-query';
-import type { Locale } from '@restaurant-finder/domain';
+import type { ApiClient, Locale } from '@restaurant-finder/domain';
 import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
 import type { i18n as I18n } from 'i18next';
 import type { Adapters } from '@/adapters/adapters';
@@ -12,7 +12,7 @@ import { createI18n, resolveLocale } from '@/i18n/i18n';
 import type { AppConfig } from '@/state/app-config';
 import { createLocator } from '@/state/locator';
 import type { Services } from '@/state/services';
-import { loadStores, NO_FAVOURITES, NO_TOWNS } from '@/state/stores';
+import { loadStores, NO_BADGES, NO_FAVOURITES, NO_TOWNS } from '@/state/stores';
 import { startTimeUpdates } from '@/state/use-now';
 
 export interface AppRuntime {
@@ -32,7 +32,9 @@ export async function loadAppRuntime(adapters: Adapters, config: AppConfig): Pro
   const queryClient = createQueryClient(adapters, i18n);
   const offlineCache = createOfflineCache(adapters.storage, queryClient);
   await offlineCache.restore();
-  const client = createApiClient(adapters, stores, config.apiUrl);
+  const createClient = (token?: string): ApiClient =>
+    createApiClient(adapters, stores, config.apiUrl, token);
+  const authClient = createAuthClient(createClient, stores);
   const locator = createLocator(adapters, stores);
 
   function updateLanguage(): void {
@@ -43,6 +45,7 @@ export async function loadAppRuntime(adapters: Adapters, config: AppConfig): Pro
     offlineCache.removePrivateData();
     stores.favourites.setState(NO_FAVOURITES);
     stores.towns.setState(NO_TOWNS);
+    stores.badges.setState(NO_BADGES);
   }
 
   function start(): Unsubscribe {
@@ -57,18 +60,19 @@ export async function loadAppRuntime(adapters: Adapters, config: AppConfig): Pro
       adapters.connectivity.subscribe((isOnline) => {
         onlineManager.setOnline(isOnline);
         stores.connection.setState({ isOnline, isServerResponsive: true });
+        if (isOnline) void authClient.revokePendingTokens();
       }),
       adapters.appState.subscribe((isForeground) => {
         focusManager.setFocused(isForeground);
         if (!isForeground) return;
         updateLanguage();
         void locator.refreshPosition();
+        void authClient.revokePendingTokens();
       }),
     ];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }
 
-  const api = createTanstackQueryUtils(client);
-  const authClient = createAuthClient(client, stores);
+  const api = createTanstackQueryUtils(createClient());
   return { services: { config, stores, api, authClient, locator }, queryClient, i18n, start };
 }

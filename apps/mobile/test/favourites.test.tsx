@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { renderApp, server, setTime } from './support';
-import { pressButton } from './support/interactions';
+import { openTab, pressButton } from './support/interactions';
 
 async function createUserWithFavourites(...names: string[]) {
   const user = await server.createUser();
@@ -24,7 +24,7 @@ test('acceptance 10: a hearted venue is listed in Favourites until it is swiped 
   await renderApp({ user, languageTag: 'en-GB' });
 
   await pressButton('Add Zur Alten Kelter to favourites');
-  fireEvent.press(screen.getByLabelText(/^Favourites/));
+  await openTab('Favourites');
   expect(await screen.findByText('1 venue')).toBeOnTheScreen();
   await swipeAway('Zur Alten Kelter');
 
@@ -82,7 +82,7 @@ test('an account whose favourites fail to load shows the error, not the empty st
   await renderApp({
     user,
     path: '/favourites',
-    prepareDevice: ({ network }) => network.addFault(/favourites/, 'server_error'),
+    prepareDevice: ({ network }) => network.addFault(/favourites|overview/, 'server_error'),
   });
 
   expect(await screen.findByRole('button', { name: 'Erneut versuchen' })).toBeOnTheScreen();

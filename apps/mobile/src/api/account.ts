@@ -2,46 +2,21 @@ import type { LegalLinks, ProfileUpdate, User } from '@restaurant-finder/domain'
 import {
   useMutation,
   useQuery,
-  useQueryClient,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useAdapters } from '@/adapters/context';
-import { useLocale } from '@/i18n/use-locale';
 import { useServices } from '@/state/services';
-import { useUser } from '@/state/use-session';
 import { storeUser } from './session';
 
 export function useUpdateProfile(): UseMutationResult<User, Error, ProfileUpdate> {
   const { api, stores } = useServices();
   return useMutation(
-    api.account.update.mutationOptions({ onSuccess: (user) => storeUser(stores, user) }),
+    api.account.update.mutationOptions({
+      meta: { showsErrorInline: true },
+      onSuccess: (user) => storeUser(stores, user),
+    }),
   );
-}
-
-/** Keeps the stored user current, and the server's copy in the app's language. */
-export function useAccountSync(): void {
-  const { api, stores } = useServices();
-  const queryClient = useQueryClient();
-  const locale = useLocale();
-  const user = useUser();
-
-  useQuery({
-    queryKey: [...api.account.get.key(), user?.id, locale],
-    enabled: user !== null,
-    gcTime: 0,
-    meta: { isTransient: true },
-    async queryFn({ signal }) {
-      let currentUser = await api.account.get.call(undefined, { signal });
-      if (currentUser.locale !== locale) {
-        currentUser = await api.account.update.call({ locale }, { signal });
-        // The server words notifications in the user's language.
-        void queryClient.invalidateQueries({ queryKey: api.notifications.key() });
-      }
-      storeUser(stores, currentUser);
-      return null;
-    },
-  });
 }
 
 export function useSendFeedback(): UseMutationResult<unknown, Error, string> {

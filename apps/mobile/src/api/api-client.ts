@@ -7,12 +7,18 @@ import type { Stores } from '@/state/stores';
 import { sendRequest } from './send-request';
 import { expireSession } from './session';
 
-export function createApiClient(adapters: Adapters, stores: Stores, apiUrl: string): ApiClient {
+/** Without `fixedToken`, each request carries the token of the current session. */
+export function createApiClient(
+  adapters: Adapters,
+  stores: Stores,
+  apiUrl: string,
+  fixedToken?: string,
+): ApiClient {
   const link = new OpenAPILink(contract, {
     url: apiUrl + API_PREFIX,
     plugins: [new ResponseValidationPlugin(contract)],
     async fetch(request, _init, { signal }) {
-      const token = stores.session.getState().session?.token;
+      const token = fixedToken ?? stores.session.getState().session?.token;
       if (token) request.headers.set('authorization', `Bearer ${token}`);
       const response = await sendRequest(adapters, stores, request, signal);
       if (token && response.status === 401) expireSession(stores, token);

@@ -2,6 +2,7 @@ import type {
   Booking,
   BookingCreation,
   BookingStatusUpdate,
+  GuestBookingsQuery,
   InboxQuery,
   InboxSummary,
   Page,
@@ -15,10 +16,12 @@ import {
   useQuery,
   useQueryClient,
   type InfiniteData,
+  type QueryClient,
+  type QueryKey,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useServices } from '@/state/services';
+import { useServices, type Services } from '@/state/services';
 import { useUser } from '@/state/use-session';
 import { isTransientFailure } from './errors';
 import { CURSOR_PAGING, flattenPages, type PagedQuery } from './paging';
@@ -26,15 +29,41 @@ import { TRANSIENT_QUERY_OPTIONS } from './query-client';
 
 type BookingPages = InfiniteData<Page<Booking>>;
 
-export function useOwnBookings(period: 'upcoming' | 'past'): PagedQuery<Booking> {
-  const { api } = useServices();
+export type BookingPeriod = NonNullable<GuestBookingsQuery['period']>;
+
+function getOwnBookingsKey({ api }: Services, period: BookingPeriod): QueryKey {
+  return api.bookings.listForCurrentUser.key({ type: 'infinite', input: { period } });
+}
+
+export function useOwnBookings(period: BookingPeriod): PagedQuery<Booking> {
+  const services = useServices();
   return useInfiniteQuery(
-    api.bookings.listForCurrentUser.infiniteOptions({
+    services.api.bookings.listForCurrentUser.infiniteOptions({
       ...CURSOR_PAGING,
+      queryKey: getOwnBookingsKey(services, period),
       input: (cursor: string | undefined) => ({ period, cursor }),
-      enabled: useUser() !== null,
     }),
   );
+}
+
+/** Fills the offline cache. A list that a screen shows loads itself, and keeps its later pages. */
+export function storeUpcomingBookings(
+  services: Services,
+  queryClient: QueryClient,
+  firstPage: Page<Booking>,
+): void {
+  const queryKey = getOwnBookingsKey(services, 'upcoming');
+  if (queryClient.getQueryCache().find({ queryKey, type: 'active' })) return;
+  queryClient.setQueryData<BookingPages>(queryKey, { pages: [firstPage], pageParams: [undefined] });
+}
+
+/** Marks as stale all that a new or changed booking affects: lists, badges and the profile. */
+export function invalidateBookings({ api }: Services, queryClient: QueryClient): void {
+  for (const queryKey of [api.bookings.key(), api.notifications.key(), api.account.key()]) {
+    // Invalidation alone would reuse a first request that started before the change.
+    void queryClient.cancelQueries({ queryKey });
+    void queryClient.invalidateQueries({ queryKey });
+  }
 }
 
 export function useInbox(inboxQuery: InboxQuery): PagedQuery<Booking> {
@@ -91,21 +120,20 @@ export function useTableSlots(slotQuery: SlotQuery | null): UseQueryResult<Page<
 }
 
 export function useCreateBooking(): UseMutationResult<Booking, Error, BookingCreation> {
-  const { api } = useServices();
+  const services = useServices();
+  const { api } = services;
   const queryClient = useQueryClient();
   return useMutation(
     api.bookings.create.mutationOptions({
       meta: { showsErrorInline: true },
-      // A refusal may come from hours or stopped dates that have changed.
+      // A refusal may come from hours or blocked dates that have changed.
       onError(error) {
         if (!isTransientFailure(error))
           void queryClient.invalidateQueries({ queryKey: api.venues.get.key() });
       },
       onSuccess(booking) {
         queryClient.setQueryData(api.bookings.get.queryKey({ input: { id: booking.id } }), booking);
-        void queryClient.invalidateQueries({ queryKey: api.bookings.key() });
-        // The first request stores its contact data in the profile.
-        void queryClient.invalidateQueries({ queryKey: api.account.key() });
+        invalidateBookings(services, queryClient);
       },
     }),
   );
@@ -117,7 +145,8 @@ export function useSetBookingStatus({
 }: {
   onSuccess: () => void;
 }): UseMutationResult<Booking, Error, BookingStatusUpdate> {
-  const { api } = useServices();
+  const services = useServices();
+  const { api } = services;
   const queryClient = useQueryClient();
 
   function storeBooking(booking: Booking): void {
@@ -142,7 +171,7 @@ export function useSetBookingStatus({
         storeBooking(booking);
       },
       // A refusal means that the other party changed the booking first.
-      onSettled: () => void queryClient.invalidateQueries({ queryKey: api.bookings.key() }),
+      onSettled: () => invalidateBookings(services, queryClient),
     }),
   );
 }

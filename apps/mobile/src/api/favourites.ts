@@ -1,10 +1,17 @@
 import { MAX_FAVOURITES, type VenueSummary } from '@restaurant-finder/domain';
-import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useAdapters } from '@/adapters/context';
 import { useServices, type Services } from '@/state/services';
 import { useUser } from '@/state/use-session';
+import { prepareStoreRefresh } from './mirrored-store';
 
 // Screens read favourites from the device store, so they react at once and work offline. For a
 // signed-in user the store mirrors the server.
@@ -26,40 +33,50 @@ export function useIsFavourite(venueId: string): boolean {
   );
 }
 
-async function fetchFavourites(
+/**
+ * Merges the favourites that were saved before the sign-in into the account of `userId`. Resolves
+ * to the function that stores the server's list.
+ */
+export async function prepareFavouritesRefresh(
   { api, stores }: Services,
+  queryClient: QueryClient,
   userId: string | null,
-): Promise<VenueSummary[]> {
+): Promise<(items: VenueSummary[]) => void> {
+  const refreshStore = prepareStoreRefresh(stores.favourites, queryClient, FAVOURITES_KEY);
   const { ownerId, items } = stores.favourites.getState();
-  const ids = items.map((venue) => venue.id);
-  if (userId === null) {
-    const page = ids.length > 0 ? await api.venues.listByIds.call({ ids }) : { items: [] };
-    return page.items;
+  if (userId !== null && ownerId !== userId && items.length > 0) {
+    await api.favourites.merge.call({ venueIds: items.map(({ id }) => id) });
   }
-  const page =
-    ownerId === userId
-      ? await api.favourites.list.call()
-      : await api.favourites.merge.call({ venueIds: ids });
-  return page.items;
+  return (serverItems) => refreshStore({ ownerId: userId, items: serverItems });
 }
 
-/** Refreshes the stored favourites, after merging the device's into the account once. */
-export function useFavouritesSync({ isEnabled = true } = {}): UseQueryResult<null> {
+async function fetchFavourites({ api, stores }: Services): Promise<VenueSummary[]> {
+  if (stores.session.getState().session) return (await api.favourites.list.call()).items;
+  const ids = stores.favourites.getState().items.map(({ id }) => id);
+  return ids.length > 0 ? (await api.venues.listByIds.call({ ids })).items : [];
+}
+
+/** Refreshes the stored favourites: the account's list, or the venues saved on the device. */
+export function useFavouritesRefresh(): UseQueryResult<null> {
   const services = useServices();
   const queryClient = useQueryClient();
   const userId = useUser()?.id ?? null;
   return useQuery({
     queryKey: [...FAVOURITES_KEY, userId],
-    enabled: isEnabled,
     meta: { isTransient: true },
     async queryFn({ signal }) {
-      const items = await fetchFavourites(services, userId);
-      const isOutdated =
-        signal.aborted || queryClient.isMutating({ mutationKey: FAVOURITES_KEY }) > 0;
-      if (!isOutdated) services.stores.favourites.setState({ ownerId: userId, items });
+      const storeFavourites = await prepareFavouritesRefresh(services, queryClient, userId);
+      const items = await fetchFavourites(services);
+      if (!signal.aborted) storeFavourites(items);
       return null;
     },
   });
+}
+
+/** False from a sign-in until the account's list has arrived. An empty store then means nothing. */
+export function useAreFavouritesLoaded(): boolean {
+  const user = useUser();
+  return useStore(useServices().stores.favourites, ({ ownerId }) => !user || ownerId === user.id);
 }
 
 /** Returns a function that adds (at `index`, for undo) or removes a favourite. */
@@ -71,7 +88,6 @@ export function useSetFavourite(): (
   const { api, stores } = useServices();
   const { toast } = useAdapters();
   const { t } = useTranslation();
-  const queryClient = useQueryClient();
 
   function storeFavourite(venue: VenueSummary, isFavourite: boolean, index: number): void {
     const items = stores.favourites.getState().items.filter((item) => item.id !== venue.id);
@@ -100,7 +116,6 @@ export function useSetFavourite(): (
       0,
       items.findIndex((item) => item.id === venue.id),
     );
-    void queryClient.cancelQueries({ queryKey: FAVOURITES_KEY });
     storeFavourite(venue, isFavourite, index);
     if (stores.session.getState().session) sendChange({ venue, isFavourite, previousIndex });
   };

@@ -6,25 +6,31 @@ import {
 } from '@restaurant-finder/domain';
 import { useQueryClient } from '@tanstack/react-query';
 import ReconnectingWebSocket from 'partysocket/ws';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useAdapters } from '@/adapters/context';
 import { useServices } from '@/state/services';
 import { useIsOffline } from '@/state/use-connection';
 import { useSessionToken } from '@/state/use-session';
+import { invalidateBookings } from './bookings';
 import { expireSession } from './session';
 
 const MIN_RECONNECTION_DELAY_MS = 1000;
 
-/** Holds the socket open while a user is signed in and online, and refetches what it reports. */
-export function useLiveUpdates(): void {
-  const { api, stores, config } = useServices();
+/**
+ * Holds the socket open while a user is signed in and online, and refetches what it reports.
+ * `hasSettled` becomes true once the session's first connection is ready or has failed.
+ */
+export function useLiveUpdates(): { hasSettled: boolean } {
+  const services = useServices();
   const { WebSocket, appState, toast } = useAdapters();
   const queryClient = useQueryClient();
   const token = useSessionToken();
   const isOffline = useIsOffline();
+  const [settledToken, setSettledToken] = useState<string>();
 
   useEffect(() => {
     if (token === null || isOffline) return;
+    const { stores, config } = services;
 
     function handleMessage(message: SocketServerMessage): void {
       if (message.type === 'notification') {
@@ -32,8 +38,7 @@ export function useLiveUpdates(): void {
         // A moderator's decision may change the user's role or any of their venues.
         if (message.notification.bookingId === null) void queryClient.invalidateQueries();
       }
-      void queryClient.invalidateQueries({ queryKey: api.bookings.key() });
-      void queryClient.invalidateQueries({ queryKey: api.notifications.key() });
+      invalidateBookings(services, queryClient);
     }
 
     const url = config.apiUrl.replace(/^http/, 'ws') + SOCKET_PATH;
@@ -47,9 +52,11 @@ export function useLiveUpdates(): void {
       // A newer server may send message types that this version does not know.
       const message: unknown = JSON.parse(String(data));
       if (SocketServerMessage.allows(message)) handleMessage(message);
+      setSettledToken(token);
     };
     socket.onclose = ({ code }) => {
       if (code === SOCKET_UNAUTHORIZED_CODE) expireSession(stores, token);
+      setSettledToken(token);
     };
     // The system may drop a suspended app's connection without a close event.
     const unsubscribe = appState.subscribe((isForeground) => {
@@ -59,5 +66,7 @@ export function useLiveUpdates(): void {
       unsubscribe();
       socket.close();
     };
-  }, [api, appState, config, isOffline, queryClient, stores, toast, token, WebSocket]);
+  }, [appState, isOffline, queryClient, services, toast, token, WebSocket]);
+
+  return { hasSettled: settledToken === token };
 }

@@ -9,6 +9,7 @@ import {
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useServices } from '@/state/services';
+import { useBadgeCount } from '@/state/use-badge-count';
 import { useIsOffline } from '@/state/use-connection';
 import { useUser } from '@/state/use-session';
 import { CURSOR_PAGING, flattenPages } from './paging';
@@ -25,7 +26,7 @@ export function useNotifications(): UseInfiniteQueryResult<InfiniteData<Notifica
 }
 
 export function useUnreadCount(): number {
-  return useNotifications().data?.pages[0]?.unreadCount ?? 0;
+  return useBadgeCount('unreadCount');
 }
 
 export function useMarkNotificationsRead(): UseMutationResult<
@@ -33,11 +34,14 @@ export function useMarkNotificationsRead(): UseMutationResult<
   Error,
   NotificationSelection
 > {
-  const { api } = useServices();
+  const { api, stores } = useServices();
   const queryClient = useQueryClient();
   return useMutation(
     api.notifications.markRead.mutationOptions({
-      onSuccess: () => queryClient.invalidateQueries({ queryKey: api.notifications.key() }),
+      onSuccess({ unreadCount }) {
+        stores.badges.setState({ unreadCount });
+        return queryClient.invalidateQueries({ queryKey: api.notifications.key() });
+      },
     }),
   );
 }

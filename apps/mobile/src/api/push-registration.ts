@@ -21,10 +21,11 @@ export function useRequestPushPermission(): () => Promise<void> {
 }
 
 /**
- * Registers the device's push token with the session. As a query it runs again on return to the
- * foreground, which picks up a permission granted in Settings and retries a failure.
+ * Registers the device's push token, unless it is the session's `registeredToken`, which is
+ * undefined until known. As a query it runs again on return to the foreground, which picks up a
+ * permission granted in Settings and retries a failure.
  */
-export function usePushRegistration(): void {
+export function usePushRegistration(registeredToken: string | null | undefined): void {
   const { api } = useServices();
   const { push } = useAdapters();
   const user = useUser();
@@ -32,14 +33,16 @@ export function usePushRegistration(): void {
   const isOperator = user?.role === 'operator';
 
   useQuery({
-    queryKey: [...PUSH_REGISTRATION_KEY, user?.id],
-    enabled: user !== null,
+    queryKey: [...PUSH_REGISTRATION_KEY, user?.id, registeredToken],
+    enabled: registeredToken !== undefined,
     staleTime: 0,
     meta: { isTransient: true, isSilent: true },
     async queryFn() {
       const isGranted = (await push.getPermission()).status === 'granted';
       const registration = isGranted ? await push.getRegistration() : null;
-      if (registration) await api.notifications.registerPushToken.call(registration);
+      if (registration && registration.token !== registeredToken) {
+        await api.notifications.registerPushToken.call(registration);
+      }
       return null;
     },
   });

@@ -1,4 +1,5 @@
 import type { User } from '@restaurant-finder/domain';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import type { Stores } from '@/state/stores';
 
 /** Ends the session of `token`. A late response for an earlier session changes nothing. */
@@ -10,5 +11,7 @@ export function expireSession(stores: Stores, token: string): void {
 
 export function storeUser(stores: Stores, user: User): void {
   const { session } = stores.session.getState();
-  if (session?.user.id === user.id) stores.session.setState({ session: { ...session, user } });
+  if (session?.user.id !== user.id) return;
+  // An unchanged user keeps its identity, so that no screen re-renders.
+  stores.session.setState({ session: replaceEqualDeep(session, { ...session, user }) });
 }

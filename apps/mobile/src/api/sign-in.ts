@@ -19,8 +19,3 @@ export function useVerifyCode(email: string): UseMutationResult<void, Error, str
     mutationFn: (code) => authClient.verifyCode(email, code, locale),
   });
 }
-
-export function useSignOut(): UseMutationResult<void, Error, void> {
-  const { authClient } = useServices();
-  return useMutation({ mutationFn: () => authClient.signOut() });
-}

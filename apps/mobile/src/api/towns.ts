@@ -10,15 +10,15 @@ import {
   skipToken,
   useMutation,
   useQuery,
-  useQueryClient,
+  type QueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useAdapters } from '@/adapters/context';
-import { useServices } from '@/state/services';
-import type { Stores, TownList } from '@/state/stores';
-import { useUser } from '@/state/use-session';
+import { useServices, type Services } from '@/state/services';
+import type { TownList } from '@/state/stores';
+import { prepareStoreRefresh } from './mirrored-store';
 import { TRANSIENT_QUERY_OPTIONS } from './query-client';
 
 // Like favourites, the towns live in a device store that mirrors the server after sign-in.
@@ -43,56 +43,51 @@ function toTown({ id, name, state, district, lat, lng, bbox }: Town): Town {
   return { id, name, state, district, lat, lng, bbox };
 }
 
-function storeTowns(
-  stores: Stores,
-  ownerId: string,
-  { items, activeTownId }: PreferredTowns,
-): void {
-  stores.towns.setState({ ownerId, items, activeTownId });
+/**
+ * Merges the towns that were saved before the sign-in into the account of `userId`. Resolves to
+ * the function that stores the server's list.
+ */
+export async function prepareTownsRefresh(
+  { api, stores }: Services,
+  queryClient: QueryClient,
+  userId: string,
+): Promise<(towns: PreferredTowns) => void> {
+  const refreshStore = prepareStoreRefresh(stores.towns, queryClient, PREFERRED_TOWNS_KEY);
+  const { ownerId, items, activeTownId } = stores.towns.getState();
+  if (ownerId !== userId && items.length > 0) {
+    await api.preferredTowns.merge.call({ towns: items.map(toTown), activeTownId });
+  }
+  return (towns) =>
+    refreshStore({
+      ownerId: userId,
+      items: towns.items,
+      // The device keeps its selection, which may have been made offline.
+      activeTownId: towns.items.some(({ id }) => id === activeTownId)
+        ? activeTownId
+        : towns.activeTownId,
+    });
 }
 
-/** Refreshes a signed-in user's towns, after merging the device's into the account once. */
-export function usePreferredTownsSync(): void {
-  const { api, stores } = useServices();
-  const userId = useUser()?.id;
-  useQuery({
-    queryKey: [...PREFERRED_TOWNS_KEY, userId],
-    meta: { isTransient: true },
-    queryFn: userId
-      ? async ({ signal }): Promise<null> => {
-          const { ownerId, items, activeTownId } = stores.towns.getState();
-          const towns =
-            ownerId === userId
-              ? await api.preferredTowns.list.call()
-              : await api.preferredTowns.merge.call({ towns: items.map(toTown), activeTownId });
-          if (!signal.aborted) storeTowns(stores, userId, towns);
-          return null;
-        }
-      : skipToken,
-  });
+interface TownChange {
+  sendChanges: () => Promise<unknown>;
+  previousList: TownList;
 }
 
 /** Returns a function that stores `changes` at once, and reverts them if `sendChanges` fails. */
 function useChangeTowns(): (
   changes: Partial<TownList>,
-  sendChanges: () => Promise<unknown>,
+  sendChanges: TownChange['sendChanges'],
 ) => void {
   const { stores } = useServices();
-  const queryClient = useQueryClient();
   const { mutate } = useMutation({
+    mutationKey: PREFERRED_TOWNS_KEY,
     scope: { id: 'preferredTowns' },
-    mutationFn: ({
-      sendChanges,
-    }: {
-      sendChanges: () => Promise<unknown>;
-      previousList: TownList;
-    }) => sendChanges(),
+    mutationFn: ({ sendChanges }: TownChange) => sendChanges(),
     onError(_error, { previousList }) {
       if (stores.session.getState().session) stores.towns.setState(previousList);
     },
   });
   return (changes, sendChanges) => {
-    void queryClient.cancelQueries({ queryKey: PREFERRED_TOWNS_KEY });
     const previousList = stores.towns.getState();
     stores.towns.setState(changes);
     // Offline, a saved town can still be selected on this device.

@@ -27,6 +27,14 @@ export interface SessionState {
   session: { token: string; user: User } | null;
   /** The server ended the last session; the user did not sign out. */
   hasExpired: boolean;
+  /** The tokens of sessions that were signed out, and that the server has not yet ended. */
+  tokensToRevoke: string[];
+}
+
+export interface BadgeCounts {
+  unreadCount: number;
+  /** The booking requests that the user has to answer as an operator. */
+  openRequestCount: number;
 }
 
 /** `ownerId` is the user whose server copy this mirrors, or null for items not yet merged. */
@@ -59,6 +67,7 @@ export interface Stores {
   session: StoreApi<SessionState>;
   favourites: StoreApi<SyncedList<VenueSummary>>;
   towns: StoreApi<TownList>;
+  badges: StoreApi<BadgeCounts>;
   location: StoreApi<LocationState>;
   connection: StoreApi<ConnectionState>;
   filter: StoreApi<SearchFilter>;
@@ -67,6 +76,9 @@ export interface Stores {
 
 export const NO_FAVOURITES: SyncedList<VenueSummary> = { ownerId: null, items: [] };
 export const NO_TOWNS: TownList = { ownerId: null, items: [], activeTownId: null };
+export const NO_BADGES: BadgeCounts = { unreadCount: 0, openRequestCount: 0 };
+
+const NO_SESSION: SessionState = { session: null, hasExpired: false, tokensToRevoke: [] };
 
 const DEFAULT_SETTINGS: Settings = {
   language: 'device',
@@ -77,20 +89,19 @@ const DEFAULT_SETTINGS: Settings = {
 };
 
 export async function loadStores({ storage, secureStorage, clock }: Adapters): Promise<Stores> {
-  const [settings, session, favourites, towns] = await Promise.all([
+  const [settings, session, favourites, towns, badges] = await Promise.all([
     loadPersistedStore(storage, 'settings', DEFAULT_SETTINGS),
-    loadPersistedStore<SessionState>(secureStorage, 'session', {
-      session: null,
-      hasExpired: false,
-    }),
+    loadPersistedStore(secureStorage, 'session', NO_SESSION),
     loadPersistedStore(storage, 'favourites', NO_FAVOURITES),
     loadPersistedStore(storage, 'towns', NO_TOWNS),
+    loadPersistedStore(storage, 'badges', NO_BADGES),
   ]);
   return {
     settings,
     session,
     favourites,
     towns,
+    badges,
     location: createStore<LocationState>(() => ({ permission: null, status: 'locating' })),
     connection: createStore<ConnectionState>(() => ({ isOnline: true, isServerResponsive: true })),
     filter: createStore<SearchFilter>(() => ({})),

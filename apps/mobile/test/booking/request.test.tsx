@@ -238,9 +238,16 @@ describe('other types', () => {
     await pressButton(/ 23 January/);
     await enterText('End', '02:00');
 
-    expect(await screen.findByText('Ends the next day.')).toBeOnTheScreen();
     expect(await submitAndListBookings(guest)).toMatchObject([
       { endsAt: '2027-01-24T01:00:00.000Z' },
     ]);
+  });
+
+  test('says that an end time before the start is on the next day', async () => {
+    await openForm('event_room');
+
+    await enterText('End', '02:00');
+
+    expect(await screen.findByText('Ends the next day.')).toBeOnTheScreen();
   });
 });

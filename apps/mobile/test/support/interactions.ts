@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
 
 import type { FakeDevice } from './fakes/fake-device';
@@ -27,9 +28,9 @@ export function pressButton(name: string | RegExp) {
   return pressControl('button', name);
 }
 
-/** Each tab is a button whose label is its title. */
-export async function openTab(name: string) {
-  fireEvent.press(await screen.findByLabelText(name));
+/** The tab bar's items have the role "button" on iOS. */
+export function openTab(name: string | RegExp) {
+  return pressControl(Platform.OS === 'ios' ? 'button' : 'tab', name);
 }
 
 export async function enterText(label: string, text: string) {

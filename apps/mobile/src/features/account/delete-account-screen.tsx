@@ -13,8 +13,8 @@ import { Intro } from '@/components/intro';
 import { navigateBack } from '@/components/navigate-back';
 import { Screen } from '@/components/screen';
 import { SignInGate } from '@/components/sign-in-gate';
-import { SubmitButton } from '@/components/submit-button';
 import { Row } from '@/components/stack';
+import { SubmitButton } from '@/components/submit-button';
 import { Text } from '@/components/text';
 
 const CONSEQUENCES = [

@@ -66,7 +66,6 @@ export const CREDITS: Record<'data' | 'design' | 'software', Credit[]> = {
       url: 'https://github.com/react-hook-form/react-hook-form',
     },
     { name: 'i18next', licence: 'MIT', url: 'https://github.com/i18next/i18next' },
-
     {
       name: 'libphonenumber-js',
       licence: 'MIT',

@@ -5,13 +5,15 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useHasInbox, useInboxSummary } from '@/api/bookings';
+import { useHasInbox } from '@/api/bookings';
 import { ListGroup, ListRow } from '@/components/list-group';
+import { useBadgeCount } from '@/state/use-badge-count';
 
 /** The entries to the operator console and the moderator panel. */
 export function RoleRows({ role }: { role: Role }): ReactElement {
   const { t } = useTranslation();
-  const openCount = useInboxSummary().data?.openCount;
+  const hasInbox = useHasInbox();
+  const openRequestCount = useBadgeCount('openRequestCount');
   return (
     <ListGroup>
       <ListRow
@@ -19,11 +21,11 @@ export function RoleRows({ role }: { role: Role }): ReactElement {
         label={t(role === 'guest' ? 'account.becomeOperator' : 'account.myVenues')}
         onPress={() => router.navigate('/operator')}
       />
-      {useHasInbox() && (
+      {hasInbox && (
         <ListRow
           icon={Inbox}
           label={t('inbox.title')}
-          badgeCount={openCount}
+          badgeCount={openRequestCount}
           onPress={() => router.navigate('/inbox')}
         />
       )}

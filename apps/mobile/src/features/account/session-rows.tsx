@@ -6,8 +6,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '@/adapters/context';
 import { useExportAccount } from '@/api/account';
-import { useSignOut } from '@/api/sign-in';
 import { ListGroup, ListRow } from '@/components/list-group';
+import { useServices } from '@/state/services';
 import { useIsOffline } from '@/state/use-connection';
 
 export function SessionRows(): ReactElement {
@@ -15,7 +15,7 @@ export function SessionRows(): ReactElement {
   const { alert } = useAdapters();
   const isOffline = useIsOffline();
   const exportAccount = useExportAccount();
-  const signOut = useSignOut();
+  const { authClient } = useServices();
 
   async function confirmSignOut(): Promise<void> {
     const isConfirmed = await alert.confirm({
@@ -24,7 +24,7 @@ export function SessionRows(): ReactElement {
       confirmLabel: t('account.signOut'),
       cancelLabel: t('common.cancel'),
     });
-    if (isConfirmed) signOut.mutate();
+    if (isConfirmed) authClient.signOut();
   }
 
   return (
@@ -40,7 +40,6 @@ export function SessionRows(): ReactElement {
         icon={LogOut}
         label={t('account.signOut')}
         trailingIcon={null}
-        isDisabled={isOffline || signOut.isPending}
         onPress={confirmSignOut}
       />
       <ListRow

@@ -11,7 +11,7 @@ import { useColors } from '@/theme/use-theme';
 
 const NAVIGATION_DURATION_MS = 250;
 
-/** Greets the guest in My bookings after a request, until the venue turns it down or they leave. */
+/** The success message above My bookings. It renders while the booking is pending or confirmed. */
 export function BookingSentBanner({ bookingId }: { bookingId: string }): ReactElement | null {
   const { t } = useTranslation();
   const colors = useColors();

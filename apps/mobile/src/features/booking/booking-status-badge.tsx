@@ -7,9 +7,9 @@ import Clock from 'lucide-react-native/icons/clock';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Badge } from '@/components/badge';
 import { useNow } from '@/state/use-now';
 import type { Tone } from '@/theme/colors';
-import { Badge } from '@/components/badge';
 
 export const STATUS_APPEARANCES: Record<BookingStatus, { tone: Tone; icon: LucideIcon }> = {
   pending: { tone: 'warning', icon: Clock },

@@ -2,7 +2,7 @@ import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import Inbox from 'lucide-react-native/icons/inbox';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useHasInbox, useInboxSummary, useOwnBookings } from '@/api/bookings';
+import { useHasInbox, useOwnBookings, type BookingPeriod } from '@/api/bookings';
 import { EmptyState } from '@/components/empty-state';
 import { TabHeader } from '@/components/header';
 import { ListGroup, ListRow } from '@/components/list-group';
@@ -12,27 +12,28 @@ import { SegmentedControl } from '@/components/segmented-control';
 import { SignInGate } from '@/components/sign-in-gate';
 import { CardsSkeleton } from '@/components/skeleton';
 import { Column } from '@/components/stack';
+import { useBadgeCount } from '@/state/use-badge-count';
 import { spacing } from '@/theme/tokens';
 import { BOOKING_CARD_HEIGHT, BookingCard } from './booking-card';
 import { BookingSentBanner } from './booking-sent-banner';
 
-const PERIODS = ['upcoming', 'past'] as const;
+const PERIODS: BookingPeriod[] = ['upcoming', 'past'];
 
 function OwnBookings({ sentBookingId }: { sentBookingId: string | undefined }): ReactElement {
   const { t } = useTranslation();
-  const [period, setPeriod] = useState<(typeof PERIODS)[number]>('upcoming');
+  const [period, setPeriod] = useState<BookingPeriod>('upcoming');
   const query = useOwnBookings(period);
-  const inboxSummary = useInboxSummary().data;
-  const isUpcoming = period === 'upcoming';
+  const hasInbox = useHasInbox();
+  const openRequestCount = useBadgeCount('openRequestCount');
   return (
     <>
       <Column gap="md" isInset style={{ paddingBottom: spacing.lg }}>
-        {useHasInbox() && (
+        {hasInbox && (
           <ListGroup>
             <ListRow
               icon={Inbox}
               label={t('inbox.entry')}
-              badgeCount={inboxSummary?.openCount}
+              badgeCount={openRequestCount}
               onPress={() => router.navigate('/inbox')}
             />
           </ListGroup>
@@ -49,18 +50,16 @@ function OwnBookings({ sentBookingId }: { sentBookingId: string | undefined }): 
         renderItem={(booking) => <BookingCard booking={booking} />}
         estimatedItemSize={BOOKING_CARD_HEIGHT}
         header={
-          sentBookingId && isUpcoming ? <BookingSentBanner bookingId={sentBookingId} /> : undefined
+          sentBookingId && period === 'upcoming' ? (
+            <BookingSentBanner bookingId={sentBookingId} />
+          ) : undefined
         }
         skeleton={<CardsSkeleton height={BOOKING_CARD_HEIGHT} />}
         empty={
           <EmptyState
             illustration="serviceBell"
-            title={t(
-              isUpcoming ? 'booking.list.emptyUpcomingTitle' : 'booking.list.emptyPastTitle',
-            )}
-            message={t(
-              isUpcoming ? 'booking.list.emptyUpcomingMessage' : 'booking.list.emptyPastMessage',
-            )}
+            title={t(`booking.list.empty.${period}.title`)}
+            message={t(`booking.list.empty.${period}.message`)}
             action={{ label: t('common.discoverVenues'), onPress: () => router.navigate('/') }}
           />
         }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { joinParts } from '@/i18n/format-dates';
 import { useFormat } from '@/i18n/use-format';
 
-type BookingValues = Pick<
+type LabelSources = Pick<
   BookingDraft,
   'type' | 'date' | 'endDate' | 'time' | 'endTime' | 'partySize' | 'rooms'
 >;
@@ -24,7 +24,7 @@ interface BookingLabels {
 }
 
 /** Describes a booking, or the values of its form. */
-export function useBookingLabels(values: BookingValues): BookingLabels {
+export function useBookingLabels(values: LabelSources): BookingLabels {
   const { t } = useTranslation();
   const { formatDay, formatDateRange } = useFormat();
   const { type, date, endDate, time, endTime, partySize } = values;

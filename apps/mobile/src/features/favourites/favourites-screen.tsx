@@ -5,7 +5,12 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '@/adapters/context';
-import { useFavourites, useFavouritesSync, useSetFavourite } from '@/api/favourites';
+import {
+  useAreFavouritesLoaded,
+  useFavourites,
+  useFavouritesRefresh,
+  useSetFavourite,
+} from '@/api/favourites';
 import { EmptyState } from '@/components/empty-state';
 import { TabHeader } from '@/components/header';
 import { Notice } from '@/components/notice';
@@ -18,7 +23,6 @@ import { VENUE_ROW_HEIGHT } from '@/components/venue/venue-row';
 import { useServices } from '@/state/services';
 import { useUser } from '@/state/use-session';
 import { spacing } from '@/theme/tokens';
-import { useStore } from 'zustand';
 import { FavouriteRow } from './favourite-row';
 import { UNDO_BAR_CLEARANCE, UndoBar } from './undo-bar';
 
@@ -34,14 +38,10 @@ export function FavouritesScreen(): ReactElement {
   const user = useUser();
   const favourites = useFavourites();
   const setFavourite = useSetFavourite();
-  const sync = useFavouritesSync();
-  const refreshControl = useRefreshControl(sync.refetch);
+  const areFavouritesLoaded = useAreFavouritesLoaded();
+  const refreshQuery = useFavouritesRefresh();
+  const refreshControl = useRefreshControl(refreshQuery.refetch);
   const [removal, setRemoval] = useState<Removal | null>(null);
-  // Until the account's list has arrived once, an empty store does not mean an empty list.
-  const isAwaitingAccount = useStore(
-    stores.favourites,
-    ({ ownerId }) => user !== null && ownerId !== user.id,
-  );
 
   function removeFavourite(venue: VenueSummary): void {
     haptics.play('impact');
@@ -58,8 +58,8 @@ export function FavouritesScreen(): ReactElement {
   }
 
   function renderContent(): ReactElement {
-    if (favourites.length === 0 && isAwaitingAccount)
-      return <QueryFallback query={sync} skeleton={<RowsSkeleton />} />;
+    if (favourites.length === 0 && !areFavouritesLoaded)
+      return <QueryFallback query={refreshQuery} skeleton={<RowsSkeleton />} />;
     if (favourites.length === 0) {
       return (
         <EmptyState
@@ -87,7 +87,10 @@ export function FavouritesScreen(): ReactElement {
                 tone="neutral"
                 icon={Smartphone}
                 message={t('favourites.signInHint')}
-                action={{ label: t('favourites.signIn'), onPress: () => router.push('/sign-in') }}
+                action={{
+                  label: t('favourites.signIn'),
+                  onPress: () => router.navigate('/sign-in'),
+                }}
               />
             )}
           </Column>

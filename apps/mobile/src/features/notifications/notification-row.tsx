@@ -9,7 +9,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useMarkNotificationsRead } from '@/api/notifications';
-import { Icon } from '@/components/icon';
+import { IconTile } from '@/components/icon-tile';
 import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
@@ -17,7 +17,7 @@ import { useFormat } from '@/i18n/use-format';
 import { useIsOffline } from '@/state/use-connection';
 import { toneColors, type Tone } from '@/theme/colors';
 import { radius, spacing } from '@/theme/tokens';
-import { createStyles, useColors } from '@/theme/use-theme';
+import { createStyles } from '@/theme/use-theme';
 
 export const NOTIFICATION_ROW_HEIGHT = 100;
 
@@ -59,7 +59,6 @@ export function NotificationRow({
 }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const colors = useColors();
   const { formatInstant } = useFormat();
   const markRead = useMarkNotificationsRead();
   const isOffline = useIsOffline();
@@ -74,9 +73,7 @@ export function NotificationRow({
   return (
     <Touchable role="link" onPress={openNotification}>
       <Row gap="md" align="flex-start">
-        <View style={[styles.icon, { backgroundColor: colors[toneColors[tone].background] }]}>
-          <Icon icon={TONE_ICONS[tone]} color={toneColors[tone].foreground} />
-        </View>
+        <IconTile icon={TONE_ICONS[tone]} {...toneColors[tone]} />
         <Column isFlexible style={styles.text}>
           <Text variant={isRead ? 'body' : 'button'}>{title}</Text>
           <Text variant="secondary" color="textSecondary">
@@ -95,13 +92,6 @@ export function NotificationRow({
 }
 
 const useStyles = createStyles((colors) => ({
-  icon: {
-    width: 48,
-    height: 48,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.button,
-  },
   text: { gap: 2 },
   unread: {
     width: 10,

@@ -3,9 +3,10 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMarkNotificationsRead, useNotifications, useUnreadCount } from '@/api/notifications';
+import { useMarkNotificationsRead, useNotifications } from '@/api/notifications';
 import { useIsPushDenied } from '@/api/push-registration';
 import { EmptyState } from '@/components/empty-state';
+import { ICON_TILE_SIZE } from '@/components/icon-tile';
 import { Header } from '@/components/header';
 import { IconButton } from '@/components/icon-button';
 import { Notice } from '@/components/notice';
@@ -23,7 +24,7 @@ export function NotificationsScreen(): ReactElement {
   const { t } = useTranslation();
   const links = useLinks();
   const query = useNotifications();
-  const hasUnread = useUnreadCount() > 0;
+  const hasUnread = Boolean(query.data?.pages[0]?.unreadCount);
   const markRead = useMarkNotificationsRead();
   const isOffline = useIsOffline();
   const isPushDenied = useIsPushDenied();
@@ -64,7 +65,7 @@ export function NotificationsScreen(): ReactElement {
               )}
             </Column>
           }
-          skeleton={<RowsSkeleton pictureSize={48} />}
+          skeleton={<RowsSkeleton pictureSize={ICON_TILE_SIZE} />}
           empty={
             <EmptyState
               illustration="bell"

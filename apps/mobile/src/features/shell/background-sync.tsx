@@ -2,13 +2,9 @@ import { useQueryClient, type Query } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { useAdapters } from '@/adapters/context';
-import { useAccountSync } from '@/api/account';
-import { useOwnBookings } from '@/api/bookings';
-import { useFavouritesSync } from '@/api/favourites';
+import { useAccountSync } from '@/api/account-sync';
 import { useLiveUpdates } from '@/api/live-updates';
 import { usePushRegistration } from '@/api/push-registration';
-import { usePreferredTownsSync } from '@/api/towns';
-import { useUser } from '@/state/use-session';
 import { useSetting } from '@/state/use-settings';
 
 function useRefetchOnMove(): void {
@@ -46,14 +42,10 @@ function useNavigateOnPushTap(): void {
 
 /** Runs what no screen owns. As a component of its own, its updates re-render no screen. */
 export function BackgroundSync(): null {
-  const isSignedIn = useUser() !== null;
-  useAccountSync();
-  useFavouritesSync({ isEnabled: isSignedIn });
-  // Keeps upcoming bookings in the offline cache, even if their tab was not opened.
-  useOwnBookings('upcoming');
-  usePreferredTownsSync();
-  useLiveUpdates();
-  usePushRegistration();
+  const { hasSettled } = useLiveUpdates();
+  // A sync that starts after the socket is ready can miss no change, so one request suffices.
+  const overview = useAccountSync({ isEnabled: hasSettled });
+  usePushRegistration(overview?.pushToken);
   useRefetchOnMove();
   useNavigateOnPushTap();
   return null;

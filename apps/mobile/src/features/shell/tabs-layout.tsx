@@ -8,8 +8,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useInboxSummary } from '@/api/bookings';
 import { Icon } from '@/components/icon';
+import { useBadgeCount } from '@/state/use-badge-count';
 import { NARROW_SCREEN_WIDTH } from '@/theme/tokens';
 import { fontFamilies } from '@/theme/typography';
 import { useColors } from '@/theme/use-theme';
@@ -29,7 +29,7 @@ export function TabsLayout(): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
-  const openRequestCount = useInboxSummary().data?.openCount ?? 0;
+  const openRequestCount = useBadgeCount('openRequestCount');
   return (
     <Tabs
       screenOptions={{
@@ -52,20 +52,26 @@ export function TabsLayout(): ReactElement {
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2, elevation: 0 },
       }}
     >
-      {TABS.map(({ name, labelKey, icon }) => (
-        <Tabs.Screen
-          key={name}
-          name={name}
-          options={{
-            title: t(`common.tabs.${labelKey}`),
-            tabBarAccessibilityLabel: t(`common.tabs.${labelKey}`),
-            tabBarIcon: ({ focused }) => (
-              <Icon icon={icon} size={24} color={focused ? 'accent' : 'textSecondary'} />
-            ),
-            tabBarBadge: name === 'bookings' && openRequestCount > 0 ? openRequestCount : undefined,
-          }}
-        />
-      ))}
+      {TABS.map(({ name, labelKey, icon }) => {
+        const title = t(`common.tabs.${labelKey}`);
+        const hasBadge = name === 'bookings' && openRequestCount > 0;
+        return (
+          <Tabs.Screen
+            key={name}
+            name={name}
+            options={{
+              title,
+              tabBarAccessibilityLabel: hasBadge
+                ? t('inbox.tabLabel', { title, count: openRequestCount })
+                : title,
+              tabBarIcon: ({ focused }) => (
+                <Icon icon={icon} size={24} color={focused ? 'accent' : 'textSecondary'} />
+              ),
+              tabBarBadge: hasBadge ? openRequestCount : undefined,
+            }}
+          />
+        );
+      })}
     </Tabs>
   );
 }

@@ -1,4 +1,3 @@
-import { standardSchemaResolver } from '@/components/standard-schema-resolver';
 import { EmailAddress } from '@restaurant-finder/domain';
 import { type } from 'arktype';
 import type { ReactElement } from 'react';
@@ -9,10 +8,11 @@ import { Button } from '@/components/button';
 import { FormBody } from '@/components/form-body';
 import { FormTextField } from '@/components/form-text-field';
 import { Intro } from '@/components/intro';
+import { standardSchemaResolver } from '@/components/standard-schema-resolver';
 import { useIsOffline } from '@/state/use-connection';
 import { SignInError } from './sign-in-error';
 
-const EmailForm = type({ email: EmailAddress });
+const EmailValues = type({ email: EmailAddress });
 
 interface EmailStepProps {
   initialEmail: string;
@@ -25,7 +25,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
   const requestCode = useRequestCode();
   const { control, handleSubmit } = useForm({
     defaultValues: { email: initialEmail },
-    resolver: standardSchemaResolver(EmailForm),
+    resolver: standardSchemaResolver(EmailValues),
   });
   const submitEmail = handleSubmit(({ email }) => {
     if (!requestCode.isPending) requestCode.mutate(email, { onSuccess: () => onCodeSent(email) });

@@ -8,7 +8,7 @@ import { TOUCH_TARGET_SIZE } from '@/theme/tokens';
 
 const RESEND_DELAY_SECONDS = 30;
 
-/** Counts down from its first render, so that a slow mail does not use up the hourly codes. */
+/** Counts down from its first render, so that a delayed mail does not lead to the hourly code limit. */
 export function ResendButton({ onPress }: { onPress: () => void }): ReactElement {
   const { t } = useTranslation();
   const { clock } = useAdapters();

@@ -1,12 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
-import { Icon } from '@/components/icon';
+import { StyleSheet } from 'react-native';
+import { IconTile } from '@/components/icon-tile';
 import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { radius, spacing } from '@/theme/tokens';
-import { createStyles } from '@/theme/use-theme';
+import { spacing } from '@/theme/tokens';
 
 export interface LocationRowProps {
   icon: LucideIcon;
@@ -27,13 +26,14 @@ export function LocationRow({
   onPress,
   action,
 }: LocationRowProps): ReactElement {
-  const styles = useStyles();
   return (
     <Row>
       <Touchable aria-selected={isActive} onPress={onPress} style={styles.row}>
-        <View style={[styles.icon, isActive && styles.activeIcon]}>
-          <Icon icon={icon} color={isActive ? 'background' : 'text'} />
-        </View>
+        <IconTile
+          icon={icon}
+          foreground={isActive ? 'background' : 'text'}
+          background={isActive ? 'text' : 'surface'}
+        />
         <Column isFlexible>
           <Text variant="bodyStrong">{title}</Text>
           <Text variant="secondary" color="textSecondary">
@@ -51,7 +51,7 @@ export function LocationRow({
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   row: {
     flex: 1,
     paddingVertical: spacing.sm,
@@ -59,13 +59,4 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'center',
     gap: spacing.md,
   },
-  icon: {
-    width: 48,
-    height: 48,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.button,
-    backgroundColor: colors.surface,
-  },
-  activeIcon: { backgroundColor: colors.text },
-}));
+});

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTownSearch } from '@/api/towns';
 import { EmptyState } from '@/components/empty-state';
+import { ICON_TILE_SIZE } from '@/components/icon-tile';
 import { QueryView } from '@/components/query-view';
 import { RowsSkeleton } from '@/components/skeleton';
 import { Column } from '@/components/stack';
@@ -18,7 +19,7 @@ export function TownResults({ query, onSelect }: TownResultsProps): ReactElement
   return (
     <QueryView
       query={useTownSearch(query)}
-      skeleton={<RowsSkeleton pictureSize={48} isInset={false} />}
+      skeleton={<RowsSkeleton pictureSize={ICON_TILE_SIZE} isInset={false} />}
     >
       {({ items }) => (
         <Column>

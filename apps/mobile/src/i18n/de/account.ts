@@ -1,10 +1,10 @@
 export const account = {
   signedOutTitle: 'Schön, dass Sie da sind',
   signedOutMessage:
-    'Melden Sie sich an, um zu buchen und Ihre Favoriten auf allen Geräten zu haben.',
+    'Melden Sie sich an, um zu buchen und Ihre Favoriten auf allen Geräten zu sehen.',
   profile: 'Profil',
   addName: 'Namen hinzufügen',
-  profileHint: 'Mit Name und Telefonnummer füllen wir Ihre Anfragen aus.',
+  profileHint: 'Name und Telefonnummer übernehmen wir in Ihre Anfragen.',
   emailHint: 'Mit dieser Adresse melden Sie sich an. Sie lässt sich nicht ändern.',
   myVenues: 'Meine Betriebe',
   becomeOperator: 'Eigenen Betrieb eintragen',
@@ -28,7 +28,7 @@ export const account = {
   signOut: 'Abmelden',
   signOutTitle: 'Abmelden?',
   signOutMessage:
-    'Buchungen, Favoriten und Orte bleiben in Ihrem Konto und werden von diesem Gerät entfernt.',
+    'Buchungen, Favoriten und Orte werden von diesem Gerät entfernt. In Ihrem Konto bleiben sie erhalten.',
   version: 'Version {{version}}',
   feedback: {
     title: 'Feedback',
@@ -47,13 +47,13 @@ export const account = {
     contact: 'Name, Telefonnummer und Nachrichten werden aus allen Buchungen entfernt.',
     lists: 'Favoriten, Orte und Mitteilungen werden gelöscht.',
     venues:
-      'Falls Sie Betriebe führen, werden sie samt Fotos gelöscht. Betroffene Gäste erhalten eine Nachricht.',
+      'Falls Sie Betriebe führen, werden diese samt Fotos gelöscht. Betroffene Gäste erhalten eine Nachricht.',
     confirmTitle: 'Konto endgültig löschen?',
     confirmMessage: 'Das lässt sich nicht rückgängig machen.',
     done: 'Ihr Konto wurde gelöscht',
   },
   signInRequiredTitle: 'Bitte melden Sie sich an',
-  signInRequiredMessage: 'Dieser Bereich gehört zu Ihrem Konto.',
+  signInRequiredMessage: 'Diese Seite sehen Sie nur mit Ihrem Konto.',
   licences: {
     title: 'Lizenzen',
     data: 'Daten',

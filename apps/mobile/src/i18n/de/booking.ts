@@ -68,11 +68,17 @@ export const booking = {
   list: {
     upcoming: 'Anstehend',
     past: 'Vergangen',
-    emptyUpcomingTitle: 'Keine anstehenden Buchungen',
-    emptyUpcomingMessage:
-      'Fragen Sie einen Tisch, ein Zimmer oder einen Raum an. Die Antwort sehen Sie hier.',
-    emptyPastTitle: 'Noch keine vergangenen Buchungen',
-    emptyPastMessage: 'Nach Ihrem Besuch können Sie von hier aus wieder buchen.',
+    empty: {
+      upcoming: {
+        title: 'Keine anstehenden Buchungen',
+        message:
+          'Fragen Sie einen Tisch, ein Zimmer oder einen Raum an. Die Antwort sehen Sie hier.',
+      },
+      past: {
+        title: 'Noch keine vergangenen Buchungen',
+        message: 'Nach Ihrem Besuch können Sie von hier aus wieder buchen.',
+      },
+    },
     signInTitle: 'Ihre Buchungen an einem Ort',
     signInMessage: 'Melden Sie sich an, um Anfragen zu senden und Antworten zu sehen.',
   },

@@ -27,7 +27,7 @@ export const errors = {
   TIME_REQUIRED: 'Bitte wählen Sie eine Uhrzeit.',
   TIME_IN_PAST: 'Diese Uhrzeit ist schon vorbei.',
   TIME_SKIPPED: 'Diese Uhrzeit entfällt wegen der Zeitumstellung.',
-  OUTSIDE_OPENING_HOURS: 'Zu dieser Zeit ist geschlossen.',
+  OUTSIDE_OPENING_HOURS: 'Zu dieser Zeit hat der Betrieb geschlossen.',
   END_TIME_EQUALS_START: 'Beginn und Ende dürfen nicht gleich sein.',
   PARTY_SIZE_OUT_OF_RANGE: 'Diese Personenzahl ist nicht möglich.',
   ROOM_COUNT_OUT_OF_RANGE: 'Sie können 1 bis 20 Zimmer anfragen.',

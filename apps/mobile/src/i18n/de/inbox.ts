@@ -1,6 +1,8 @@
 export const inbox = {
   title: 'Anfragen',
   entry: 'Anfragen an Ihren Betrieb',
+  tabLabel_one: '{{title}}, 1 offene Anfrage',
+  tabLabel_other: '{{title}}, {{count}} offene Anfragen',
   sections: {
     open: 'Offen',
     confirmed: 'Bestätigt',
@@ -43,7 +45,7 @@ export const inbox = {
   empty: {
     open: {
       title: 'Alles beantwortet',
-      message: 'Neue Anfragen erscheinen hier sofort. Wir benachrichtigen Sie außerdem.',
+      message: 'Neue Anfragen erscheinen hier sofort. Zusätzlich erhalten Sie eine Mitteilung.',
     },
     confirmed: {
       title: 'Keine bestätigten Buchungen',
@@ -55,7 +57,7 @@ export const inbox = {
     },
     day: {
       title: 'Nichts an diesem Tag',
-      message: 'In dieser Liste steht für den gewählten Tag keine Buchung.',
+      message: 'Für den gewählten Tag gibt es hier keine Buchungen.',
     },
   },
 };

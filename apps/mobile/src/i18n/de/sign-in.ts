@@ -2,7 +2,7 @@ export const signIn = {
   action: 'Anmelden',
   title: 'Anmelden',
   message:
-    'Wir schicken Ihnen einen Code per E-Mail, ganz ohne Passwort. Sind Sie neu hier, legen wir dabei Ihr Konto an.',
+    'Wir schicken Ihnen einen Code per E-Mail, ganz ohne Passwort. Wenn Sie neu hier sind, legen wir Ihr Konto gleich an.',
   email: 'E-Mail-Adresse',
   emailInvalid: 'Bitte geben Sie eine gültige E-Mail-Adresse an.',
   sendCode: 'Code senden',

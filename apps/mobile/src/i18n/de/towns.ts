@@ -5,7 +5,7 @@ export const towns = {
   saved: 'Gespeicherte Orte',
   savedCount: '{{count}} von {{max}}',
   usePosition: 'Aktuellen Standort verwenden',
-  locationOff: 'Standortzugriff ist aus. Tippen, um ihn zu erlauben.',
+  locationOff: 'Der Standortzugriff ist aus. Zum Erlauben tippen.',
   positionUnavailable: 'Ihr Standort ist gerade nicht verfügbar.',
   remove: '{{town}} entfernen',
   empty: {

@@ -2,7 +2,7 @@ import type { account as german } from '../de/account';
 
 export const account: typeof german = {
   signedOutTitle: 'Good to see you',
-  signedOutMessage: 'Sign in to book, and to have your favourites on all your devices.',
+  signedOutMessage: 'Sign in to book and to see your favourites on all your devices.',
   profile: 'Profile',
   addName: 'Add your name',
   profileHint: 'We use your name and phone number to fill in your requests.',
@@ -23,13 +23,13 @@ export const account: typeof german = {
   },
   imprint: 'Imprint',
   privacy: 'Privacy notice',
-  legalUnavailable: 'This page has not been set up yet.',
+  legalUnavailable: 'This page isn’t available yet.',
   export: 'Export my data',
-  exporting: 'Preparing …',
+  exporting: 'Preparing…',
   signOut: 'Sign out',
   signOutTitle: 'Sign out?',
   signOutMessage:
-    'Bookings, favourites and towns stay in your account and are removed from this device.',
+    'Your bookings, favourites and towns will be removed from this device, but stay in your account.',
   version: 'Version {{version}}',
   feedback: {
     title: 'Feedback',
@@ -43,21 +43,22 @@ export const account: typeof german = {
   },
   deletion: {
     title: 'Delete account',
-    heading: 'What deleting does',
+    heading: 'What happens to your data',
     bookings: 'Upcoming bookings are cancelled.',
     contact: 'Your name, phone number and messages are erased from all bookings.',
     lists: 'Favourites, towns and notifications are deleted.',
-    venues: 'Any venues of yours are deleted with their photos. Affected guests are notified.',
+    venues:
+      'If you run any venues, they are deleted along with their photos, and their guests are notified.',
     confirmTitle: 'Delete your account for good?',
     confirmMessage: 'This can’t be undone.',
     done: 'Your account has been deleted',
   },
   signInRequiredTitle: 'Please sign in',
-  signInRequiredMessage: 'This page belongs to your account.',
+  signInRequiredMessage: 'You need to be signed in to see this page.',
   licences: {
     title: 'Licences',
     data: 'Data',
-    design: 'Illustrations and type',
+    design: 'Illustrations and typeface',
     software: 'Software',
     osm: '© OpenStreetMap contributors',
     tiles: 'Map tiles and styles',

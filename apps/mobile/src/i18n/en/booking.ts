@@ -30,7 +30,7 @@ export const booking: typeof german = {
   rooms_one: '1\u00a0room',
   rooms_other: '{{count}}\u00a0rooms',
   form: {
-    replyHint: 'Reply by notification and email',
+    replyHint: 'We’ll notify and email you',
     people: 'People',
     guests: 'Guests',
     rooms: 'Rooms',
@@ -44,7 +44,7 @@ export const booking: typeof german = {
     chooseDate: 'Choose a date',
     closedDay: 'Closed',
     blockedDay: 'Full',
-    noSlots: 'No times are left on this day. Please choose another date.',
+    noSlots: 'There are no times left on this day. Please choose another date.',
     instantSlot: '{{time}}, confirmed instantly',
     instantHint: 'These times are confirmed instantly.',
     contact: 'Contact',
@@ -53,10 +53,10 @@ export const booking: typeof german = {
     phoneHint: 'Only used if the venue has a question.',
     note: 'Message',
     notePlaceholder: {
-      table: 'High chair, allergies, window seat …',
-      lodging: 'Arrival time, cot, dog …',
-      catering: 'Occasion, delivery address, food preferences …',
-      event_room: 'Occasion, seating, equipment …',
+      table: 'High chair, allergies, window seat…',
+      lodging: 'Arrival time, cot, dog…',
+      catering: 'Occasion, delivery address, food preferences…',
+      event_room: 'Occasion, seating, equipment…',
     },
     submit: 'Send request',
     submitInstant: 'Book now',
@@ -70,11 +70,16 @@ export const booking: typeof german = {
   list: {
     upcoming: 'Upcoming',
     past: 'Past',
-    emptyUpcomingTitle: 'No upcoming bookings',
-    emptyUpcomingMessage:
-      'Request a table, a room or a venue for your event. You’ll see the reply here.',
-    emptyPastTitle: 'No past bookings yet',
-    emptyPastMessage: 'After your visit you can book again from here.',
+    empty: {
+      upcoming: {
+        title: 'No upcoming bookings',
+        message: 'Request a table, a room or a space for your event. You’ll see the reply here.',
+      },
+      past: {
+        title: 'No past bookings yet',
+        message: 'After your visit you can book again from here.',
+      },
+    },
     signInTitle: 'Your bookings in one place',
     signInMessage: 'Sign in to send requests and see the replies.',
   },

@@ -2,7 +2,9 @@ import type { inbox as german } from '../de/inbox';
 
 export const inbox: typeof german = {
   title: 'Requests',
-  entry: 'Requests to your venue',
+  entry: 'Requests for your venue',
+  tabLabel_one: '{{title}}, 1 open request',
+  tabLabel_other: '{{title}}, {{count}} open requests',
   sections: {
     open: 'Open',
     confirmed: 'Confirmed',
@@ -17,12 +19,12 @@ export const inbox: typeof german = {
   confirmed: 'Booking confirmed',
   declined: 'Request declined',
   reason: {
-    declinedTitle: 'Decline request',
-    cancelledTitle: 'Cancel booking',
-    declinedSubmit: 'Send decline',
+    declinedTitle: 'Decline this request?',
+    cancelledTitle: 'Cancel this booking?',
+    declinedSubmit: 'Decline request',
     cancelledSubmit: 'Send cancellation',
     label: 'Reason',
-    hint: 'Your guest will receive this text.',
+    hint: 'Your guest will see this message.',
   },
   suggestions: {
     full: {
@@ -45,7 +47,7 @@ export const inbox: typeof german = {
   empty: {
     open: {
       title: 'All caught up',
-      message: 'New requests appear here at once, and we notify you too.',
+      message: 'New requests show up here straight away. We’ll notify you, too.',
     },
     confirmed: {
       title: 'No confirmed bookings',
@@ -57,7 +59,7 @@ export const inbox: typeof german = {
     },
     day: {
       title: 'Nothing on this day',
-      message: 'This list has no booking for the day you chose.',
+      message: 'There are no bookings in this list for that day.',
     },
   },
 };

@@ -7,9 +7,9 @@ export const notifications: typeof german = {
   channelName: 'Bookings',
   markAllRead: 'Mark all as read',
   emptyTitle: 'No notifications',
-  emptyMessage: 'When something happens to a booking, you’ll see it here.',
+  emptyMessage: 'Updates on your bookings will show up here.',
   signInTitle: 'Never miss a reply',
   signInMessage: 'Sign in to get updates on your bookings.',
-  pushOff: 'Push notifications are off. You still get emails.',
+  pushOff: 'Push notifications are off. You’ll still get emails.',
   enablePush: 'Turn on',
 };

@@ -22,6 +22,11 @@ export type Backend = Awaited<ReturnType<typeof startBackend>>;
 export const operations = {
   ...serverSupport,
 
+  async createConfirmedBooking(backend: Backend) {
+    const parties = await serverSupport.createPendingBooking(backend);
+    await parties.operator.api.bookings.setStatus({ id: parties.booking.id, status: 'confirmed' });
+    return parties;
+  },
   async reset(backend: Backend) {
     await backend.reset();
     Object.assign(backend.router, { fixedRoute: undefined, isFailing: false });

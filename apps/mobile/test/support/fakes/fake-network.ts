@@ -13,6 +13,7 @@ export function createFakeNetwork() {
   /** Each entry has the form "GET /api/venues?lat=49.4". */
   const requests: string[] = [];
   let isOnline = true;
+  let areSocketsBlocked = false;
 
   async function fetchWithFaults(input: RequestInfo | URL, init?: RequestInit) {
     const request = new Request(input, init);
@@ -35,7 +36,7 @@ export function createFakeNetwork() {
       // Unlike a phone's WebSocket, ws throws an error event that has no listener.
       this.addEventListener('error', () => {});
       sockets.add(this);
-      if (!isOnline) this.close();
+      if (!isOnline || areSocketsBlocked) this.close();
     }
   }
 
@@ -59,6 +60,11 @@ export function createFakeNetwork() {
       isOnline = nextIsOnline;
       if (!isOnline) closeSockets();
       connectivityChanges.emit(isOnline);
+    },
+
+    /** Fails each later socket, as a proxy without WebSocket support does. */
+    blockSockets() {
+      areSocketsBlocked = true;
     },
 
     /** Applies to the request lines that match `pattern`, until the returned function is called. */

@@ -7,7 +7,7 @@ const BOUNDARY = 'test-boundary';
 /** Uploads the file at the path `photoUri` to the real server. */
 export function createFakeUploader(fetchResponse: typeof fetch): Uploader {
   return {
-    async uploadPhoto({ url, headers, photoUri, onProgress, signal }) {
+    async uploadPhoto({ url, headers, photoUri, onProgress }) {
       // jest-expo replaces FormData with a class that Node's fetch cannot serialize.
       const body = Buffer.concat([
         Buffer.from(`--${BOUNDARY}\r\n`),
@@ -20,7 +20,6 @@ export function createFakeUploader(fetchResponse: typeof fetch): Uploader {
         method: 'POST',
         headers: { ...headers, 'content-type': `multipart/form-data; boundary=${BOUNDARY}` },
         body,
-        signal,
       });
       onProgress(1);
       return { status: response.status, body: await response.text() };

@@ -67,13 +67,14 @@ function GuestActions({
 
 function OperatorCancelButton({ booking }: { booking: Booking }): ReactElement {
   const { t } = useTranslation();
+  const isOffline = useIsOffline();
   const [isCancelling, setIsCancelling] = useState(false);
   return (
     <>
       <Button
         variant="danger"
         label={t('booking.cancel.action')}
-        isDisabled={useIsOffline()}
+        isDisabled={isOffline}
         onPress={() => setIsCancelling(true)}
       />
       {isCancelling && (

@@ -62,7 +62,7 @@ export function BookingForm({ venue, type, partySize }: BookingFormProps): React
     );
   }
 
-  function revealErrors({ date, endDate, time, endTime }: FieldErrors<BookingValues>): void {
+  function scrollToErrors({ date, endDate, time, endTime }: FieldErrors<BookingValues>): void {
     haptics.play('error');
     if (date ?? endDate ?? time ?? endTime) scrollRef.current?.scrollTo({ y: 0 });
     else scrollRef.current?.scrollToEnd();
@@ -79,7 +79,7 @@ export function BookingForm({ venue, type, partySize }: BookingFormProps): React
               venue={venue}
               isBusy={createBooking.isPending}
               error={createBooking.error}
-              onSubmit={() => form.handleSubmit(sendRequest, revealErrors)()}
+              onSubmit={() => form.handleSubmit(sendRequest, scrollToErrors)()}
             />
           </>
         }

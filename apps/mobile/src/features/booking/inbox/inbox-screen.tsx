@@ -1,4 +1,4 @@
-import type { Booking, InboxSection } from '@restaurant-finder/domain';
+import { CalendarDate, type Booking, type InboxSection } from '@restaurant-finder/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,7 +29,7 @@ function Inbox(): ReactElement {
   );
   const [filter, setFilter] = useState<InboxFilter>({
     venueId: parameters.venueId,
-    date: parameters.date,
+    date: CalendarDate.allows(parameters.date) ? parameters.date : undefined,
   });
   const query = useInbox({ section, ...filter });
   const summary = useInboxSummary().data;

@@ -1,0 +1,64 @@
+import type { AccountOverview, Locale } from '@restaurant-finder/domain';
+import { skipToken, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { useLocale } from '@/i18n/use-locale';
+import { useServices, type Services } from '@/state/services';
+import { useUser } from '@/state/use-session';
+import { storeUpcomingBookings } from './bookings';
+import { prepareFavouritesRefresh } from './favourites';
+import { storeUser } from './session';
+import { prepareTownsRefresh } from './towns';
+
+async function syncAccount(
+  services: Services,
+  queryClient: QueryClient,
+  userId: string,
+  signal: AbortSignal,
+): Promise<AccountOverview> {
+  const { api, stores } = services;
+  const [storeFavourites, storeTowns] = await Promise.all([
+    prepareFavouritesRefresh(services, queryClient, userId),
+    prepareTownsRefresh(services, queryClient, userId),
+  ]);
+  const overview = await api.account.getOverview.call(undefined, { signal });
+  // A sign-out cancels the query, and a response that is already being read must not be stored.
+  if (signal.aborted) return overview;
+
+  const { user, unreadCount, openRequestCount } = overview;
+  storeUser(stores, user);
+  stores.badges.setState({ unreadCount, openRequestCount });
+  storeFavourites(overview.favourites);
+  storeTowns(overview.preferredTowns);
+  storeUpcomingBookings(services, queryClient, overview.upcomingBookings);
+  return overview;
+}
+
+/** The server writes notifications and mail in the locale of the account. */
+async function sendLocale(
+  { api, stores }: Services,
+  queryClient: QueryClient,
+  locale: Locale,
+): Promise<void> {
+  storeUser(stores, await api.account.update.call({ locale }));
+  void queryClient.invalidateQueries({ queryKey: api.notifications.key() });
+}
+
+/** Refreshes, with one request, all that the device keeps of the signed-in account. */
+export function useAccountSync({ isEnabled }: { isEnabled: boolean }): AccountOverview | undefined {
+  const services = useServices();
+  const queryClient = useQueryClient();
+  const locale = useLocale();
+  const userId = useUser()?.id;
+  return useQuery({
+    queryKey: [...services.api.account.getOverview.key(), userId, locale],
+    enabled: isEnabled,
+    gcTime: 0,
+    meta: { isTransient: true, isSilent: true },
+    queryFn: userId
+      ? async ({ signal }) => {
+          const overview = await syncAccount(services, queryClient, userId, signal);
+          if (overview.user.locale !== locale) await sendLocale(services, queryClient, locale);
+          return overview;
+        }
+      : skipToken,
+  }).data;
+}
