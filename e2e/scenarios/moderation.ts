@@ -1,4 +1,5 @@
 import { getDemoVenueId } from '../../dev/demo-data/demo-id';
+import { runSteps, tapButton } from '../screenshots/operator-steps';
 import { addNetworkStates, type Scenario, type ScenarioContext } from '../screenshots/scenario';
 
 function openReports({ page, texts }: ScenarioContext): Promise<void> {
@@ -18,8 +19,15 @@ async function hideContent(context: ScenarioContext): Promise<void> {
   await page.getByRole('radio', { name: texts.moderation.reportStatuses.hidden }).tap();
 }
 
+const openTargetSheet = tapButton((texts) => texts.moderation.report.wholeVenue);
 const panel: Scenario = { screen: 'moderation', path: '/moderation', account: 'moderator' };
-const reports: Scenario = { ...panel, screen: 'moderation-reports' };
+const reports: Scenario = { ...panel, screen: 'moderation-reports', interact: openReports };
+const feedback: Scenario = {
+  ...panel,
+  screen: 'moderation-feedback',
+  interact: ({ page, texts }) =>
+    page.getByRole('tab', { name: texts.moderation.tabs.feedback }).tap(),
+};
 const report: Scenario = {
   screen: 'report',
   path: `/venues/${getDemoVenueId('Zur Alten Kelter')}/report`,
@@ -34,27 +42,32 @@ export const scenarios: Scenario[] = [
   },
   { ...panel, state: 'forbidden', account: 'guest' },
   { ...panel, state: 'signed-out', account: undefined },
-  { ...reports, interact: openReports },
+  { ...panel, state: 'reason', interact: tapButton((texts) => texts.moderation.reject) },
+
+  ...addNetworkStates(reports),
+  {
+    ...reports,
+    state: 'empty',
+    prepare: ({ server }) => server.database.deleteFrom('reports').execute(),
+  },
   { ...reports, state: 'reason', interact: openHideSheet },
   { ...reports, state: 'hidden', interact: hideContent },
+
+  ...addNetworkStates(feedback),
   {
-    ...panel,
-    screen: 'moderation-feedback',
-    interact: ({ page, texts }) =>
-      page.getByRole('tab', { name: texts.moderation.tabs.feedback }).tap(),
+    ...feedback,
+    state: 'empty',
+    prepare: ({ server }) => server.database.deleteFrom('feedback').execute(),
   },
 
   ...addNetworkStates(report),
+  { ...report, state: 'target', interact: openTargetSheet },
   {
     ...report,
-    state: 'target',
-    interact: ({ page, texts }) =>
-      page.getByRole('button', { name: texts.moderation.report.wholeVenue }).tap(),
+    state: 'photo',
+    interact: runSteps(openTargetSheet, ({ page }) =>
+      page.getByRole('radio', { name: 'Foto 2' }).tap(),
+    ),
   },
-  {
-    ...report,
-    state: 'invalid',
-    interact: ({ page, texts }) =>
-      page.getByRole('button', { name: texts.moderation.report.submit }).tap(),
-  },
+  { ...report, state: 'invalid', interact: tapButton((texts) => texts.moderation.report.submit) },
 ];

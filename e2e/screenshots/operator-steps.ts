@@ -1,11 +1,30 @@
+import type { ReportTargetType } from '@restaurant-finder/domain';
+
 import { getDemoId, getDemoVenueId } from '../../dev/demo-data/demo-id';
 import { composePicture } from '../../dev/demo-data/pictures/compose-picture';
-import type { ScenarioContext } from './scenario';
+import { addNetworkStates, type Scenario, type ScenarioContext } from './scenario';
 
 type Texts = ScenarioContext['texts'];
 type Step = (context: ScenarioContext) => Promise<unknown>;
 
 export const PUBLISHED_VENUE = 'Zur Alten Kelter';
+export const DRAFT_VENUE = 'Milchschaum';
+
+/** `page` is a route below the venue's overview, which the empty string names. */
+export function definePage(page: string, venueName = PUBLISHED_VENUE, entryId?: string): Scenario {
+  const path = `/operator/venue/${getDemoVenueId(venueName)}/${page}${entryId ? `?entryId=${entryId}` : ''}`;
+  return { screen: `operator-${page || 'venue'}`, path, account: 'operator' };
+}
+
+/** Returns the loading, error, offline and signed-out states of `scenario`. */
+export function listAccessStates(scenario: Scenario): Scenario[] {
+  const [, ...networkStates] = addNetworkStates(scenario);
+  return [...networkStates, { ...scenario, state: 'signed-out', account: undefined }];
+}
+
+export function addAccessStates(scenario: Scenario): Scenario[] {
+  return [scenario, ...listAccessStates(scenario)];
+}
 
 export function tapButton(selectName: (texts: Texts) => string | RegExp): Step {
   return ({ page, texts }) =>
@@ -14,6 +33,8 @@ export function tapButton(selectName: (texts: Texts) => string | RegExp): Step {
       .first()
       .tap();
 }
+
+export const tapSave = tapButton((texts) => texts.common.save);
 
 export function runSteps(...steps: Step[]): Step {
   return async (context) => {
@@ -46,44 +67,41 @@ export const uploadPhoto: Step = async (context) => {
   await (await fileChooser).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
 };
 
-export const hideVenue: Step = async ({ server: { database, dependencies } }) => {
-  const venueId = getDemoVenueId(PUBLISHED_VENUE);
-  await database
-    .updateTable('venues')
-    .set({ status: 'hidden' })
-    .where('id', '=', venueId)
-    .execute();
-  await database
-    .insertInto('reports')
-    .values({
-      venueId,
-      targetType: 'venue',
-      targetId: venueId,
-      reason: 'incorrect',
-      status: 'hidden',
-      hiddenReason: 'Die Adresse stimmt nicht.',
-      createdAt: dependencies.clock.now(),
-    })
-    .execute();
-};
-
-export const hideWeeklySpecial: Step = async ({ server: { database, dependencies } }) => {
-  const targetId = getDemoId('lunch', PUBLISHED_VENUE);
-  await database
-    .updateTable('recurringSpecials')
-    .set({ isHidden: true })
-    .where('id', '=', targetId)
-    .execute();
+async function insertHiddenReport(
+  { database, dependencies }: ScenarioContext['server'],
+  targetType: ReportTargetType,
+  targetId: string,
+): Promise<void> {
   await database
     .insertInto('reports')
     .values({
       venueId: getDemoVenueId(PUBLISHED_VENUE),
-      targetType: 'special',
+      targetType,
       targetId,
       reason: 'incorrect',
       status: 'hidden',
-      hiddenReason: 'Die Preise stimmen nicht.',
+      hiddenReason: 'Die Angaben treffen nicht zu.',
       createdAt: dependencies.clock.now(),
     })
     .execute();
+}
+
+export const hideVenue: Step = async ({ server }) => {
+  const id = getDemoVenueId(PUBLISHED_VENUE);
+  await server.database
+    .updateTable('venues')
+    .set({ status: 'hidden' })
+    .where('id', '=', id)
+    .execute();
+  await insertHiddenReport(server, 'venue', id);
+};
+
+export const hideWeeklySpecial: Step = async ({ server }) => {
+  const id = getDemoId('lunch', PUBLISHED_VENUE);
+  await server.database
+    .updateTable('recurringSpecials')
+    .set({ isHidden: true })
+    .where('id', '=', id)
+    .execute();
+  await insertHiddenReport(server, 'special', id);
 };
