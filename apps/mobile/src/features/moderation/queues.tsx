@@ -6,10 +6,10 @@ import type { PagedQuery } from '@/api/paging';
 import { Chip, ChipBar } from '@/components/chip';
 import { EmptyState } from '@/components/empty-state';
 import { PagedList } from '@/components/paged-list';
-import { CardsSkeleton } from '@/components/skeleton';
 import { Column } from '@/components/stack';
 import { TextButton } from '@/components/text-button';
 import { FeedbackCard } from './feedback-card';
+import { QueueSkeleton } from './queue-skeleton';
 import { ReportCard } from './report-card';
 import { RequestCard } from './request-card';
 
@@ -33,7 +33,7 @@ function Queue<Item extends { id: string }>({
       query={query}
       renderItem={renderItem}
       estimatedItemSize={CARD_HEIGHT}
-      skeleton={<CardsSkeleton height={CARD_HEIGHT} />}
+      skeleton={<QueueSkeleton hasActions={name !== 'feedback'} />}
       empty={
         <EmptyState
           illustration={name === 'feedback' ? 'speechBubble' : 'mailbox'}
