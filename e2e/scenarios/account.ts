@@ -1,15 +1,13 @@
-import { DEMO_ACCOUNTS } from '../../dev/demo-data/accounts';
 import type { Scenario, ScenarioContext } from '../screenshots/scenario';
 
-function submitEmail(email: string): (context: ScenarioContext) => Promise<void> {
-  return async ({ page, texts }) => {
-    await page.getByRole('textbox', { name: texts.signIn.email }).fill(email);
-    await page.getByRole('button', { name: texts.signIn.sendCode }).tap();
-  };
+function saveProfile({ page, texts }: ScenarioContext): Promise<void> {
+  return page.getByRole('button', { name: texts.common.save }).tap();
 }
 
-const requestCode = submitEmail(DEMO_ACCOUNTS.guest.email);
-const signIn = { screen: 'sign-in', path: '/sign-in' };
+function sendFeedback({ page, texts }: ScenarioContext): Promise<void> {
+  return page.getByRole('button', { name: texts.account.feedback.submit }).tap();
+}
+
 const account = { screen: 'account', path: '/account', account: 'guest' } as const;
 const profile = { screen: 'profile', path: '/settings/profile', account: 'guest' } as const;
 const feedback = { screen: 'feedback', path: '/settings/feedback', account: 'guest' } as const;
@@ -20,26 +18,15 @@ const deletion = {
 } as const;
 
 export const scenarios: Scenario[] = [
-  signIn,
-  { ...signIn, state: 'invalid', interact: submitEmail('gast@') },
-  { ...signIn, state: 'error', interact: requestCode },
-  { ...signIn, state: 'offline' },
-  { ...signIn, screen: 'sign-in-code', interact: requestCode },
-  {
-    ...signIn,
-    screen: 'sign-in-code',
-    state: 'invalid',
-    async interact(context) {
-      await requestCode(context);
-      const input = context.page.getByRole('textbox', { name: context.texts.signIn.codeLabel });
-      await input.fill('481027');
-    },
-  },
-
   account,
   { ...account, state: 'signed-out', account: undefined },
   { ...account, state: 'operator', account: 'operator' },
-  { ...account, state: 'offline' },
+  { ...account, state: 'moderator', account: 'moderator' },
+  {
+    ...account,
+    state: 'offline',
+    interact: ({ page }) => page.getByText(/^Version /).scrollIntoViewIfNeeded(),
+  },
   {
     ...account,
     state: 'language',
@@ -54,16 +41,33 @@ export const scenarios: Scenario[] = [
   {
     ...profile,
     state: 'invalid',
-    async interact({ page, texts }) {
-      await page.getByRole('textbox', { name: texts.booking.form.phone }).fill('12');
-      await page.getByRole('button', { name: texts.common.save }).tap();
+    async interact(context) {
+      await context.page
+        .getByRole('textbox', { name: context.texts.booking.form.phone })
+        .fill('12');
+      await saveProfile(context);
+    },
+  },
+  { ...profile, state: 'error', requestPattern: /\/api\/account$/, interact: saveProfile },
+  { ...feedback, state: 'invalid', interact: sendFeedback },
+  {
+    ...feedback,
+    state: 'error',
+    requestPattern: /\/api\/feedback/,
+    async interact(context) {
+      const input = context.page.getByRole('textbox', {
+        name: context.texts.account.feedback.label,
+      });
+      await input.fill('Bitte nehmen Sie auch Eisdielen auf.');
+      await sendFeedback(context);
     },
   },
   {
-    ...feedback,
-    state: 'invalid',
+    ...deletion,
+    state: 'error',
+    requestPattern: /\/api\/account$/,
     interact: ({ page, texts }) =>
-      page.getByRole('button', { name: texts.account.feedback.submit }).tap(),
+      page.getByRole('button', { name: texts.account.deletion.title }).tap(),
   },
   { screen: 'licences', path: '/settings/licences' },
 ];

@@ -1,7 +1,10 @@
 import { addNetworkStates, type Scenario, type ScenarioContext } from '../screenshots/scenario';
 import { dragTouch } from '../support/drag-touch';
 
-async function swipeFirstRow({ page }: ScenarioContext, { isReleased }: { isReleased: boolean }) {
+async function swipeFirstRow(
+  { page }: ScenarioContext,
+  { isReleased }: { isReleased: boolean },
+): Promise<void> {
   const row = (await page.getByRole('link', { name: /Zur Alten Kelter/ }).boundingBox())!;
   const releaseTouch = await dragTouch(
     page,

@@ -90,11 +90,14 @@ test('merges the towns of the device into the account', async () => {
   );
 });
 
-test('Back on the code step returns to the entered address', async () => {
-  await renderEnglishApp({ path: '/sign-in' });
-  await requestSignInCode('guest@example.org');
+test.each(['Back', 'Change'])(
+  '%s on the code step returns to the entered address',
+  async (label) => {
+    await renderEnglishApp({ path: '/sign-in' });
+    await requestSignInCode('guest@example.org');
 
-  await pressButton('Back');
+    await pressButton(label);
 
-  expect(await screen.findByLabelText('Email address')).toHaveDisplayValue('guest@example.org');
-});
+    expect(await screen.findByLabelText('Email address')).toHaveDisplayValue('guest@example.org');
+  },
+);

@@ -12,9 +12,10 @@ import { useServices } from '@/state/services';
 import { useUser } from '@/state/use-session';
 import { LegalRow } from './legal-row';
 import { PreferenceRows } from './preference-rows';
-import { ProfileCard, SignInCard } from './profile-card';
+import { ProfileCard } from './profile-card';
 import { RoleRows } from './role-rows';
 import { SessionRows } from './session-rows';
+import { SignInCard } from './sign-in-card';
 
 export function AccountScreen(): ReactElement {
   const { t } = useTranslation();

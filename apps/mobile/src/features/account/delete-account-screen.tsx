@@ -10,12 +10,14 @@ import { FormBody } from '@/components/form-body';
 import { Header } from '@/components/header';
 import { Icon } from '@/components/icon';
 import { Intro } from '@/components/intro';
+import { ListGroup } from '@/components/list-group';
 import { navigateBack } from '@/components/navigate-back';
 import { Screen } from '@/components/screen';
 import { SignInGate } from '@/components/sign-in-gate';
 import { Row } from '@/components/stack';
 import { SubmitButton } from '@/components/submit-button';
 import { Text } from '@/components/text';
+import { ExportRow } from './export-row';
 
 const CONSEQUENCES = [
   { key: 'bookings', icon: CalendarX },
@@ -66,6 +68,9 @@ export function DeleteAccountScreen(): ReactElement {
               <Text>{t(`account.deletion.${key}`)}</Text>
             </Row>
           ))}
+          <ListGroup>
+            <ExportRow />
+          </ListGroup>
         </FormBody>
       </SignInGate>
     </Screen>

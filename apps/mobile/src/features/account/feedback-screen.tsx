@@ -43,6 +43,7 @@ function FeedbackForm(): ReactElement {
         control={control}
         name="text"
         label={t('account.feedback.label')}
+        placeholder={t('account.feedback.placeholder')}
         invalidMessage={t('account.feedback.invalid')}
         multiline
         maxLength={MAX_FEEDBACK_LENGTH}

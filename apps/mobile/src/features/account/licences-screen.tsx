@@ -7,7 +7,6 @@ import { Screen } from '@/components/screen';
 import { ScrollBody } from '@/components/scroll-body';
 import { Section } from '@/components/section';
 import { useLinks } from '@/components/use-links';
-import { joinParts } from '@/i18n/format-dates';
 import { CREDITS } from './licences';
 
 const GROUPS = ['data', 'design', 'software'] as const;
@@ -26,10 +25,8 @@ export function LicencesScreen(): ReactElement {
                 <ListRow
                   key={name}
                   label={name}
-                  description={joinParts(
-                    descriptionKey && t(`account.licences.${descriptionKey}`),
-                    licence,
-                  )}
+                  description={descriptionKey && t(`account.licences.${descriptionKey}`)}
+                  value={licence}
                   trailingIcon={ExternalLink}
                   onPress={() => links.openUrl(url)}
                 />

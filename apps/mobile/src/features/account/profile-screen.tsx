@@ -1,4 +1,4 @@
-import { normalizePhone } from '@restaurant-finder/domain';
+import { normalizePhone, type User } from '@restaurant-finder/domain';
 import { type } from 'arktype';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -10,11 +10,12 @@ import { FormTextField } from '@/components/form-text-field';
 import { Header } from '@/components/header';
 import { Screen } from '@/components/screen';
 import { SignInGate } from '@/components/sign-in-gate';
+import { Column } from '@/components/stack';
 import { standardSchemaResolver } from '@/components/standard-schema-resolver';
 import { SubmitButton } from '@/components/submit-button';
 import { Text } from '@/components/text';
-import { TextField } from '@/components/text-field';
 import { useUser } from '@/state/use-session';
+import { Avatar } from './avatar';
 import { useLeaveForm } from './use-leave-form';
 
 const ProfileValues = type({
@@ -22,12 +23,11 @@ const ProfileValues = type({
   phone: type('string.trim').narrow((phone) => phone === '' || normalizePhone(phone) !== null),
 });
 
-function ProfileForm(): ReactElement {
+function ProfileForm({ user }: { user: User }): ReactElement {
   const { t } = useTranslation();
-  const user = useUser();
   const updateProfile = useUpdateProfile();
   const { control, handleSubmit, formState, setFocus } = useForm({
-    defaultValues: { displayName: user?.displayName ?? '', phone: user?.phone ?? '' },
+    defaultValues: { displayName: user.displayName, phone: user.phone ?? '' },
     resolver: standardSchemaResolver(ProfileValues),
   });
   const leaveForm = useLeaveForm(formState.isDirty, t('common.saved'));
@@ -42,7 +42,17 @@ function ProfileForm(): ReactElement {
         />
       }
     >
-      <Text color="textSecondary">{t('account.profileHint')}</Text>
+      <Column accessible gap="md" align="center">
+        <Avatar name={user.displayName || user.email} size="large" />
+        <Column>
+          <Text variant="secondary" color="textSecondary" isCentered>
+            {t('account.signedInAs')}
+          </Text>
+          <Text variant="cardTitle" isCentered>
+            {user.email}
+          </Text>
+        </Column>
+      </Column>
       <FormTextField
         control={control}
         name="displayName"
@@ -54,14 +64,9 @@ function ProfileForm(): ReactElement {
         control={control}
         name="phone"
         label={t('booking.form.phone')}
+        hint={t('account.profileHint')}
         invalidMessage={t('errors.PHONE_INVALID')}
         {...PHONE_INPUT_PROPS}
-      />
-      <TextField
-        label={t('signIn.email')}
-        hint={t('account.emailHint')}
-        value={user?.email}
-        readOnly
       />
     </FormBody>
   );
@@ -69,12 +74,11 @@ function ProfileForm(): ReactElement {
 
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
+  const user = useUser();
   return (
     <Screen>
       <Header title={t('account.profile')} />
-      <SignInGate>
-        <ProfileForm />
-      </SignInGate>
+      <SignInGate>{user && <ProfileForm user={user} />}</SignInGate>
     </Screen>
   );
 }

@@ -1,20 +1,18 @@
 import { router } from 'expo-router';
-import Download from 'lucide-react-native/icons/download';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '@/adapters/context';
-import { useExportAccount } from '@/api/account';
 import { ListGroup, ListRow } from '@/components/list-group';
 import { useServices } from '@/state/services';
 import { useIsOffline } from '@/state/use-connection';
+import { ExportRow } from './export-row';
 
 export function SessionRows(): ReactElement {
   const { t } = useTranslation();
   const { alert } = useAdapters();
   const isOffline = useIsOffline();
-  const exportAccount = useExportAccount();
   const { authClient } = useServices();
 
   async function confirmSignOut(): Promise<void> {
@@ -29,13 +27,7 @@ export function SessionRows(): ReactElement {
 
   return (
     <ListGroup>
-      <ListRow
-        icon={Download}
-        label={t(exportAccount.isPending ? 'account.exporting' : 'account.export')}
-        trailingIcon={null}
-        isDisabled={isOffline || exportAccount.isPending}
-        onPress={() => exportAccount.mutate()}
-      />
+      <ExportRow />
       <ListRow
         icon={LogOut}
         label={t('account.signOut')}

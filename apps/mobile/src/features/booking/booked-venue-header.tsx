@@ -3,8 +3,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { VenuePicture } from '@/components/venue/venue-picture';
+import { useIsCompact } from './use-is-compact';
 
-const PICTURE_SIZE = 76;
+export const VENUE_PICTURE_SIZE = 76;
+const COMPACT_PICTURE_SIZE = 52;
 
 interface BookedVenueHeaderProps {
   venue: BookedVenue;
@@ -18,9 +20,10 @@ export function BookedVenueHeader({
   description,
   children,
 }: BookedVenueHeaderProps): ReactElement {
+  const isCompact = useIsCompact();
   return (
-    <Row gap="md">
-      <VenuePicture venue={venue} size={PICTURE_SIZE} />
+    <Row gap="md" align={isCompact ? 'flex-start' : 'center'}>
+      <VenuePicture venue={venue} size={isCompact ? COMPACT_PICTURE_SIZE : VENUE_PICTURE_SIZE} />
       <Column gap="xs" isFlexible>
         <Column>
           <Text variant="cardTitle" numberOfLines={2}>

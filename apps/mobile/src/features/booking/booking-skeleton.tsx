@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
+import { Card } from '@/components/card';
 import { RowsSkeleton, Skeleton, SkeletonBlock } from '@/components/skeleton';
 import { Column, Row } from '@/components/stack';
-import { spacing } from '@/theme/tokens';
+import { spacing, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 
 /** The venue's row above blocks and tiles, as both a booking and its form have them. */
 export function BookingSkeleton(): ReactElement {
@@ -19,5 +20,39 @@ export function BookingSkeleton(): ReactElement {
         <SkeletonBlock height={88} />
       </Skeleton>
     </Column>
+  );
+}
+
+interface BookingListSkeletonProps {
+  pictureSize: number;
+  hasButtons?: boolean;
+}
+
+export function BookingListSkeleton({
+  pictureSize,
+  hasButtons,
+}: BookingListSkeletonProps): ReactElement {
+  return (
+    <Skeleton>
+      <Column gap="md">
+        {[0, 1, 2].map((index) => (
+          <Card key={index}>
+            <Row gap="md">
+              <SkeletonBlock width={pictureSize} height={pictureSize} />
+              <Column gap="sm" isFlexible>
+                <SkeletonBlock width="60%" height={16} />
+                <SkeletonBlock width="80%" height={12} />
+              </Column>
+            </Row>
+            {hasButtons && (
+              <Row gap="sm">
+                <SkeletonBlock flex={1} height={TOUCH_TARGET_SIZE} />
+                <SkeletonBlock flex={1} height={TOUCH_TARGET_SIZE} />
+              </Row>
+            )}
+          </Card>
+        ))}
+      </Column>
+    </Skeleton>
   );
 }

@@ -10,12 +10,13 @@ import { PagedList } from '@/components/paged-list';
 import { Screen } from '@/components/screen';
 import { SegmentedControl } from '@/components/segmented-control';
 import { SignInGate } from '@/components/sign-in-gate';
-import { CardsSkeleton } from '@/components/skeleton';
 import { Column } from '@/components/stack';
 import { useBadgeCount } from '@/state/use-badge-count';
 import { spacing } from '@/theme/tokens';
+import { VENUE_PICTURE_SIZE } from './booked-venue-header';
 import { BOOKING_CARD_HEIGHT, BookingCard } from './booking-card';
 import { BookingSentBanner } from './booking-sent-banner';
+import { BookingListSkeleton } from './booking-skeleton';
 
 const PERIODS: BookingPeriod[] = ['upcoming', 'past'];
 
@@ -54,7 +55,7 @@ function OwnBookings({ sentBookingId }: { sentBookingId: string | undefined }): 
             <BookingSentBanner bookingId={sentBookingId} />
           ) : undefined
         }
-        skeleton={<CardsSkeleton height={BOOKING_CARD_HEIGHT} />}
+        skeleton={<BookingListSkeleton pictureSize={VENUE_PICTURE_SIZE} />}
         empty={
           <EmptyState
             illustration="serviceBell"

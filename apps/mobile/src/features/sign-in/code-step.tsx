@@ -9,14 +9,22 @@ import { Button } from '@/components/button';
 import { FieldError } from '@/components/field-error';
 import { FormBody } from '@/components/form-body';
 import { Intro } from '@/components/intro';
-import { Column } from '@/components/stack';
+import { Column, Row } from '@/components/stack';
+import { Text } from '@/components/text';
+import { TextButton } from '@/components/text-button';
+import { spacing } from '@/theme/tokens';
 import { CodeInput } from './code-input';
 import { ResendButton } from './resend-button';
 import { SignInError } from './sign-in-error';
 
 const IncorrectCodeData = type({ remainingAttempts: 'number > 0' });
 
-export function CodeStep({ email }: { email: string }): ReactElement {
+interface CodeStepProps {
+  email: string;
+  onChangeEmail: () => void;
+}
+
+export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactElement {
   const { t } = useTranslation();
   const { haptics, toast } = useAdapters();
   const requestCode = useRequestCode();
@@ -52,11 +60,17 @@ export function CodeStep({ email }: { email: string }): ReactElement {
     verifyCode.error && !hasCallFailed ? describeRefusal(verifyCode.error) : undefined;
   return (
     <FormBody>
-      <Intro
-        illustration="envelope"
-        title={t('signIn.codeTitle')}
-        message={t('signIn.codeMessage', { email })}
-      />
+      <Column>
+        <Intro
+          illustration="envelope"
+          title={t('signIn.codeTitle')}
+          message={t('signIn.codeMessage')}
+        />
+        <Row isWrapping style={{ columnGap: spacing.md }}>
+          <Text variant="button">{email}</Text>
+          <TextButton label={t('signIn.changeEmail')} onPress={onChangeEmail} />
+        </Row>
+      </Column>
       <Column gap="md">
         <CodeInput
           code={code}

@@ -3,6 +3,7 @@ import { type } from 'arktype';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { useRequestCode } from '@/api/sign-in';
 import { Button } from '@/components/button';
 import { FormBody } from '@/components/form-body';
@@ -28,7 +29,12 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
     resolver: standardSchemaResolver(EmailValues),
   });
   const submitEmail = handleSubmit(({ email }) => {
-    if (!requestCode.isPending) requestCode.mutate(email, { onSuccess: () => onCodeSent(email) });
+    if (requestCode.isPending) return;
+    // The keyboard would cover the error below the field.
+    requestCode.mutate(email, {
+      onSuccess: () => onCodeSent(email),
+      onError: () => Keyboard.dismiss(),
+    });
   });
   return (
     <FormBody
@@ -46,6 +52,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
         control={control}
         name="email"
         label={t('signIn.email')}
+        placeholder={t('signIn.emailPlaceholder')}
         invalidMessage={t('signIn.emailInvalid')}
         autoFocus
         autoComplete="email"

@@ -12,8 +12,9 @@ export function SignInScreen(): ReactElement {
   const isSignedIn = useUser() !== null;
   const [email, setEmail] = useState('');
   const [isCodeSent, setIsCodeSent] = useState(false);
+  const showEmailStep = (): void => setIsCodeSent(false);
 
-  usePreventRemove(isCodeSent && !isSignedIn, () => setIsCodeSent(false));
+  usePreventRemove(isCodeSent && !isSignedIn, showEmailStep);
 
   useEffect(() => {
     if (isSignedIn) navigateBack();
@@ -28,7 +29,7 @@ export function SignInScreen(): ReactElement {
     <Screen>
       <Header />
       {isCodeSent ? (
-        <CodeStep email={email} />
+        <CodeStep email={email} onChangeEmail={showEmailStep} />
       ) : (
         <EmailStep initialEmail={email} onCodeSent={showCodeStep} />
       )}

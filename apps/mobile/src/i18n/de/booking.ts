@@ -40,6 +40,7 @@ export const booking = {
     endsNextDay: 'Endet am Folgetag.',
     lodgingQuestion: 'Wann möchten Sie übernachten?',
     chooseDate: 'Datum wählen',
+    chooseCheckOut: 'Abreise wählen',
     closedDay: 'Ruhetag',
     blockedDay: 'Belegt',
     noSlots: 'An diesem Tag ist keine Anfrage mehr möglich. Bitte wählen Sie ein anderes Datum.',

@@ -8,6 +8,10 @@ export const inbox = {
     confirmed: 'Bestätigt',
     done: 'Erledigt',
   },
+  showSection: {
+    open: 'Zu den offenen Anfragen',
+    confirmed: 'Zu den bestätigten Buchungen',
+  },
   allVenues: 'Alle Betriebe',
   allDays: 'Alle Tage',
   chooseVenue: 'Betrieb wählen',

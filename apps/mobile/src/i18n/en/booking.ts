@@ -42,6 +42,7 @@ export const booking: typeof german = {
     endsNextDay: 'Ends the next day.',
     lodgingQuestion: 'When would you like to stay?',
     chooseDate: 'Choose a date',
+    chooseCheckOut: 'Choose check-out',
     closedDay: 'Closed',
     blockedDay: 'Full',
     noSlots: 'There are no times left on this day. Please choose another date.',

@@ -10,6 +10,10 @@ export const inbox: typeof german = {
     confirmed: 'Confirmed',
     done: 'Done',
   },
+  showSection: {
+    open: 'See open requests',
+    confirmed: 'See confirmed bookings',
+  },
   allVenues: 'All venues',
   allDays: 'All days',
   chooseVenue: 'Choose a venue',

@@ -6,10 +6,12 @@ export const signIn: typeof german = {
   message:
     'We’ll email you a code, so you don’t need a password. If you’re new here, we’ll set up your account.',
   email: 'Email address',
+  emailPlaceholder: 'name@example.org',
   emailInvalid: 'Please enter a valid email address.',
   sendCode: 'Send code',
   codeTitle: 'Enter your code',
-  codeMessage: 'We sent it to {{email}}. It’s valid for 10 minutes.',
+  codeMessage: 'It’s valid for 10 minutes. We sent it to',
+  changeEmail: 'Change',
   codeLabel: 'Six-digit code',
   codeIncorrect_one: 'That code isn’t right. 1 attempt left.',
   codeIncorrect_other: 'That code isn’t right. {{count}} attempts left.',

@@ -11,6 +11,8 @@ import { joinParts } from '@/i18n/format-dates';
 import type { BookingValues } from './booking-values';
 import { useBookingFields } from './use-booking-form';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** Prefilled contact data and the optional note are one row each, which a tap expands. */
 export function ContactFields({ type }: { type: BookingType }): ReactElement {
   const { t } = useTranslation();
@@ -46,7 +48,7 @@ export function ContactFields({ type }: { type: BookingType }): ReactElement {
             <ListRow
               icon={UserRound}
               label={t('booking.form.contact')}
-              description={joinParts(contactName, contactPhone)}
+              description={joinParts(contactName, contactPhone.replaceAll(' ', NO_BREAK_SPACE))}
               onPress={() => setIsContactExpanded(true)}
             />
           )}

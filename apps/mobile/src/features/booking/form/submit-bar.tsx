@@ -25,6 +25,7 @@ export function SubmitBar({ venue, isBusy, error, onSubmit }: SubmitBarProps): R
   const isOffline = useIsOffline();
   const { values } = useBookingFields();
   const { days, times, period, nights, party } = useBookingLabels(values);
+  const isCheckOutMissing = values.type === 'lodging' && values.date !== null && nights === '';
   // An event room's two times do not fit on the first line.
   const [title, subtitle] = values.endTime
     ? [days, joinParts(times, party)]
@@ -38,7 +39,7 @@ export function SubmitBar({ venue, isBusy, error, onSubmit }: SubmitBarProps): R
           {title || t('booking.form.chooseDate')}
         </Text>
         <Text variant="secondary" color="textSecondary" maxFontSizeMultiplier={1.3}>
-          {subtitle}
+          {isCheckOutMissing ? t('booking.form.chooseCheckOut') : subtitle}
         </Text>
       </Column>
       <Button

@@ -15,6 +15,7 @@ import { useNow } from '@/state/use-now';
 import { AnswerButtons } from '../answer-buttons';
 import { BookingStatusBadge } from '../booking-status-badge';
 import { useBookingLabels } from '../use-booking-labels';
+import { useIsCompact } from '../use-is-compact';
 
 export const INBOX_CARD_HEIGHT = 144;
 
@@ -27,6 +28,7 @@ interface InboxCardProps {
 export function InboxCard({ booking, showsVenue, showsStatus }: InboxCardProps): ReactElement {
   const { t } = useTranslation();
   const links = useLinks();
+  const isCompact = useIsCompact();
   const { times, nights, rooms, party } = useBookingLabels(booking);
   const status = getEffectiveStatus(booking, useNow());
   const { contactPhone, note } = booking;
@@ -40,7 +42,7 @@ export function InboxCard({ booking, showsVenue, showsStatus }: InboxCardProps):
           style={{ flex: 1 }}
         >
           <Row gap="md">
-            <DateTile date={booking.date} caption="shortWeekday" />
+            {!isCompact && <DateTile date={booking.date} caption="shortWeekday" />}
             <Column isFlexible>
               <Text variant="cardTitle">
                 {nights ? joinParts(nights, rooms) : joinParts(times, party)}

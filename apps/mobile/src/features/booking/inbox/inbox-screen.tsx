@@ -3,19 +3,19 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useInbox, useInboxSummary } from '@/api/bookings';
-import { EmptyState } from '@/components/empty-state';
 import { Header } from '@/components/header';
 import { PagedList } from '@/components/paged-list';
 import { Screen } from '@/components/screen';
 import { SegmentedControl } from '@/components/segmented-control';
 import { SignInGate } from '@/components/sign-in-gate';
-import { CardsSkeleton } from '@/components/skeleton';
 import { Column } from '@/components/stack';
 import { Text } from '@/components/text';
 import { joinParts } from '@/i18n/format-dates';
 import { useFormat } from '@/i18n/use-format';
 import { spacing } from '@/theme/tokens';
+import { BookingListSkeleton } from '../booking-skeleton';
 import { INBOX_CARD_HEIGHT, InboxCard } from './inbox-card';
+import { InboxEmptyState } from './inbox-empty-state';
 import { InboxFilters, type InboxFilter } from './inbox-filters';
 
 const SECTIONS: InboxSection[] = ['open', 'confirmed', 'done'];
@@ -73,25 +73,14 @@ function Inbox(): ReactElement {
         query={query}
         renderItem={renderBooking}
         estimatedItemSize={INBOX_CARD_HEIGHT}
-        skeleton={<CardsSkeleton height={INBOX_CARD_HEIGHT} />}
+        skeleton={<BookingListSkeleton pictureSize={52} hasButtons={section === 'open'} />}
         empty={
-          filter.date ? (
-            <EmptyState
-              illustration="calendar"
-              title={t('inbox.empty.day.title')}
-              message={t('inbox.empty.day.message')}
-              action={{
-                label: t('inbox.allDays'),
-                onPress: () => setFilter({ venueId: filter.venueId }),
-              }}
-            />
-          ) : (
-            <EmptyState
-              illustration="mailbox"
-              title={t(`inbox.empty.${section}.title`)}
-              message={t(`inbox.empty.${section}.message`)}
-            />
-          )
+          <InboxEmptyState
+            section={section}
+            hasDateFilter={filter.date !== undefined}
+            onClearDate={() => setFilter({ venueId: filter.venueId })}
+            onChangeSection={setSection}
+          />
         }
       />
     </>
