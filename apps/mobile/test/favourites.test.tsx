@@ -87,3 +87,13 @@ test('an account whose favourites fail to load shows the error, not the empty st
 
   expect(await screen.findByRole('button', { name: 'Erneut versuchen' })).toBeOnTheScreen();
 });
+
+test('a signed-out guest keeps favourites on the device across a restart', async () => {
+  await server.createVenue();
+  const app = await renderApp();
+  await pressButton('Zur Alten Kelter zu Favoriten hinzufügen');
+
+  await app.restart({ path: '/favourites' });
+
+  expect(await screen.findByText('1 Lokal')).toBeOnTheScreen();
+});

@@ -3,7 +3,7 @@ import { skipToken, useQuery, useQueryClient, type QueryClient } from '@tanstack
 import { useLocale } from '@/i18n/use-locale';
 import { useServices, type Services } from '@/state/services';
 import { useUser } from '@/state/use-session';
-import { storeUpcomingBookings } from './bookings';
+import { storeUpcomingBookings } from './booking-cache';
 import { prepareFavouritesRefresh } from './favourites';
 import { storeUser } from './session';
 import { prepareTownsRefresh } from './towns';

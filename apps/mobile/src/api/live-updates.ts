@@ -11,7 +11,7 @@ import { useAdapters } from '@/adapters/context';
 import { useServices } from '@/state/services';
 import { useIsOffline } from '@/state/use-connection';
 import { useSessionToken } from '@/state/use-session';
-import { invalidateBookings } from './bookings';
+import { invalidateBookings } from './booking-cache';
 import { expireSession } from './session';
 
 const MIN_RECONNECTION_DELAY_MS = 1000;

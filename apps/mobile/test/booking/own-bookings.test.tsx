@@ -101,3 +101,32 @@ test('a refused calendar permission offers Settings', async () => {
 
   await waitFor(() => expect(device.links.openSettings).toHaveBeenCalled());
 });
+
+test.each(['guest', 'operator'])(
+  'the %s sees the dates of a stay across the clock change on a phone in Los Angeles',
+  async (party) => {
+    const parties = await server.createPendingBooking({
+      type: 'lodging',
+      date: '2027-03-27',
+      endDate: '2027-03-29',
+      time: null,
+      rooms: 1,
+    });
+    expect(new Date(parties.booking.startsAt).getTimezoneOffset()).toBe(7 * 60);
+
+    await renderEnglishApp({ user: parties[party], path: `/bookings/${parties.booking.id}` });
+
+    expect(await screen.findByText(/27 March 2027/)).toBeOnTheScreen();
+    expect(screen.getByText(/29 March 2027/)).toBeOnTheScreen();
+    expect(screen.getByText(/^2 nights/)).toBeOnTheScreen();
+  },
+);
+
+test('a confirmed booking can be cancelled before its start', async () => {
+  const { guest, booking } = await server.createConfirmedBooking();
+  await renderEnglishApp({ user: guest, path: `/bookings/${booking.id}` });
+
+  await pressButton('Cancel booking');
+
+  expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
+});

@@ -89,6 +89,28 @@ describe('table', () => {
     ]);
   });
 
+  test('offers the hours after midnight on the next date', async () => {
+    const { guest } = await openForm('table', {
+      schedule: { weekly: buildWeeklyHours('22:00', '04:00', [4]) },
+    });
+
+    await pressControl('radio', /Saturday,? 16 January/);
+    await pressControl('radio', '01:00');
+
+    expect(await submitAndListBookings(guest)).toMatchObject([
+      { startsAt: '2027-01-16T00:00:00.000Z' },
+    ]);
+  });
+
+  test('fills the contact data from the profile', async () => {
+    await openForm('table');
+
+    await pressButton(/^Contact/);
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue(PROFILE.displayName);
+    expect(screen.getByLabelText('Phone number')).toHaveDisplayValue(PROFILE.phone);
+  });
+
   test('confirms an instant time at once', async () => {
     await openForm('table', {
       instantConfirmation: {
@@ -218,6 +240,14 @@ describe('other types', () => {
     expect(await submitAndListBookings(guest)).toMatchObject([
       { type: 'lodging', date: '2027-01-22', endDate: '2027-01-24', rooms: 2 },
     ]);
+  });
+
+  test('asks for the check-out after the check-in', async () => {
+    await openForm('lodging');
+
+    await pressButton(/ 22 January/);
+
+    expect(await screen.findByText('Choose check-out')).toBeOnTheScreen();
   });
 
   test('requests catering with a typed head count and a note', async () => {

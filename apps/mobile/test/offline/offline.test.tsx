@@ -93,3 +93,13 @@ test('a refused heart is reverted', async () => {
   expect(screen.getByRole('button', { name: /Remove Zur Alten Kelter/ })).toBeOnTheScreen();
   expect(await screen.findByRole('button', { name: /Add Zur Alten Kelter/ })).toBeOnTheScreen();
 });
+
+test.each([
+  ['/settings/feedback', 'Send feedback'],
+  ['/settings/profile', 'Save'],
+  ['/settings/delete-account', 'Delete account'],
+])('%s cannot be submitted offline', async (path, label) => {
+  await renderEnglishApp({ ...OFFLINE, user: await server.createUser(), path });
+
+  expect(await screen.findByRole('button', { name: label })).toBeDisabled();
+});

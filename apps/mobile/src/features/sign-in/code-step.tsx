@@ -2,6 +2,7 @@ import { SIGN_IN_CODE_LENGTH } from '@restaurant-finder/domain';
 import { type } from 'arktype';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { useAdapters } from '@/adapters/context';
 import { getErrorData, getFailureCode, isTransientFailure } from '@/api/errors';
 import { useRequestCode, useVerifyCode } from '@/api/sign-in';
@@ -33,7 +34,13 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactElement 
   const hasCallFailed = verifyCode.isError && isTransientFailure(verifyCode.error);
 
   function submitCode(completeCode: string): void {
-    verifyCode.mutate(completeCode, { onError: () => haptics.play('error') });
+    verifyCode.mutate(completeCode, {
+      onError(error) {
+        haptics.play('error');
+        // The keyboard would cover the retry button.
+        if (isTransientFailure(error)) Keyboard.dismiss();
+      },
+    });
   }
 
   function changeCode(nextCode: string): void {

@@ -34,7 +34,7 @@ export const errors = {
   NOTE_TOO_LONG: 'Die Nachricht darf höchstens 1.000 Zeichen lang sein.',
   NAME_REQUIRED: 'Bitte geben Sie Ihren Namen an.',
   NAME_TOO_LONG: 'Der Name darf höchstens 100 Zeichen lang sein.',
-  PHONE_INVALID: 'Bitte geben Sie eine Telefonnummer mit Vorwahl an.',
+  PHONE_INVALID: 'Bitte geben Sie eine Nummer mit Vorwahl an.',
   REASON_REQUIRED: 'Bitte geben Sie einen Grund an.',
   TRANSITION_NOT_ALLOWED: 'Diese Buchung lässt sich nicht mehr ändern.',
   IDEMPOTENCY_KEY_REUSED:

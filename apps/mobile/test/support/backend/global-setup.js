@@ -11,4 +11,6 @@ module.exports = async function startBackendProcess() {
     );
   });
   globalThis.backendProcess = backendProcess;
+  // The app must show Berlin times on a phone in any zone.
+  process.env.TZ = 'America/Los_Angeles';
 };

@@ -38,12 +38,12 @@ export function EventFields({ venue }: { venue: VenueDetail }): ReactElement {
   return (
     <>
       <Column gap="xs">
+        <FieldError message={errors.date?.message} />
         <BookingCalendar
           startDate={values.date}
           isDateDisabled={(date) => venue.blockedDates.includes(date)}
           onSelect={(date) => changeValues({ date })}
         />
-        <FieldError message={errors.date?.message} />
       </Column>
       <Divider />
       <Column gap="md">

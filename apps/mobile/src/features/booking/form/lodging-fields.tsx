@@ -40,6 +40,7 @@ export function LodgingFields({ venue }: { venue: VenueDetail }): ReactElement {
         <Text role="heading" variant="section">
           {t('booking.form.lodgingQuestion')}
         </Text>
+        <FieldError message={(errors.date ?? errors.endDate)?.message} />
         <BookingCalendar
           startDate={checkIn}
           endDate={checkOut}
@@ -49,7 +50,6 @@ export function LodgingFields({ venue }: { venue: VenueDetail }): ReactElement {
           }
           onSelect={selectDate}
         />
-        <FieldError message={(errors.date ?? errors.endDate)?.message} />
       </Column>
       <Divider />
       <Column gap="md">

@@ -2,7 +2,7 @@ import { CalendarDate, type Booking, type InboxSection } from '@restaurant-finde
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useInbox, useInboxSummary } from '@/api/bookings';
+import { useInbox, useInboxSummary } from '@/api/inbox';
 import { Header } from '@/components/header';
 import { PagedList } from '@/components/paged-list';
 import { Screen } from '@/components/screen';
