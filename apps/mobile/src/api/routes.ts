@@ -1,11 +1,16 @@
-import type { CorridorQuery, CorridorVenue, Route, RouteRequest } from '@restaurant-finder/domain';
+import type {
+  CorridorQuery,
+  CorridorVenue,
+  PlannedRoute,
+  RouteRequest,
+} from '@restaurant-finder/domain';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useServices } from '@/state/services';
 import { TRANSIENT_QUERY_OPTIONS } from './query-client';
 
-export type CorridorOptions = Omit<CorridorQuery, 'coordinates' | 'durationSeconds'>;
+export type CorridorOptions = Omit<CorridorQuery, 'polyline' | 'durationSeconds'>;
 
-export function useRoute(request: RouteRequest | null): UseQueryResult<Route> {
+export function useRoute(request: RouteRequest | null): UseQueryResult<PlannedRoute> {
   const { api } = useServices();
   return useQuery(
     api.routes.plan.queryOptions({
@@ -30,9 +35,9 @@ export function useCorridorVenues(
     queryKey: ['corridor', routeKey, options, refreshCount],
     queryFn: route
       ? async ({ signal }) => {
-          const { coordinates, durationSeconds } = route;
+          const { polyline, durationSeconds } = route;
           const page = await api.venues.listAlongRoute.call(
-            { ...options, coordinates, durationSeconds },
+            { ...options, polyline, durationSeconds },
             { signal },
           );
           return page.items;

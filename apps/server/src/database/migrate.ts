@@ -8,7 +8,6 @@ import { venuesMigration } from './migrations/02-venues';
 import { listingsMigration } from './migrations/03-listings';
 import { bookingsMigration } from './migrations/04-bookings';
 import { moderationMigration } from './migrations/05-moderation';
-import { mapMigration } from './migrations/06-map';
 
 /** SQL scripts, applied in the order of their names. */
 export const MIGRATION_SCRIPTS = {
@@ -17,7 +16,6 @@ export const MIGRATION_SCRIPTS = {
   '03-listings': listingsMigration,
   '04-bookings': bookingsMigration,
   '05-moderation': moderationMigration,
-  '06-map': mapMigration,
 };
 
 function toMigration(script: string): Migration {

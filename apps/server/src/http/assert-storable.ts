@@ -13,5 +13,7 @@ export function assertStorable(value: unknown, depth = 0): void {
   if (depth >= MAX_NESTING_DEPTH) {
     throw new ApiError('BAD_REQUEST', `Input is nested deeper than ${MAX_NESTING_DEPTH} levels`);
   }
-  for (const child of Object.values(value)) assertStorable(child, depth + 1);
+  // `Object.values` would copy each of a route's thousands of points.
+  if (Array.isArray(value)) for (const item of value) assertStorable(item, depth + 1);
+  else for (const key in value) assertStorable(value[key as keyof object], depth + 1);
 }

@@ -1,29 +1,31 @@
-import type { Coordinates, SearchRegion } from '@restaurant-finder/domain';
-import { DEFAULT_RADIUS_KM, getDistanceMeters } from '@restaurant-finder/domain';
+import {
+  type Coordinates,
+  DEFAULT_RADIUS_KM,
+  getDistanceMeters,
+  type SearchRegion,
+  toVector,
+} from '@restaurant-finder/domain';
+import { earthRadius } from 'geolib';
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
 
-/** The radius that geolib uses, so that the app and the server compute equal distances. */
-const EARTH_RADIUS_METERS = 6_378_137;
-const RADIANS_PER_DEGREE = Math.PI / 180;
+/** From the radius that geolib uses, so that the app and the server compute equal distances. */
+const EARTH_DIAMETER_METERS = 2 * earthRadius;
 
 /** Returns the `cube` literal of the Earth-centred Cartesian point of `coordinates`. */
-export function toCubePoint({ lat, lng }: Coordinates): string {
-  const axisDistance = EARTH_RADIUS_METERS * Math.cos(lat * RADIANS_PER_DEGREE);
-  const x = axisDistance * Math.cos(lng * RADIANS_PER_DEGREE);
-  const y = axisDistance * Math.sin(lng * RADIANS_PER_DEGREE);
-  const z = EARTH_RADIUS_METERS * Math.sin(lat * RADIANS_PER_DEGREE);
+export function toCubePoint(coordinates: Coordinates): string {
+  const { x, y, z } = toVector(coordinates);
   return `(${x},${y},${z})`;
 }
 
 /** Converts a straight-line distance through the Earth to whole metres on its surface. */
 export function toDistanceMeters(chordMeters: number): number {
-  const diameter = 2 * EARTH_RADIUS_METERS;
-  return Math.round(diameter * Math.asin(Math.min(1, chordMeters / diameter)));
+  return Math.round(
+    EARTH_DIAMETER_METERS * Math.asin(Math.min(1, chordMeters / EARTH_DIAMETER_METERS)),
+  );
 }
 
 function toChordMeters(distanceMeters: number): number {
-  const diameter = 2 * EARTH_RADIUS_METERS;
-  return diameter * Math.sin(distanceMeters / diameter);
+  return EARTH_DIAMETER_METERS * Math.sin(distanceMeters / EARTH_DIAMETER_METERS);
 }
 
 /** The chord from `origin` to a row of `venue_listings`. Ordering by it uses the index. */

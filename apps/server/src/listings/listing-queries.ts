@@ -22,7 +22,7 @@ export async function addVenueCounts(
     sql<{ count: number }>`
       select (
         select count(*) from (
-          select from venue_listings
+          select from venue_positions
           where lat between (bbox ->> 0)::float8 and (bbox ->> 1)::float8
             and lng between (bbox ->> 2)::float8 and (bbox ->> 3)::float8
           limit ${sql.lit(MAX_TOWN_VENUE_COUNT)}

@@ -2,6 +2,7 @@ import type { Database } from '../database/connection';
 import { isAnyOf } from '../database/expressions';
 import { insertRows } from '../database/insert-rows';
 import { materializeOccurrences } from '../recurring-specials/materialize-occurrences';
+import { lockVenues } from '../venues/lock-venues';
 import { insertWhatsOnEntries } from '../whats-on/insert-whats-on-entries';
 import { buildListing } from './build-listing';
 import { buildSearchEntries } from './build-search-entries';
@@ -11,13 +12,7 @@ const BATCH_SIZE = 250;
 
 async function refreshBatch(transaction: Database, venueIds: string[], now: Date): Promise<void> {
   // The lock keeps a concurrent refresh from overwriting a listing with older content.
-  await transaction
-    .selectFrom('venues')
-    .select('id')
-    .where(isAnyOf('id', venueIds))
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
+  await lockVenues(transaction, venueIds);
   await materializeOccurrences(transaction, venueIds, now);
   const sources = await loadListingSources(transaction, venueIds, now);
 
@@ -30,6 +25,11 @@ async function refreshBatch(transaction: Database, venueIds: string[], now: Date
     transaction,
     'venueListings',
     listings.map(({ row }) => row),
+  );
+  await insertRows(
+    transaction,
+    'venuePositions',
+    sources.map(({ id, lat, lng, areas }) => ({ id, lat, lng, areas })),
   );
   await insertRows(
     transaction,

@@ -1,10 +1,9 @@
 import {
-  addDays,
   getBerlinDate,
+  getEndOfDay,
   getSuitableDiets,
   hasDishConditions,
   type MatchedDish,
-  toBerlinInstant,
   type VenueFilter,
 } from '@restaurant-finder/domain';
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
@@ -33,13 +32,18 @@ export function isSearch(filter: VenueFilter): boolean {
   return Boolean(filter.query?.trim()) || hasDishConditions(filter);
 }
 
+/** Such a filter also applies to `venue_positions`, under the alias `venue_listings`. */
+export function hasOnlyAreaCondition(filter: VenueFilter): boolean {
+  return !filter.properties?.length && !filter.openNow && !isSearch(filter);
+}
+
 /** Selects the venue's rows of `search_entries` that satisfy the query and all dish conditions. */
 function buildEntryFilter(filter: VenueFilter, now: Date): RawBuilder<SqlBool> {
   const { query, maxPriceCents, diet, withoutAllergens = [] } = filter;
-  const tomorrow = toBerlinInstant({ date: addDays(getBerlinDate(now), 1), time: '00:00' });
+  const midnight = getEndOfDay(getBerlinDate(now));
   const conditions = [
     sql`venue_id = venue_listings.id`,
-    sql`(ends_at is null or (ends_at > ${now} and starts_at < ${tomorrow}))`,
+    sql`(ends_at is null or (ends_at > ${now} and starts_at < ${midnight}))`,
     ...buildWordConditions('search_entries', filter),
   ];
   if (query?.trim() && getSearchWords(filter).length === 0) conditions.push(sql`false`);

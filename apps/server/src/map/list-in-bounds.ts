@@ -10,7 +10,7 @@ import { type RawBuilder, sql, type SqlBool } from 'kysely';
 
 import type { Dependencies } from '../dependencies';
 import { executeFiltered } from '../listings/execute-filtered';
-import { buildVenueFilter } from '../listings/venue-filter';
+import { buildVenueFilter, hasOnlyAreaCondition } from '../listings/venue-filter';
 import { type GridCell, mergeCells } from './merge-cells';
 
 /** More pins than this cover each other, so they are clustered at any zoom level. */
@@ -63,19 +63,21 @@ async function listCells(dependencies: Dependencies, query: MapQuery): Promise<G
     (east - west) / MAX_CELLS_PER_AXIS,
     (north - south) / MAX_CELLS_PER_AXIS / CELL_HEIGHT_RATIO,
   );
-  const filter = buildMapFilter(query, dependencies.clock.now());
+  const now = dependencies.clock.now();
+  const filter = buildMapFilter(query, now);
+  const table = hasOnlyAreaCondition(query) ? 'venue_positions' : 'venue_listings';
   // The mean of one venue is its exact position, which finds its row again.
   // `sum` and one grouping key take a third less time than `avg` and two keys.
   const statement = sql<GridCell>`
       select mean_lat as lat, mean_lng as lng, venue_count as "venueCount",
         case when venue_count = 1 then (
           select ${buildPin(query)} from venue_listings
-          where lat = mean_lat and lng = mean_lng and ${buildVenueFilter(query, dependencies.clock.now())}
+          where lat = mean_lat and lng = mean_lng and ${buildVenueFilter(query, now)}
           limit 1
         ) end as pin
       from (
         select sum(lat) / count(*) as mean_lat, sum(lng) / count(*) as mean_lng, count(*) as venue_count
-        from venue_listings
+        from ${sql.table(table)} venue_listings
         where ${filter}
         group by (lat / ${cellWidth * CELL_HEIGHT_RATIO})::bigint * 1000000000 + (lng / ${cellWidth})::bigint
       ) cells`;

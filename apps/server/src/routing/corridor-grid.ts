@@ -1,115 +1,77 @@
-import {
-  type Coordinates,
-  getChordMeters,
-  type Projection,
-  projectOntoSegments,
-  type Segment,
-  toCoordinates,
-  toVector,
-} from '@restaurant-finder/domain';
+import { type Coordinates, toCoordinates } from '@restaurant-finder/domain';
 import { earthRadius, toDeg, toRad } from 'geolib';
 
 import { ApiError } from '../api/api-error';
-import { groupIntoPieces, type RoutePiece } from './route-pieces';
+import type { RoutePiece } from './route-pieces';
 
 /** Rows are 1.1 km high. The database indexes the venues by the same rows. */
 export const ROWS_PER_DEGREE = 100;
-const COLUMNS_PER_DEGREE = 64;
-/** Bounds the cells of one piece near the poles. */
-const MIN_LATITUDE_COSINE = 0.1;
 /** Bounds the work for each venue. A walk through a city centre has a few dozen. */
-const MAX_PIECES_PER_CELL = 300;
+const MAX_OVERLAPPING_PIECES = 300;
 
-/** Consecutive cells of one row, between two longitudes. */
+/** The part of one row between two longitudes. */
 export interface GridStrip {
   row: number;
   west: number;
   east: number;
 }
 
-/** A spatial index of a route: each cell lists the pieces that may lie within the corridor width. */
-export interface CorridorGrid {
-  /** The strips cover the corridor without overlapping each other. */
-  listStrips(): GridStrip[];
-  /** Returns undefined for a position outside the corridor. */
-  projectOntoRoute(position: Coordinates): Projection | undefined;
+/** The longitudes between which a venue may be near enough to `piece`. */
+interface PieceSpan {
+  piece: RoutePiece;
+  west: number;
+  east: number;
 }
 
-/** Groups integers into runs of consecutive ones, as `[first, last]`. */
-function findRuns(integers: number[]): [number, number][] {
-  const runs: [number, number][] = [];
-  for (const integer of integers.toSorted((first, second) => first - second)) {
-    const lastRun = runs.at(-1);
-    if (lastRun?.[1] === integer - 1) lastRun[1] = integer;
-    else runs.push([integer, integer]);
-  }
-  return runs;
-}
+/** A spatial index of a route: the spans that touch each row, in the order of the route. */
+export type CorridorGrid = Map<number, PieceSpan[]>;
 
-function projectOntoPieces(
-  position: Coordinates,
-  pieces: RoutePiece[],
-  maxOffMeters: number,
-): Projection | undefined {
-  const point = toVector(position);
-  // A centre is on the route, so no piece beyond the nearest centre can hold the nearest point.
-  let boundMeters = maxOffMeters;
-  for (const { center } of pieces)
-    boundMeters = Math.min(boundMeters, getChordMeters(point, center));
-  let nearest: Projection | undefined;
-  for (const { center, radiusMeters, segments } of pieces) {
-    if (getChordMeters(point, center) - radiusMeters <= boundMeters) {
-      nearest = projectOntoSegments(point, segments, nearest);
+export function createCorridorGrid(pieces: RoutePiece[], maxOffMeters: number): CorridorGrid {
+  const grid: CorridorGrid = new Map();
+  for (const piece of pieces) {
+    const { lat, lng } = toCoordinates(piece.centre);
+    const latMargin = toDeg((maxOffMeters + piece.radiusMeters) / earthRadius);
+    const aspectRatio = 1 / Math.abs(Math.cos(toRad(Math.abs(lat) + latMargin)));
+    const lastRow = (lat + latMargin) * ROWS_PER_DEGREE;
+    for (let row = Math.floor((lat - latMargin) * ROWS_PER_DEGREE); row <= lastRow; row++) {
+      // The circle around the piece is widest at the row's edge that is nearer to its centre.
+      const latOffset = Math.max(row / ROWS_PER_DEGREE - lat, lat - (row + 1) / ROWS_PER_DEGREE, 0);
+      const lngMargin = Math.sqrt(Math.max(latMargin ** 2 - latOffset ** 2, 0)) * aspectRatio;
+      const span = { piece, west: lng - lngMargin, east: lng + lngMargin };
+      const spans = grid.get(row);
+      if (spans) spans.push(span);
+      else grid.set(row, [span]);
     }
   }
-  return nearest && nearest.offMeters < maxOffMeters ? nearest : undefined;
+  return grid;
 }
 
-export function createCorridorGrid(segments: Segment[], widthMeters: number): CorridorGrid {
-  // Half a metre includes the venues whose rounded distance equals the width.
-  const maxOffMeters = widthMeters + 0.5;
-  const rows = new Map<number, Map<number, RoutePiece[]>>();
-
-  function addToRow(piece: RoutePiece, rowIndex: number, west: number, east: number): void {
-    const row = rows.get(rowIndex) ?? new Map<number, RoutePiece[]>();
-    rows.set(rowIndex, row);
-    for (
-      let column = Math.floor(west * COLUMNS_PER_DEGREE);
-      column <= east * COLUMNS_PER_DEGREE;
-      column++
-    ) {
-      const cell = row.get(column);
-      if (!cell) row.set(column, [piece]);
-      else if (cell.push(piece) > MAX_PIECES_PER_CELL) {
-        throw new ApiError('BAD_REQUEST', 'coordinates passes one area too many times');
+/** Returns strips that cover the corridor without overlapping each other. */
+export function listStrips(grid: CorridorGrid): GridStrip[] {
+  const strips: GridStrip[] = [];
+  for (const [row, spans] of grid) {
+    const sortedSpans = spans.toSorted((first, second) => first.west - second.west);
+    let strip: GridStrip | undefined;
+    for (const [index, { west, east }] of sortedSpans.entries()) {
+      if ((sortedSpans[index + MAX_OVERLAPPING_PIECES]?.west ?? Infinity) <= east) {
+        throw new ApiError('BAD_REQUEST', 'polyline passes one area too many times');
+      }
+      if (strip && west <= strip.east) {
+        strip.east = Math.max(strip.east, east);
+      } else {
+        strip = { row, west, east };
+        strips.push(strip);
       }
     }
   }
+  return strips;
+}
 
-  for (const piece of groupIntoPieces(segments)) {
-    const { lat, lng } = toCoordinates(piece.center);
-    const latMargin = toDeg((maxOffMeters + piece.radiusMeters) / earthRadius);
-    const lngMargin =
-      latMargin / Math.max(Math.cos(toRad(Math.abs(lat) + latMargin)), MIN_LATITUDE_COSINE);
-    const lastRow = (lat + latMargin) * ROWS_PER_DEGREE;
-    for (let row = Math.floor((lat - latMargin) * ROWS_PER_DEGREE); row <= lastRow; row++) {
-      addToRow(piece, row, lng - lngMargin, lng + lngMargin);
-    }
+/** Returns the pieces that may be near enough to `position`, in the order of the route. */
+export function findNearPieces(grid: CorridorGrid, { lat, lng }: Coordinates): RoutePiece[] {
+  const pieces: RoutePiece[] = [];
+  for (const { piece, west, east } of grid.get(Math.floor(lat * ROWS_PER_DEGREE)) ?? []) {
+    if (west <= lng && lng <= east) pieces.push(piece);
   }
-
-  return {
-    listStrips: () =>
-      [...rows].flatMap(([row, cells]) =>
-        findRuns([...cells.keys()]).map(([firstColumn, lastColumn]) => ({
-          row,
-          west: firstColumn / COLUMNS_PER_DEGREE,
-          east: (lastColumn + 1) / COLUMNS_PER_DEGREE,
-        })),
-      ),
-    projectOntoRoute(position) {
-      const row = rows.get(Math.floor(position.lat * ROWS_PER_DEGREE));
-      const pieces = row?.get(Math.floor(position.lng * COLUMNS_PER_DEGREE));
-      return pieces && projectOntoPieces(position, pieces, maxOffMeters);
-    },
-  };
+  return pieces;
 }

@@ -13,11 +13,14 @@ import { buildOpenAtMinuteFilter } from '../listings/open-minutes';
 import { buildMatchedDish, buildVenueFilter } from '../listings/venue-filter';
 import { type GridStrip, ROWS_PER_DEGREE } from './corridor-grid';
 
-export interface Candidate extends Coordinates {
-  id: string;
+/** Parallel arrays, which the driver parses several times faster than thousands of rows. */
+interface Candidates {
+  ids: string[];
+  lats: number[];
+  lngs: number[];
 }
 
-export interface CorridorListing {
+export interface CorridorListing extends Coordinates {
   id: string;
   /** The JSON text of the `VenueSummary`. */
   summary: string;
@@ -28,28 +31,22 @@ export async function listCandidates(
   dependencies: Dependencies,
   strips: GridStrip[],
   filter: VenueFilter,
-): Promise<Candidate[]> {
-  // `offset 0` keeps the lateral subquery, and so one index probe for each strip. The driver
-  // parses three JSON arrays several times faster than thousands of rows.
-  const [columns] = await executeFiltered(
+): Promise<Candidates> {
+  // `offset 0` keeps the lateral subquery, and so one index probe for each strip.
+  const [candidates] = await executeFiltered(
     dependencies,
     filter,
-    sql<{ ids: string[] | null; lats: number[]; lngs: number[] }>`
+    sql<Candidates>`
       select json_agg(id) as ids, json_agg(lat) as lats, json_agg(lng) as lngs
-      from unnest(
-        ${strips.map(({ row }) => row)}::integer[],
-        ${strips.map(({ west }) => west)}::float8[],
-        ${strips.map(({ east }) => east)}::float8[]
-      ) strips(grid_row, west, east), lateral (
+      from json_to_recordset(${JSON.stringify(strips)}) strip(row integer, west float8, east float8), lateral (
         select id, lat, lng from venue_listings
-        where floor(lat * ${sql.lit(ROWS_PER_DEGREE)})::integer = grid_row and lng between west and east
+        where floor(lat * ${sql.lit(ROWS_PER_DEGREE)})::integer = strip.row and lng between west and east
           and ${buildVenueFilter(filter, dependencies.clock.now())}
         offset 0
-      ) candidates`,
+      ) candidates
+      having count(*) > 0`,
   );
-  if (!columns?.ids) return [];
-  const { ids, lats, lngs } = columns;
-  return ids.map((id, index) => ({ id, lat: lats[index] ?? NaN, lng: lngs[index] ?? NaN }));
+  return candidates ?? { ids: [], lats: [], lngs: [] };
 }
 
 /** Returns the ids of the venues that are open at their `arrivalTime`. */
@@ -80,7 +77,7 @@ export async function loadListings(
     dependencies,
     filter,
     sql<CorridorListing>`
-      select id, summary::text, ${buildMatchedDish(filter, dependencies.clock.now())} as dish
+      select id, lat, lng, summary::text, ${buildMatchedDish(filter, dependencies.clock.now())} as dish
       from venue_listings where id = any(${venueIds}::uuid[])`,
   );
   return new Map(rows.map((row) => [row.id, row]));

@@ -1,18 +1,19 @@
 import {
   MAX_ROUTE_METERS,
   MAX_ROUTE_POINTS,
-  type Route,
+  type PlannedRoute,
   type RouteRequest,
 } from '@restaurant-finder/domain';
 import { getPathLength } from 'geolib';
 
 import { ApiError } from '../api/api-error';
 import type { Dependencies } from '../dependencies';
+import { encodePolyline } from './polyline';
 
 export async function planRoute(
   { router }: Dependencies,
   { waypoints, mode }: RouteRequest,
-): Promise<Route> {
+): Promise<PlannedRoute> {
   if (getPathLength(waypoints) > MAX_ROUTE_METERS) {
     throw new ApiError('BAD_REQUEST', `waypoints spans over ${MAX_ROUTE_METERS} m`);
   }
@@ -25,5 +26,5 @@ export async function planRoute(
       `The route exceeds ${MAX_ROUTE_METERS} m or ${MAX_ROUTE_POINTS} points`,
     );
   }
-  return route;
+  return { ...route, polyline: encodePolyline(route.coordinates) };
 }

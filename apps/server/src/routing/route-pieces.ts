@@ -1,35 +1,65 @@
-import { getChordMeters, type Segment, type Vector } from '@restaurant-finder/domain';
+import {
+  countSegments,
+  getAlongMeters,
+  getChordMeters,
+  getLinePoint,
+  type Projection,
+  projectOntoLine,
+  type RouteLine,
+  type SegmentRange,
+  type Vector,
+} from '@restaurant-finder/domain';
 
 const MAX_PIECE_METERS = 1000;
 const MAX_SEGMENTS_PER_PIECE = 12;
 
-/** Consecutive segments and their bounding sphere, whose `center` lies on the route. */
-export interface RoutePiece {
-  segments: Segment[];
-  center: Vector;
+/** Consecutive segments and their bounding sphere, whose `centre` lies on the route. */
+export interface RoutePiece extends SegmentRange {
+  centre: Vector;
   radiusMeters: number;
 }
 
-function createPiece(segments: Segment[]): RoutePiece[] {
-  const center = segments[Math.floor(segments.length / 2)]?.start;
-  if (!center) return [];
-  const radiusMeters = segments.reduce(
-    (meters, { start, end }) =>
-      Math.max(meters, getChordMeters(center, start), getChordMeters(center, end)),
-    0,
-  );
-  return [{ segments, center, radiusMeters }];
+function createPiece(line: RouteLine, startIndex: number): RoutePiece {
+  const maxEndIndex = Math.min(startIndex + MAX_SEGMENTS_PER_PIECE, countSegments(line));
+  const maxEndMeters = getAlongMeters(line, startIndex) + MAX_PIECE_METERS;
+  let endIndex = startIndex + 1;
+  while (endIndex < maxEndIndex && getAlongMeters(line, endIndex + 1) <= maxEndMeters) endIndex++;
+
+  const centre = getLinePoint(line, Math.floor((startIndex + endIndex) / 2));
+  let radiusMeters = 0;
+  for (let index = startIndex; index <= endIndex; index++) {
+    radiusMeters = Math.max(radiusMeters, getChordMeters(centre, getLinePoint(line, index)));
+  }
+  return { startIndex, endIndex, centre, radiusMeters };
 }
 
-export function groupIntoPieces(segments: Segment[]): RoutePiece[] {
-  const groups: Segment[][] = [];
-  for (const segment of segments) {
-    const group = groups.at(-1) ?? [];
-    const groupMeters =
-      segment.startMeters + segment.lengthMeters - (group[0]?.startMeters ?? -Infinity);
-    if (groupMeters <= MAX_PIECE_METERS && group.length < MAX_SEGMENTS_PER_PIECE)
-      group.push(segment);
-    else groups.push([segment]);
+/** Covers the segments from `startIndex` to the end of `line`. */
+export function splitIntoPieces(line: RouteLine, startIndex: number): RoutePiece[] {
+  const pieces: RoutePiece[] = [];
+  for (let index = startIndex; index < countSegments(line);) {
+    const piece = createPiece(line, index);
+    pieces.push(piece);
+    index = piece.endIndex;
   }
-  return groups.flatMap(createPiece);
+  return pieces;
+}
+
+/** Returns the nearest point of `pieces` if it is nearer than `maxOffMeters`. */
+export function projectOntoPieces(
+  point: Vector,
+  line: RouteLine,
+  pieces: RoutePiece[],
+  maxOffMeters: number,
+): Projection | undefined {
+  // A centre is on the route, so no piece beyond the nearest centre can hold the nearest point.
+  let boundMeters = maxOffMeters;
+  for (const { centre } of pieces) {
+    boundMeters = Math.min(boundMeters, getChordMeters(point, centre));
+  }
+  let nearest: Projection | undefined;
+  for (const piece of pieces) {
+    if (getChordMeters(point, piece.centre) - piece.radiusMeters > boundMeters) continue;
+    nearest = projectOntoLine(point, line, piece, nearest?.offMeters ?? maxOffMeters) ?? nearest;
+  }
+  return nearest;
 }

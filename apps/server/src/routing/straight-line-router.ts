@@ -1,4 +1,9 @@
-import { splitIntoSegments, toCoordinates, type TravelMode } from '@restaurant-finder/domain';
+import {
+  createRouteLine,
+  getLinePoint,
+  toCoordinates,
+  type TravelMode,
+} from '@restaurant-finder/domain';
 import { getPathLength } from 'geolib';
 
 import type { Router } from './router';
@@ -10,15 +15,12 @@ const MAX_SEGMENT_METERS = 25_000;
 
 export const straightLineRouter: Router = {
   async planRoute(waypoints, mode) {
-    const segmentStarts = splitIntoSegments(waypoints, MAX_SEGMENT_METERS).map(({ start }) =>
-      toCoordinates(start),
-    );
-    const destination = waypoints.slice(-1).map(({ lat, lng }) => ({ lat, lng }));
+    const line = createRouteLine(waypoints, MAX_SEGMENT_METERS);
     const distanceMeters = getPathLength(waypoints);
     const durationHours = distanceMeters / 1000 / SPEEDS_KM_PER_HOUR[mode];
     return {
       kind: 'straight_line',
-      coordinates: [...segmentStarts, ...destination],
+      coordinates: line.alongMeters.map((_, index) => toCoordinates(getLinePoint(line, index))),
       distanceMeters,
       durationSeconds: Math.round(durationHours * 3600),
     };

@@ -1,12 +1,11 @@
-import polylineCodec from '@googlemaps/polyline-codec';
 import type { Coordinates, TravelMode } from '@restaurant-finder/domain';
 import { type } from 'arktype';
 import simplify from 'simplify-js';
 
+import { decodePolyline } from './polyline';
 import type { Router } from './router';
 
 const DEFAULT_TIMEOUT_MS = 8000;
-const SHAPE_PRECISION = 6;
 /** At most 5.5 m, which is invisible on the map and removes most points of a long route. */
 const SIMPLIFY_TOLERANCE_DEGREES = 0.00005;
 const COSTING_MODELS: Record<TravelMode, string> = {
@@ -23,7 +22,7 @@ const RouteResponse = type({
 });
 
 function decodeShape(shape: string): Coordinates[] {
-  const points = polylineCodec.decode(shape, SHAPE_PRECISION).map(([y, x]) => ({ x, y }));
+  const points = decodePolyline(shape).map(({ lat, lng }) => ({ x: lng, y: lat }));
   return simplify(points, SIMPLIFY_TOLERANCE_DEGREES).map(({ x, y }) => ({ lat: y, lng: x }));
 }
 

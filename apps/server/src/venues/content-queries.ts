@@ -18,6 +18,8 @@ export function formatTimestamp(column: string): RawBuilder<string> {
   return sql.raw(`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`);
 }
 
+export const PHOTO_JSON = sql<Photo>`json_build_object('id', id, 'thumbhash', thumbhash)`;
+
 export const SPECIAL_JSON = sql<Special>`json_build_object(
   'id', specials.id, 'title', title, 'details', details, 'priceCents', price_cents,
   'startsAt', ${formatTimestamp('starts_at')}, 'endsAt', ${formatTimestamp('ends_at')}
@@ -27,7 +29,7 @@ export const EVENT_JSON = sql<VenueEvent>`json_build_object(
   'id', events.id, 'title', title, 'description', description, 'priceCents', price_cents,
   'startsAt', ${formatTimestamp('starts_at')}, 'endsAt', ${formatTimestamp('ends_at')},
   'photo', (
-    select json_build_object('id', id, 'thumbhash', thumbhash) from photos
+    select ${PHOTO_JSON} from photos
     where id = events.photo_id and not is_hidden
   )
 )`;
@@ -82,15 +84,10 @@ export function buildUnendedEventFilter(now: Date): RawBuilder<SqlBool> {
   )`;
 }
 
-/** Selects the rows of `events` that are not hidden and have not ended. */
-export function buildUpcomingEventFilter(now: Date): RawBuilder<SqlBool> {
-  return sql`not events.is_hidden and ${buildUnendedEventFilter(now)}`;
-}
-
 export function selectUpcomingEvents(now: Date): RawBuilder<VenueEvent[]> {
   return sql`to_json(array(
     select ${EVENT_JSON} from events
-    where venue_id = venues.id and ${buildUpcomingEventFilter(now)}
+    where venue_id = venues.id and not is_hidden and ${buildUnendedEventFilter(now)}
     order by starts_at
   ))`;
 }

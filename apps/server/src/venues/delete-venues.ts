@@ -4,17 +4,9 @@ import { changeStatus } from '../bookings/change-status';
 import { lockCancellableBookings } from '../bookings/lock-cancellable-bookings';
 import type { Database } from '../database/connection';
 import { isAnyOf } from '../database/expressions';
-import { enqueueJob } from '../jobs/enqueue-job';
-import { NOTIFICATION_TEXTS } from '../notifications/texts';
-
-async function getRemovalReason(transaction: Database, guestId: string | null): Promise<string> {
-  const guest = await transaction
-    .selectFrom('users')
-    .select('locale')
-    .where('id', '=', guestId)
-    .executeTakeFirst();
-  return NOTIFICATION_TEXTS[guest?.locale ?? 'de'].venueRemovedReason;
-}
+import { loadUserTexts } from '../notifications/load-user-texts';
+import { deletePhotos } from '../photos/delete-photos';
+import { lockVenues } from './lock-venues';
 
 /** Deletes the venues with their content and photos, and cancels their future bookings. */
 export async function deleteVenues(
@@ -23,20 +15,11 @@ export async function deleteVenues(
   now: Date,
 ): Promise<void> {
   // The lock keeps a new booking from being made after the cancellations.
-  await transaction
-    .selectFrom('venues')
-    .select('id')
-    .where(isAnyOf('id', venueIds))
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
+  await lockVenues(transaction, venueIds);
 
-  for (const booking of await lockCancellableBookings(
-    transaction,
-    isAnyOf('venueId', venueIds),
-    now,
-  )) {
-    const reason = await getRemovalReason(transaction, booking.userId);
+  const bookings = await lockCancellableBookings(transaction, isAnyOf('venueId', venueIds), now);
+  for (const booking of bookings) {
+    const reason = (await loadUserTexts(transaction, booking.userId)).venueRemovedReason;
     await changeStatus(
       transaction,
       booking,
@@ -51,12 +34,6 @@ export async function deleteVenues(
     .where(isAnyOf('venueId', venueIds))
     .execute();
 
-  const photos = await transaction
-    .deleteFrom('photos')
-    .where(isAnyOf('venueId', venueIds))
-    .returning('id')
-    .execute();
-  if (photos.length > 0)
-    await enqueueJob(transaction, 'delete_photos', { photoIds: photos.map((photo) => photo.id) });
+  await deletePhotos(transaction, isAnyOf('venueId', venueIds));
   await transaction.deleteFrom('venues').where(isAnyOf('id', venueIds)).execute();
 }

@@ -7,6 +7,7 @@ import {
 import { sql } from 'kysely';
 
 import { ApiError } from '../api/api-error';
+import { canViewUnpublished } from '../auth/authorization';
 import { executePrepared } from '../database/prepared-statement';
 import type { Row } from '../database/tables';
 import type { Dependencies } from '../dependencies';
@@ -52,14 +53,11 @@ export async function getVenue(
         ${selectUpcomingEvents(now)} as events
       from venues where id = ${venueId}`,
   );
-  const notFoundMessage = `Venue ${venueId} does not exist`;
-  if (!row) throw new ApiError('NOT_FOUND', notFoundMessage);
+  if (!row || !(row.status === 'published' || canViewUnpublished(user, row.ownerId))) {
+    throw new ApiError('NOT_FOUND', `Venue ${venueId} does not exist`);
+  }
 
-  const { ownerId, schedule, state, menuItems, updatedAt, ...venue } = row;
-  const isVisible =
-    venue.status === 'published' || ownerId === user?.id || user?.role === 'moderator';
-  if (!isVisible) throw new ApiError('NOT_FOUND', notFoundMessage);
-
+  const { ownerId: _ownerId, schedule, state, menuItems, updatedAt, ...venue } = row;
   return {
     ...venue,
     hours: getVenueHours({ schedule, state }, now),

@@ -1,5 +1,6 @@
 import { UNKNOWN_SCHEDULE, type Town } from '@restaurant-finder/domain';
 
+import { encodePolyline } from '../../src/routing/polyline';
 import { buildBookingRequest, buildVenueProfile, HEIDELBERG } from '../support';
 
 export interface Fixture {
@@ -56,7 +57,7 @@ export function buildInputsByAccess(fixture: Fixture): Record<Access, Record<str
       'towns.findNearestWithVenues': HEIDELBERG,
       'towns.search': { query: 'Heidelberg' },
       'venues.get': { id: venueId },
-      'venues.listAlongRoute': { coordinates: ROUTE, durationSeconds: 600 },
+      'venues.listAlongRoute': { polyline: encodePolyline(ROUTE), durationSeconds: 600 },
       'venues.listByIds': { ids: [venueId] },
       'venues.listInBounds': { bbox: TOWN.bbox, zoom: 14 },
       'venues.listNearby': HEIDELBERG,

@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { traverseContractProcedures } from '@orpc/server';
 import { contract } from '@restaurant-finder/domain';
 
+import { encodePolyline } from '../../src/routing/polyline';
+
 /** Returns each operation of the contract with the JSON Schema of its input, if it has one. */
 export function listOperations() {
   const operations = [];
@@ -20,6 +22,10 @@ const FIELD_VALUES = {
   lat: 49.4077,
   lng: 8.6908,
   radiusKm: 5,
+  polyline: encodePolyline([
+    { lat: 49.4, lng: 8.69 },
+    { lat: 49.42, lng: 8.7 },
+  ]),
   properties: ['terrace'],
   withoutAllergens: ['gluten'],
   email: 'gast@example.org',

@@ -96,6 +96,18 @@ test('counts only the open venues with openNow', async () => {
   ]);
 });
 
+test.each([{ area: 'hotel' }, { properties: ['wifi'] }, { query: 'krone' }])(
+  'counts only the venues that match %j',
+  async (filter) => {
+    const hotel = { name: 'Krone', areas: ['hotel'], properties: ['wifi'] };
+    await createVenues(server, [hotel, hotel, {}]);
+
+    expect((await listInBounds({ ...GERMANY, ...filter })).clusters).toMatchObject([
+      { venueCount: 2 },
+    ]);
+  },
+);
+
 test('filters pins by dish', async () => {
   const venue = await createVenue(server);
   await createMenu(server, venue.id, [{ name: 'Jägerschnitzel' }]);

@@ -1,8 +1,16 @@
-import type { Coordinates } from '@restaurant-finder/domain';
+import {
+  type Coordinates,
+  createRouteLine,
+  getRouteMeters,
+  projectOntoLine,
+  toVector,
+} from '@restaurant-finder/domain';
 import fc from 'fast-check';
 import { getDistanceFromLine } from 'geolib';
 import { expect, test } from 'vitest';
 
+import { decodePolyline, encodePolyline } from '../../src/routing/polyline';
+import { selectSpreadMatches } from '../../src/routing/select-spread-matches';
 import { setUpServer } from '../set-up-server';
 import { createVenues, getPositionAt, HEIDELBERG } from '../support';
 
@@ -22,7 +30,7 @@ const routes = fc
     const points = [HEIDELBERG];
     for (const { meters, bearing } of offsets)
       points.push(getPositionAt(meters, bearing, points.at(-1)));
-    return points;
+    return decodePolyline(encodePolyline(points));
   });
 
 function measureByBruteForce(position: Coordinates, route: Coordinates[]) {
@@ -43,7 +51,7 @@ test('agrees with geolib applied to every venue and segment', async () => {
     fc.integer({ min: 500, max: 5000 }),
     async (coordinates, widthMeters) => {
       const { items } = await server.api.venues.listAlongRoute({
-        coordinates,
+        polyline: encodePolyline(coordinates),
         durationSeconds: 600,
         widthKm: widthMeters / 1000,
       });
@@ -63,4 +71,30 @@ test('agrees with geolib applied to every venue and segment', async () => {
     },
   );
   await fc.assert(property, { seed: SEED, numRuns: 100 });
+});
+
+test('selects the same 200 venues as brute force where more match', async () => {
+  const offsets = fc.sample(buildOffset(6000), { seed: SEED, numRuns: 500 });
+  const venues = await createVenues(
+    server,
+    offsets.map(({ meters, bearing }) => getPositionAt(meters, bearing)),
+  );
+
+  for (const coordinates of fc.sample(routes, { seed: SEED, numRuns: 20 })) {
+    const line = createRouteLine(coordinates, 500);
+    const matches = venues
+      .map((venue) => ({ id: venue.id, ...projectOntoLine(toVector(venue), line) }))
+      .filter(({ offMeters }) => Math.round(offMeters) <= 4000);
+
+    const { items } = await server.api.venues.listAlongRoute({
+      polyline: encodePolyline(coordinates),
+      durationSeconds: 600,
+      widthKm: 4,
+    });
+
+    expect(matches.length).toBeGreaterThan(200);
+    expect(items.map(({ id }) => id)).toEqual(
+      selectSpreadMatches(matches, getRouteMeters(line)).map(({ id }) => id),
+    );
+  }
 });

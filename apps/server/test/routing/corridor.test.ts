@@ -1,6 +1,6 @@
-import type { CorridorQuery } from '@restaurant-finder/domain';
 import { expect, test } from 'vitest';
 
+import { encodePolyline } from '../../src/routing/polyline';
 import { setUpServer } from '../set-up-server';
 import {
   buildWeeklyHours,
@@ -18,16 +18,16 @@ function getPositionBesideRoute(alongMeters: number, offMeters = 0) {
   return getPositionAt(offMeters, 90, getPositionAt(alongMeters));
 }
 
-async function listVenues(query: Partial<CorridorQuery> = {}) {
+async function listVenues({ coordinates = [HEIDELBERG, getPositionAt(40_000)], ...query } = {}) {
   const { items } = await server.api.venues.listAlongRoute({
-    coordinates: [HEIDELBERG, getPositionAt(40_000)],
+    polyline: encodePolyline(coordinates),
     durationSeconds: 3600,
     ...query,
   });
   return items;
 }
 
-async function listNames(query?: Partial<CorridorQuery>) {
+async function listNames(query?) {
   return (await listVenues(query)).map((venue) => venue.name);
 }
 
@@ -124,6 +124,8 @@ test('finds a dish without gluten', async () => {
 });
 
 test.each([
+  ['one point', [HEIDELBERG]],
+  ['a latitude beyond the pole', [HEIDELBERG, { lat: 91, lng: 8 }]],
   ['over 5,000 km', [HEIDELBERG, { lat: -33.9, lng: 151.2 }]],
   ['thousands of points at one position', Array.from({ length: 4000 }, () => HEIDELBERG)],
 ])('refuses a route of %s', async (_description, coordinates) => {

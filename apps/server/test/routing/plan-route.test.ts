@@ -3,7 +3,7 @@ import { beforeEach, expect, test } from 'vitest';
 
 import { createFakeRouter } from '../../../../dev/fakes/fake-router';
 import { setUpServer } from '../set-up-server';
-import { getPositionAt, HEIDELBERG } from '../support';
+import { createVenue, getPositionAt, HEIDELBERG } from '../support';
 
 const router = createFakeRouter();
 const server = await setUpServer({ dependencies: { router }, log: { level: 'silent' } });
@@ -33,6 +33,18 @@ test('passes through the via points', async () => {
   expect(coordinates.map((point, index) => getDistanceMeters(point, waypoints[index]!))).toEqual([
     0, 0, 0,
   ]);
+});
+
+test('returns a polyline with which the venues along the route can be listed', async () => {
+  const { id } = await createVenue(server, getPositionAt(4000));
+  const { polyline, durationSeconds } = await server.api.routes.plan({
+    waypoints: [HEIDELBERG, getPositionAt(9000)],
+    mode: 'drive',
+  });
+
+  const { items } = await server.api.venues.listAlongRoute({ polyline, durationSeconds });
+
+  expect(items).toMatchObject([{ id, distanceAlongMeters: 4000 }]);
 });
 
 test('follows the great circle on a long line', async () => {

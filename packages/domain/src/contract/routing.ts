@@ -7,6 +7,7 @@ import { VenueFilter } from '../schemas/venue-filter';
 
 export const MAX_VIA_POINTS = 5;
 export const MAX_ROUTE_POINTS = 20_000;
+const MAX_CHARACTERS_PER_POINT = 12;
 export const MAX_ROUTE_METERS = 5_000_000;
 export const MIN_CORRIDOR_WIDTH_KM = 0.5;
 export const DEFAULT_CORRIDOR_WIDTH_KM = 2;
@@ -34,8 +35,20 @@ export const Route = type({
 });
 export type Route = typeof Route.infer;
 
+/**
+ * A route in Google's encoded polyline format with six decimal digits. It has a sixth of the size
+ * of the coordinates as JSON, which a navigating guest would upload every minute.
+ */
+const Polyline = type(/^[?-~]+$/)
+  .as<string>()
+  .atMostLength(MAX_ROUTE_POINTS * MAX_CHARACTERS_PER_POINT);
+
+export const PlannedRoute = Route.merge({ polyline: Polyline });
+export type PlannedRoute = typeof PlannedRoute.infer;
+
 export const CorridorQuery = VenueFilter.merge({
-  coordinates: Coordinates.array().atLeastLength(2).atMostLength(MAX_ROUTE_POINTS),
+  /** From 2 to `MAX_ROUTE_POINTS` points, as `routes.plan` returns them. */
+  polyline: Polyline,
   /** The travel time of the whole route, from which arrival times are interpolated. */
   durationSeconds: '0 <= number <= 10000000',
   'widthKm?': type.number.atLeast(MIN_CORRIDOR_WIDTH_KM).atMost(MAX_CORRIDOR_WIDTH_KM),
@@ -59,7 +72,7 @@ export const routingContract = {
     plan: oc
       .route({ method: 'POST', path: '/routes', summary: 'Plan a route through waypoints' })
       .input(RouteRequest)
-      .output(Route),
+      .output(PlannedRoute),
   },
 };
 

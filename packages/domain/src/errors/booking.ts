@@ -31,5 +31,4 @@ export const BOOKING_ERROR_STATUSES = {
   TRANSITION_NOT_ALLOWED: 409,
   /** The idempotency key belongs to a booking with other values, which is in `data.bookingId`. */
   IDEMPOTENCY_KEY_REUSED: 409,
-  RECURRING_SPECIAL_LIMIT_REACHED: 409,
 } as const;

@@ -7,6 +7,7 @@ export const MANAGEMENT_ERROR_STATUSES = {
   CONTENT_HIDDEN: 409,
   /** The user or the venue has the maximum number of venues, specials or events. */
   CONTENT_LIMIT_REACHED: 409,
+  RECURRING_SPECIAL_LIMIT_REACHED: 409,
   PHOTO_LIMIT_REACHED: 409,
   PHOTO_FORMAT_UNSUPPORTED: 415,
   PHOTO_TOO_LARGE: 413,

@@ -1,7 +1,7 @@
 export const TIME_ZONE = 'Europe/Berlin';
 export const MINUTES_PER_DAY = 24 * 60;
 export const MILLISECONDS_PER_MINUTE = 60_000;
-const MILLISECONDS_PER_DAY = MINUTES_PER_DAY * MILLISECONDS_PER_MINUTE;
+export const MILLISECONDS_PER_DAY = MINUTES_PER_DAY * MILLISECONDS_PER_MINUTE;
 /** 1970-01-01, day number 0, was a Thursday. */
 const EPOCH_WEEKDAY = 3;
 
@@ -122,6 +122,11 @@ export function toBerlinInstant(local: LocalDateTime): Date {
       (candidate) => getUtcOffsetMinutes(localMinute - candidate) === candidate,
     ) ?? earlierOffset;
   return new Date((localMinute - offset) * MILLISECONDS_PER_MINUTE);
+}
+
+/** Returns the midnight with which `date` ends. */
+export function getEndOfDay(date: string): Date {
+  return toBerlinInstant({ date: addDays(date, 1), time: '00:00' });
 }
 
 /** Returns true for a time that the change to daylight saving skips. */

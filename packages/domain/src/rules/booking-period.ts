@@ -1,7 +1,13 @@
 import type { BookingRequest } from '../schemas/booking';
-import { addDays, addMinutes, type LocalDateTime, toBerlinInstant } from './berlin-time';
+import {
+  addDays,
+  addMinutes,
+  getEndOfDay,
+  type LocalDateTime,
+  toBerlinInstant,
+} from './berlin-time';
 
-export const DEFAULT_TABLE_MINUTES = 120;
+const TABLE_MINUTES = 120;
 const CHECK_IN_TIME = '15:00';
 const CHECK_OUT_TIME = '11:00';
 const CATERING_TIME = '12:00';
@@ -13,10 +19,6 @@ export interface BookingPeriod {
 
 export function getEventRoomEnd(date: string, time: string, endTime: string): LocalDateTime {
   return { date: endTime < time ? addDays(date, 1) : date, time: endTime };
-}
-
-function getEndOfDay(date: string): Date {
-  return toBerlinInstant({ date: addDays(date, 1), time: '00:00' });
 }
 
 /** A request made after the customary `time` starts at the end of its day. */
@@ -51,7 +53,7 @@ export function getBookingPeriod(
   }
   if (type === 'table' && time) {
     const startsAt = toBerlinInstant({ date, time });
-    return { startsAt, endsAt: addMinutes(startsAt, DEFAULT_TABLE_MINUTES) };
+    return { startsAt, endsAt: addMinutes(startsAt, TABLE_MINUTES) };
   }
   throw new Error(`request of type "${type}" lacks time, endTime or endDate`);
 }

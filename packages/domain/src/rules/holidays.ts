@@ -1,12 +1,12 @@
 import { getHolidays } from 'feiertagejs';
 
 import type { FederalState } from '../schemas/catalog';
-import { toDayNumber } from './berlin-time';
+import { MILLISECONDS_PER_DAY, toDayNumber } from './berlin-time';
 
 const holidaysByStateAndYear = new Map<string, Set<number>>();
 
 export function isPublicHoliday(state: FederalState, dayNumber: number): boolean {
-  const year = new Date(dayNumber * 86_400_000).getUTCFullYear();
+  const year = new Date(dayNumber * MILLISECONDS_PER_DAY).getUTCFullYear();
   const cacheKey = `${state}${year}`;
   let dayNumbers = holidaysByStateAndYear.get(cacheKey);
   if (!dayNumbers) {

@@ -1,116 +1,118 @@
-import { earthRadius, toDeg, toRad } from 'geolib';
-
 import type { Coordinates } from '../schemas/primitives';
+import { getChordMeters, getMidpoint, toVector, type Vector } from './vector';
 
-/** Metres from the Earth's centre. Unlike degrees, these axes are not distorted by latitude. */
-export interface Vector {
-  x: number;
-  y: number;
-  z: number;
+/**
+ * The points of a route as parallel arrays, which the garbage collector does not have to trace.
+ * Segment `index` joins the points `index` and `index + 1`.
+ */
+export interface RouteLine {
+  x: number[];
+  y: number[];
+  z: number[];
+  /** The distance of each point along the route. */
+  alongMeters: number[];
 }
 
-export interface Segment {
-  start: Vector;
-  end: Vector;
-  /** The distance along the route at `start`. */
-  startMeters: number;
-  lengthMeters: number;
+/** The segments from `startIndex` inclusive to `endIndex` exclusive. */
+export interface SegmentRange {
+  startIndex: number;
+  endIndex: number;
 }
 
 export interface Projection {
-  segment: Segment;
+  segmentIndex: number;
   alongMeters: number;
   offMeters: number;
 }
 
-export function toVector({ lat, lng }: Coordinates): Vector {
-  const axisDistance = earthRadius * Math.cos(toRad(lat));
-  return {
-    x: axisDistance * Math.cos(toRad(lng)),
-    y: axisDistance * Math.sin(toRad(lng)),
-    z: earthRadius * Math.sin(toRad(lat)),
-  };
+export function getLinePoint({ x, y, z }: RouteLine, index: number): Vector {
+  return { x: x[index] ?? NaN, y: y[index] ?? NaN, z: z[index] ?? NaN };
 }
 
-export function toCoordinates({ x, y, z }: Vector): Coordinates {
-  return { lat: toDeg(Math.atan2(z, Math.sqrt(x * x + y * y))), lng: toDeg(Math.atan2(y, x)) };
+export function getAlongMeters(line: RouteLine, index: number): number {
+  return line.alongMeters[index] ?? 0;
 }
 
-export function getChordMeters(from: Vector, to: Vector): number {
-  const x = to.x - from.x;
-  const y = to.y - from.y;
-  const z = to.z - from.z;
-  return Math.sqrt(x * x + y * y + z * z);
+export function countSegments(line: RouteLine): number {
+  return line.alongMeters.length - 1;
 }
 
-/** Returns the point of the surface that is halfway along the great circle. */
-function getMidpoint(from: Vector, to: Vector): Vector {
-  return toVector(toCoordinates({ x: from.x + to.x, y: from.y + to.y, z: from.z + to.z }));
-}
-
-export function getRouteMeters(segments: Segment[]): number {
-  const lastSegment = segments.at(-1);
-  return lastSegment ? lastSegment.startMeters + lastSegment.lengthMeters : 0;
+export function getRouteMeters(line: RouteLine): number {
+  return line.alongMeters.at(-1) ?? 0;
 }
 
 /**
- * Returns the route's segments, with long ones bisected along their great circle. It stops after
+ * Bisects segments longer than `maxSegmentMeters` along their great circle. It stops after
  * `maxRouteMeters`, which bounds the work for any input.
  */
-export function splitIntoSegments(
+export function createRouteLine(
   coordinates: Coordinates[],
-  maxLengthMeters: number,
+  maxSegmentMeters = Infinity,
   maxRouteMeters = Infinity,
-): Segment[] {
-  const segments: Segment[] = [];
+): RouteLine {
+  const line: RouteLine = { x: [], y: [], z: [], alongMeters: [] };
 
   function appendSegment(start: Vector, end: Vector): void {
-    const startMeters = getRouteMeters(segments);
+    const startMeters = getRouteMeters(line);
     if (startMeters > maxRouteMeters) return;
     const lengthMeters = getChordMeters(start, end);
-    if (lengthMeters <= maxLengthMeters) {
-      segments.push({ start, end, startMeters, lengthMeters });
+    if (lengthMeters > maxSegmentMeters) {
+      const midpoint = getMidpoint(start, end);
+      appendSegment(start, midpoint);
+      appendSegment(midpoint, end);
       return;
     }
-    const midpoint = getMidpoint(start, end);
-    appendSegment(start, midpoint);
-    appendSegment(midpoint, end);
+    line.x.push(end.x);
+    line.y.push(end.y);
+    line.z.push(end.z);
+    line.alongMeters.push(startMeters + lengthMeters);
   }
 
   let start: Vector | undefined;
-  for (const end of coordinates.map(toVector)) {
-    if (start) appendSegment(start, end);
+  for (const position of coordinates) {
+    const end = toVector(position);
+    appendSegment(start ?? end, end);
     start = end;
   }
-  return segments;
+  return line;
 }
 
-function getFootFraction(point: Vector, { start, end, lengthMeters }: Segment): number {
-  if (lengthMeters === 0) return 0;
-  const dotProduct =
-    (point.x - start.x) * (end.x - start.x) +
-    (point.y - start.y) * (end.y - start.y) +
-    (point.z - start.z) * (end.z - start.z);
-  return Math.min(Math.max(dotProduct / (lengthMeters * lengthMeters), 0), 1);
+/** Returns where the point nearest to `point` lies between `start` (0) and `end` (1). */
+function getFootFraction(point: Vector, start: Vector, end: Vector): number {
+  const x = end.x - start.x;
+  const y = end.y - start.y;
+  const z = end.z - start.z;
+  const dotProduct = (point.x - start.x) * x + (point.y - start.y) * y + (point.z - start.z) * z;
+  return dotProduct <= 0 ? 0 : Math.min(dotProduct / (x * x + y * y + z * z), 1);
 }
 
-/** Returns the nearest point of `segments` if it is nearer than `nearest`, and else `nearest`. */
-export function projectOntoSegments(
+/** Returns the nearest point of the segments if it is nearer than `maxOffMeters`. */
+export function projectOntoLine(
   point: Vector,
-  segments: Segment[],
-  nearest?: Projection,
+  line: RouteLine,
+  { startIndex, endIndex }: SegmentRange = { startIndex: 0, endIndex: countSegments(line) },
+  maxOffMeters = Infinity,
 ): Projection | undefined {
-  for (const segment of segments) {
-    const { start, end, startMeters, lengthMeters } = segment;
-    const fraction = getFootFraction(point, segment);
-    const offMeters = getChordMeters(point, {
+  let segmentIndex = -1;
+  let footFraction = 0;
+  let offMeters = maxOffMeters;
+  for (let index = startIndex; index < endIndex; index++) {
+    const start = getLinePoint(line, index);
+    const end = getLinePoint(line, index + 1);
+    const fraction = getFootFraction(point, start, end);
+    const meters = getChordMeters(point, {
       x: start.x + fraction * (end.x - start.x),
       y: start.y + fraction * (end.y - start.y),
       z: start.z + fraction * (end.z - start.z),
     });
-    if (!nearest || offMeters < nearest.offMeters) {
-      nearest = { segment, alongMeters: startMeters + fraction * lengthMeters, offMeters };
+    if (meters < offMeters) {
+      segmentIndex = index;
+      footFraction = fraction;
+      offMeters = meters;
     }
   }
-  return nearest;
+  if (segmentIndex === -1) return undefined;
+  const startMeters = getAlongMeters(line, segmentIndex);
+  const lengthMeters = getAlongMeters(line, segmentIndex + 1) - startMeters;
+  return { segmentIndex, alongMeters: startMeters + footFraction * lengthMeters, offMeters };
 }

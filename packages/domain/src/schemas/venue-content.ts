@@ -2,8 +2,8 @@ import { type } from 'arktype';
 
 import { Allergen, Diet } from './catalog';
 
-export const Photo = type({ id: 'string', thumbhash: 'string' });
 /** `thumbhash` is base64. `getPhotoPath` builds the address from `id`. */
+export const Photo = type({ id: 'string', thumbhash: 'string' });
 export type Photo = typeof Photo.infer;
 
 export const Offer = type({
