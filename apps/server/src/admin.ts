@@ -16,13 +16,6 @@ async function withDatabase<Result>(run: (database: Database) => Promise<Result>
   }
   const connection = connectDatabase(databaseUrl);
   try {
-    await connection.pool.query('select').catch((cause: NodeJS.ErrnoException) => {
-      const { host } = new URL(databaseUrl);
-      throw new Error(
-        `Cannot connect to PostgreSQL at ${host} (DATABASE_URL): ${cause.message || cause.code}`,
-        { cause },
-      );
-    });
     await migrateDatabase(connection);
     return await run(connection.database);
   } finally {

@@ -33,11 +33,8 @@ export async function deleteAccount(
       .execute();
     await deleteVenues(transaction, venueIds, now);
 
-    for (const booking of await lockCancellableBookings(
-      transaction,
-      sql`user_id = ${user.id}`,
-      now,
-    )) {
+    const bookings = await lockCancellableBookings(transaction, sql`user_id = ${user.id}`, now);
+    for (const booking of bookings) {
       await changeStatus(transaction, booking, { status: 'cancelled', actor: 'guest' }, now);
     }
     // Notifications and queued mail refer to bookings by id, so this erases their content too.

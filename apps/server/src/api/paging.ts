@@ -1,13 +1,9 @@
 import type { Page } from '@restaurant-finder/domain';
-import { Id, Timestamp } from '@restaurant-finder/domain';
 import { type ArkErrors, type } from 'arktype';
 
 import { ApiError } from './api-error';
 
 export const PAGE_SIZE = 20;
-
-/** The cursor of a list that is ordered by a time and then by id. */
-export const TimeCursor = type([Timestamp, Id]);
 
 const parseJson = type('string.json.parse');
 

@@ -1,13 +1,17 @@
-import type { Role, User } from '@restaurant-finder/domain';
+import type { User } from '@restaurant-finder/domain';
 
 import { ApiError } from '../api/api-error';
 import type { Database } from '../database/connection';
 import type { Row } from '../database/tables';
 
-export function requireRole(user: User, ...roles: Role[]): void {
-  if (!roles.includes(user.role)) {
-    throw new ApiError('FORBIDDEN', `role is "${user.role}", expected ${roles.join(' or ')}`);
-  }
+export function requireModerator({ role }: User): void {
+  if (role !== 'moderator')
+    throw new ApiError('FORBIDDEN', `role is "${role}", expected "moderator"`);
+}
+
+/** Drafts and hidden content are visible only to the venue's owner and to moderators. */
+export function canViewUnpublished(user: User | undefined, ownerId: string | null): boolean {
+  return user !== undefined && (user.id === ownerId || user.role === 'moderator');
 }
 
 /**

@@ -82,7 +82,7 @@ export async function verifyCode(
 
   // Errors are returned, because throwing would roll back the count of the attempt.
   const result = await database.transaction().execute(async (transaction) => {
-    const stored = await transaction
+    const signInCode = await transaction
       .updateTable('signInCodes')
       .set((row) => ({ attemptCount: row('attemptCount', '+', 1) }))
       .where('emailHash', '=', emailHash)
@@ -90,10 +90,10 @@ export async function verifyCode(
       .where('expiresAt', '>', now)
       .returning(['codeHash', 'attemptCount'])
       .executeTakeFirst();
-    if (!stored) return new ApiError('CODE_EXPIRED', 'No code is valid for email');
-    if (!timingSafeEqual(stored.codeHash, codeHash)) {
+    if (!signInCode) return new ApiError('CODE_EXPIRED', 'No code is valid for email');
+    if (!timingSafeEqual(signInCode.codeHash, codeHash)) {
       return new ApiError('CODE_INCORRECT', 'code is incorrect', {
-        remainingAttempts: MAX_ATTEMPTS - stored.attemptCount,
+        remainingAttempts: MAX_ATTEMPTS - signInCode.attemptCount,
       });
     }
 

@@ -12,7 +12,7 @@ import type { BookingRow } from './booking-rows';
 
 type Actor = BookingChange['actor'];
 
-/** What each party is told when an actor sets a status. */
+/** The notification of each party when an actor sets a status. */
 const NOTIFICATION_KINDS: Partial<
   Record<`${Actor}:${BookingStatus}`, Partial<Record<BookingRole, BookingNotificationKind>>>
 > = {
@@ -31,7 +31,7 @@ export interface StatusChange {
   reason?: string | null;
 }
 
-export async function announceChange(
+export async function notifyParties(
   transaction: Database,
   booking: BookingRow,
   { status, actor }: StatusChange,
@@ -53,7 +53,7 @@ export async function announceChange(
   }
 }
 
-/** Stores and announces `change`. The caller has locked `booking` and checked the transition. */
+/** Stores `change` and notifies the parties. The caller has locked `booking` and checked the transition. */
 export async function changeStatus(
   transaction: Database,
   booking: BookingRow,
@@ -68,6 +68,6 @@ export async function changeStatus(
     .set({ status, reason, history: JSON.stringify(history) })
     .where('id', '=', booking.id)
     .execute();
-  await announceChange(transaction, booking, change, now);
+  await notifyParties(transaction, booking, change, now);
   return { ...booking, status, reason, history };
 }

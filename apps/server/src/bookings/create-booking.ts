@@ -14,7 +14,7 @@ import type { Dependencies } from '../dependencies';
 import { requireBookableVenue } from './bookable-venue';
 import { type BookingRow, selectBookings, toBooking } from './booking-rows';
 import { buildBooking, type RequestValues, toRequestValues } from './build-booking';
-import { announceChange, changeStatus } from './change-status';
+import { changeStatus, notifyParties } from './change-status';
 import { checkInstantConfirmation } from './instant-confirmation';
 
 const BOOKINGS_PER_USER = { name: 'bookings.create', maxRequestsPerHour: 60 };
@@ -76,7 +76,7 @@ async function insertBooking(
       : [];
   if (isInstant)
     return changeStatus(transaction, booking, { status: 'confirmed', actor: 'system' }, now);
-  await announceChange(transaction, booking, { status: 'pending', actor: 'guest' }, now);
+  await notifyParties(transaction, booking, { status: 'pending', actor: 'guest' }, now);
   return booking;
 }
 
@@ -91,13 +91,13 @@ export async function createBooking(
   const booking = await dependencies.database.transaction().execute(async (transaction) => {
     // A retry waits here until the first request with its idempotency key has committed.
     await lockUser(transaction, user.id);
-    const existing = await selectBookings(transaction)
+    const savedBooking = await selectBookings(transaction)
       .where('userId', '=', user.id)
       .where('idempotencyKey', '=', request.idempotencyKey)
       .executeTakeFirst();
-    if (!existing) return insertBooking(transaction, user, request, now);
-    assertSameRequest(existing, request);
-    return existing;
+    if (!savedBooking) return insertBooking(transaction, user, request, now);
+    assertSameRequest(savedBooking, request);
+    return savedBooking;
   });
   return toBooking(booking, 'guest', now);
 }

@@ -8,36 +8,33 @@ import type {
 } from '@restaurant-finder/domain';
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
 
-import { decodeCursor, PAGE_SIZE, TimeCursor, toPage } from '../api/paging';
+import { PAGE_SIZE } from '../api/paging';
+import { buildCursorFilter, type SortDirection, toTimePage } from '../api/time-paging';
 import { requireOwnedVenue } from '../auth/authorization';
 import type { Dependencies } from '../dependencies';
 import { selectBookings, toBooking } from './booking-rows';
 import { buildDateFilter, buildSectionFilter } from './booking-filters';
 
-type Direction = 'asc' | 'desc';
-
 /** Selects the ids of one page of the bookings that satisfy `filter`, in index order. */
 function selectPageIds(
   filter: RawBuilder<unknown>,
-  direction: Direction,
+  direction: SortDirection,
   cursor: string | undefined,
 ): RawBuilder<unknown> {
-  const sortKey = decodeCursor(cursor, TimeCursor);
-  const comparison = direction === 'asc' ? sql`>` : sql`<`;
   return sql`
     select id, starts_at from bookings
-    where ${filter} ${sortKey ? sql`and (starts_at, id) ${comparison} (${sortKey[0]}, ${sortKey[1]})` : sql``}
+    where ${filter} and ${buildCursorFilter('bookings', 'startsAt', direction, cursor)}
     ${buildPageOrder(direction)}`;
 }
 
-function buildPageOrder(direction: Direction): RawBuilder<unknown> {
+function buildPageOrder(direction: SortDirection): RawBuilder<unknown> {
   return sql.raw(`order by starts_at ${direction}, id ${direction} limit ${PAGE_SIZE + 1}`);
 }
 
 async function loadPage(
   { database, clock }: Dependencies,
   pageIds: RawBuilder<unknown>,
-  direction: Direction,
+  direction: SortDirection,
   viewerRole: BookingRole,
 ): Promise<Page<Booking>> {
   const rows = await selectBookings(database)
@@ -46,10 +43,9 @@ async function loadPage(
     .orderBy('id', direction)
     .execute();
   const now = clock.now();
-  return toPage(
-    rows,
-    (row) => toBooking(row, viewerRole, now),
-    (row) => [row.startsAt, row.id],
+  return toTimePage(
+    rows.map((row) => toBooking(row, viewerRole, now)),
+    'startsAt',
   );
 }
 

@@ -7,7 +7,7 @@ import type { Dependencies } from '../dependencies';
 import { listSummaries } from '../listings/listing-queries';
 
 /** A favourite whose venue is not published is kept, but is neither listed nor counted. */
-async function selectFavouriteIds(database: Database, userId: string): Promise<string[]> {
+async function loadFavouriteIds(database: Database, userId: string): Promise<string[]> {
   const favourites = await database
     .selectFrom('favourites')
     .innerJoin('venueListings', 'venueListings.id', 'favourites.venueId')
@@ -26,7 +26,7 @@ function insertFavourites(
 ): Promise<boolean> {
   return database.transaction().execute(async (transaction) => {
     await lockUser(transaction, userId);
-    const existingIds = new Set(await selectFavouriteIds(transaction, userId));
+    const existingIds = new Set(await loadFavouriteIds(transaction, userId));
     const newVenues = venues.filter((venue) => !existingIds.has(venue.id));
     const rows = newVenues
       .slice(0, Math.max(0, MAX_FAVOURITES - existingIds.size))
@@ -47,7 +47,7 @@ export async function listFavourites(
   dependencies: Dependencies,
   user: User,
 ): Promise<VenueSummary[]> {
-  return listSummaries(dependencies, await selectFavouriteIds(dependencies.database, user.id));
+  return listSummaries(dependencies, await loadFavouriteIds(dependencies.database, user.id));
 }
 
 export async function addFavourite(
@@ -57,8 +57,8 @@ export async function addFavourite(
 ): Promise<void> {
   const venues = await listSummaries(dependencies, [venueId]);
   if (venues.length === 0) throw new ApiError('NOT_FOUND', `Venue ${venueId} does not exist`);
-  const isStored = await insertFavourites(dependencies, user.id, venues);
-  if (!isStored)
+  const isWithinLimit = await insertFavourites(dependencies, user.id, venues);
+  if (!isWithinLimit)
     throw new ApiError(
       'FAVOURITE_LIMIT_REACHED',
       `A user has at most ${MAX_FAVOURITES} favourites`,

@@ -13,7 +13,7 @@ export function buildSignInMail(
     de: {
       subject: `${code} ist Ihr Anmeldecode`,
       heading: 'Ihr Anmeldecode',
-      introduction: `Geben Sie diesen Code in der App ein. Er gilt ${lifetimeMinutes} Minuten.`,
+      introduction: `Geben Sie diesen Code in der App ein. Er ist ${lifetimeMinutes} Minuten gültig.`,
       footer:
         'Sie haben keinen Code angefordert? Dann können Sie diese E-Mail ignorieren. Geben Sie den Code nicht weiter.',
     },

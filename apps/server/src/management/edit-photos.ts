@@ -31,16 +31,7 @@ export function deletePhoto(
   user: User,
   { venueId, id }: ContentId,
 ): Promise<ManagedVenue> {
-  return editVenue(dependencies, user, { venueId }, async (transaction) => {
-    const photos = await transaction
-      .selectFrom('photos')
-      .select('id')
-      .where('id', '=', id)
-      .where('venueId', '=', venueId)
-      .execute();
-    await deletePhotos(
-      transaction,
-      photos.map((photo) => photo.id),
-    );
-  });
+  return editVenue(dependencies, user, { venueId }, (transaction) =>
+    deletePhotos(transaction, sql`id = ${id} and venue_id = ${venueId}`),
+  );
 }

@@ -17,6 +17,7 @@ import {
   buildUnendedEventFilter,
   formatTimestamp,
   groupBySection,
+  PHOTO_JSON,
   selectGalleryPhotos,
   selectMenuItems,
   toJsonArray,
@@ -59,10 +60,7 @@ export async function loadManagedVenue(
         order by starts_at, id`).as('specials'),
       toJsonArray<ManagedEvent>(sql`
         select id, title, description, ${PERIOD_COLUMNS}, ${selectHiddenReason('events')} as "hiddenReason",
-          (
-            select json_build_object('id', id, 'thumbhash', thumbhash) from photos
-            where id = events.photo_id
-          ) as photo
+          (select ${PHOTO_JSON} from photos where id = events.photo_id) as photo
         from events
         where venue_id = venues.id and ${buildUnendedEventFilter(now)}
         order by starts_at, id`).as('events'),

@@ -1,8 +1,10 @@
 import { signedInApi } from '../api/implementers';
 import { toSinglePage } from '../api/paging';
 import { previewMenuImport } from '../menu-import/preview-menu-import';
-import { deleteEvent, deleteSpecial, upsertEvent, upsertSpecial } from './edit-dated-content';
+import { deleteVenue } from './delete-venue';
+import { deleteEvent, upsertEvent } from './edit-events';
 import { deletePhoto, reorderPhotos } from './edit-photos';
+import { deleteSpecial, upsertSpecial } from './edit-specials';
 import { geocodeAddress } from './geocode-address';
 import { getManagedVenue, listManagedVenues } from './get-managed-venue';
 import {
@@ -11,8 +13,8 @@ import {
   replaceOffers,
   replaceSchedule,
 } from './replace-content';
+import { setVenueStatus } from './set-venue-status';
 import { upsertVenue } from './upsert-venue';
-import { deleteVenue, setVenueStatus } from './venue-status';
 
 export const venueManagementHandlers = {
   listManaged: signedInApi.venues.listManaged.handler(async ({ context }) =>

@@ -35,10 +35,10 @@ function isVariantOf(item: MenuItemInput, row: MenuItemInput): boolean {
 /** Adds `row` to `items` as a variant or as a new item. Returns the error code on failure. */
 function addRow(items: MenuItemInput[], row: MenuItemInput): MenuImportError['code'] | undefined {
   const name = row.name.toLowerCase();
-  const namesake = name ? items.findLast((item) => item.name.toLowerCase() === name) : items.at(-1);
-  if (namesake && isVariantOf(namesake, row)) {
-    if (namesake.variants.length === MAX_MENU_VARIANTS) return 'too_many_variants';
-    namesake.variants.push(...row.variants);
+  const baseItem = name ? items.findLast((item) => item.name.toLowerCase() === name) : items.at(-1);
+  if (baseItem && isVariantOf(baseItem, row)) {
+    if (baseItem.variants.length === MAX_MENU_VARIANTS) return 'too_many_variants';
+    baseItem.variants.push(...row.variants);
     return undefined;
   }
   if (!row.name) return 'name_missing';

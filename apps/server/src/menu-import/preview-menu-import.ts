@@ -5,7 +5,7 @@ import type { Dependencies } from '../dependencies';
 import { parseMenu } from './parse-menu';
 import { parseMenuFile } from './parse-menu-file';
 
-const IMPORT_RATE_LIMIT = { name: 'menu import', maxRequestsPerHour: 120 };
+const IMPORTS_PER_USER = { name: 'menus.import', maxRequestsPerHour: 120 };
 const DEFAULT_SECTION_NAMES: Record<Locale, string> = { de: 'Speisekarte', en: 'Menu' };
 
 export async function previewMenuImport(
@@ -13,7 +13,7 @@ export async function previewMenuImport(
   user: User,
   { content, encoding }: { content: string; encoding: 'text' | 'base64' },
 ): Promise<MenuImportPreview> {
-  await enforceRateLimit(dependencies, IMPORT_RATE_LIMIT, user.id);
+  await enforceRateLimit(dependencies, IMPORTS_PER_USER, user.id);
   const sectionName = DEFAULT_SECTION_NAMES[user.locale];
   return encoding === 'text'
     ? parseMenu(content, sectionName)

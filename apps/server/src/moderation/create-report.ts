@@ -7,7 +7,7 @@ import type { Dependencies } from '../dependencies';
 import { getCreationId } from '../management/creation-id';
 import { selectReportTargets } from './report-targets';
 
-const REPORT_RATE_LIMIT = { name: 'report', maxRequestsPerHour: 20 };
+const REPORTS_PER_CLIENT = { name: 'reports.create', maxRequestsPerHour: 20 };
 
 /** The report of an occurrence applies to its recurring special, which would repeat the content. */
 async function resolveTargetId(database: Database, reportedId: string): Promise<string> {
@@ -26,7 +26,7 @@ export async function createReport(
   { targetType, targetId: reportedId, reason, note, idempotencyKey }: ReportInput,
 ): Promise<void> {
   const { database, clock } = dependencies;
-  await enforceRateLimit(dependencies, REPORT_RATE_LIMIT, clientAddress);
+  await enforceRateLimit(dependencies, REPORTS_PER_CLIENT, clientAddress);
   const targetId = await resolveTargetId(database, reportedId);
   const { venueId } = await database
     .selectFrom(selectReportTargets())

@@ -10,7 +10,7 @@ import { lockUser } from '../auth/authorization';
 import type { Database } from '../database/connection';
 import type { Dependencies } from '../dependencies';
 
-const REQUEST_RATE_LIMIT = { name: 'operator request', maxRequestsPerHour: 20 };
+const REQUESTS_PER_USER = { name: 'operatorRequests.create', maxRequestsPerHour: 20 };
 
 async function assertClaimable(transaction: Database, venueId: string): Promise<void> {
   const venue = await transaction
@@ -30,7 +30,7 @@ export async function createOperatorRequest(
   if (!venueId && isVerifiedOperator(user.role)) {
     throw new ApiError('ALREADY_DECIDED', `role is "${user.role}", which needs no application`);
   }
-  await enforceRateLimit(dependencies, REQUEST_RATE_LIMIT, user.id);
+  await enforceRateLimit(dependencies, REQUESTS_PER_USER, user.id);
   await dependencies.database.transaction().execute(async (transaction) => {
     await lockUser(transaction, user.id);
     if (venueId) await assertClaimable(transaction, venueId);

@@ -1,11 +1,12 @@
 import type { ReportDecision, ReportStatus, User } from '@restaurant-finder/domain';
 
 import { ApiError } from '../api/api-error';
-import { requireRole } from '../auth/authorization';
+import { requireModerator } from '../auth/authorization';
 import type { Database } from '../database/connection';
 import type { Row } from '../database/tables';
 import type { Dependencies } from '../dependencies';
 import { refreshListings } from '../listings/refresh-listings';
+import { loadUserTexts } from '../notifications/load-user-texts';
 import { notifyUser } from '../notifications/notify-user';
 import { selectReportTargets } from './report-targets';
 
@@ -47,25 +48,12 @@ async function dismissOtherReports(transaction: Database, targetId: string): Pro
     .execute();
 }
 
-async function describePhoto(
-  transaction: Database,
-  ownerId: string,
-  venueName: string,
-): Promise<string> {
-  const { locale } = await transaction
-    .selectFrom('users')
-    .select('locale')
-    .where('id', '=', ownerId)
-    .executeTakeFirstOrThrow();
-  return locale === 'de' ? `Foto von ${venueName}` : `Photo of ${venueName}`;
-}
-
 export async function decideReport(
   { database, clock }: Dependencies,
   user: User,
   { id, action, reason }: ReportDecision,
 ): Promise<void> {
-  requireRole(user, 'moderator');
+  requireModerator(user);
   if (action === 'hide' && !reason)
     throw new ApiError('REASON_REQUIRED', 'reason is required to hide content');
   const now = clock.now();
@@ -107,8 +95,8 @@ export async function decideReport(
     await refreshListings(transaction, [venueId], now);
     if (ownerId) {
       const kind = action === 'hide' ? 'content_hidden' : 'content_restored';
-      const subject =
-        targetType === 'photo' ? await describePhoto(transaction, ownerId, name) : (title ?? name);
+      const texts = await loadUserTexts(transaction, ownerId);
+      const subject = targetType === 'photo' ? texts.formatPhotoTitle(name) : (title ?? name);
       await notifyUser(transaction, { userId: ownerId, kind, subject, venueId, reason }, now);
     }
   });

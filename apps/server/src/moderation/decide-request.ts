@@ -1,7 +1,7 @@
 import type { RequestDecision, User } from '@restaurant-finder/domain';
 
 import { ApiError } from '../api/api-error';
-import { requireRole } from '../auth/authorization';
+import { requireModerator } from '../auth/authorization';
 import type { Database } from '../database/connection';
 import type { Row } from '../database/tables';
 import type { Dependencies } from '../dependencies';
@@ -35,7 +35,7 @@ export async function decideRequest(
   user: User,
   { id, status, reason }: RequestDecision,
 ): Promise<void> {
-  requireRole(user, 'moderator');
+  requireModerator(user);
   if (status === 'rejected' && !reason)
     throw new ApiError('REASON_REQUIRED', 'reason is required to reject a request');
   const now = clock.now();

@@ -1,10 +1,10 @@
 import type { FeedbackEntry, Page, User } from '@restaurant-finder/domain';
 
 import { PAGE_SIZE } from '../api/paging';
-import { requireRole } from '../auth/authorization';
+import { buildCursorFilter, toTimePage } from '../api/time-paging';
+import { requireModerator } from '../auth/authorization';
 import type { Dependencies } from '../dependencies';
 import { formatTimestamp } from '../venues/content-queries';
-import { buildCursorFilter, toCreationPage } from './creation-paging';
 
 /** Lists the newest feedback first. */
 export async function listFeedback(
@@ -12,16 +12,16 @@ export async function listFeedback(
   user: User,
   cursor?: string,
 ): Promise<Page<FeedbackEntry>> {
-  requireRole(user, 'moderator');
+  requireModerator(user);
   const rows = await database
     .selectFrom('feedback')
     .leftJoin('users', 'users.id', 'feedback.userId')
     .select(['feedback.id', 'text', 'appVersion', 'email as senderEmail'])
     .select(formatTimestamp('feedback.created_at').as('createdAt'))
-    .where(buildCursorFilter('feedback', 'desc', cursor))
+    .where(buildCursorFilter('feedback', 'createdAt', 'desc', cursor))
     .orderBy('feedback.createdAt', 'desc')
     .orderBy('feedback.id', 'desc')
     .limit(PAGE_SIZE + 1)
     .execute();
-  return toCreationPage(rows);
+  return toTimePage(rows, 'createdAt');
 }

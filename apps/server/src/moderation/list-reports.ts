@@ -2,10 +2,10 @@ import type { ContentReport, Page, Photo, ReportsQuery, User } from '@restaurant
 import { sql } from 'kysely';
 
 import { PAGE_SIZE } from '../api/paging';
-import { requireRole } from '../auth/authorization';
+import { buildCursorFilter, toTimePage } from '../api/time-paging';
+import { requireModerator } from '../auth/authorization';
 import type { Dependencies } from '../dependencies';
-import { formatTimestamp } from '../venues/content-queries';
-import { buildCursorFilter, toCreationPage } from './creation-paging';
+import { formatTimestamp, PHOTO_JSON } from '../venues/content-queries';
 import { selectReportTargets } from './report-targets';
 
 /** Lists open reports oldest first, and hidden content newest first. Deleted content is omitted. */
@@ -14,7 +14,7 @@ export async function listReports(
   user: User,
   { status, cursor }: ReportsQuery,
 ): Promise<Page<ContentReport>> {
-  requireRole(user, 'moderator');
+  requireModerator(user);
   const direction = status === 'open' ? 'asc' : 'desc';
   const rows = await database
     .selectFrom('reports')
@@ -39,16 +39,13 @@ export async function listReports(
       sql<
         ContentReport['venue']
       >`json_build_object('id', venues.id, 'name', name, 'town', town)`.as('venue'),
-      sql<Photo | null>`(
-        select json_build_object('id', id, 'thumbhash', thumbhash) from photos
-        where id = target.photo_id
-      )`.as('photo'),
+      sql<Photo | null>`(select ${PHOTO_JSON} from photos where id = target.photo_id)`.as('photo'),
     ])
     .where('reports.status', '=', status)
-    .where(buildCursorFilter('reports', direction, cursor))
+    .where(buildCursorFilter('reports', 'createdAt', direction, cursor))
     .orderBy('reports.createdAt', direction)
     .orderBy('reports.id', direction)
     .limit(PAGE_SIZE + 1)
     .execute();
-  return toCreationPage(rows);
+  return toTimePage(rows, 'createdAt');
 }

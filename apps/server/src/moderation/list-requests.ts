@@ -2,16 +2,16 @@ import type { OperatorRequest, Page, User } from '@restaurant-finder/domain';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 
 import { PAGE_SIZE } from '../api/paging';
-import { requireRole } from '../auth/authorization';
+import { buildCursorFilter, type SortDirection, toTimePage } from '../api/time-paging';
+import { requireModerator } from '../auth/authorization';
 import type { Database } from '../database/connection';
 import type { Dependencies } from '../dependencies';
 import { formatTimestamp } from '../venues/content-queries';
-import { buildCursorFilter, toCreationPage } from './creation-paging';
 
 function listRequests(
   database: Database,
   filter: RawBuilder<SqlBool>,
-  direction: 'asc' | 'desc',
+  direction: SortDirection,
 ): Promise<OperatorRequest[]> {
   return database
     .selectFrom('operatorRequests')
@@ -47,7 +47,7 @@ export async function listOpenRequests(
   user: User,
   cursor?: string,
 ): Promise<Page<OperatorRequest>> {
-  requireRole(user, 'moderator');
-  const filter = sql<SqlBool>`status = 'open' and ${buildCursorFilter('operatorRequests', 'asc', cursor)}`;
-  return toCreationPage(await listRequests(database, filter, 'asc'));
+  requireModerator(user);
+  const filter = sql<SqlBool>`status = 'open' and ${buildCursorFilter('operatorRequests', 'createdAt', 'asc', cursor)}`;
+  return toTimePage(await listRequests(database, filter, 'asc'), 'createdAt');
 }

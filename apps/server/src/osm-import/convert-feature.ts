@@ -77,7 +77,7 @@ function getMidpoint(values: number[]): number {
 }
 
 /** Returns the centre of the geometry's bounding box. */
-function findCenter({ geometry }: Feature): Coordinates | undefined {
+function findCentre({ geometry }: Feature): Coordinates | undefined {
   const positions = listPositions(geometry?.coordinates);
   if (positions.length === 0) return undefined;
   return {
@@ -89,6 +89,11 @@ function findCenter({ geometry }: Feature): Coordinates | undefined {
 /** Returns the first value of the tag `key` or `contact:key`. */
 function getContactValue(tags: Tags, key: string): string {
   return (tags[key] ?? tags[`contact:${key}`])?.split(';')[0] ?? '';
+}
+
+/** Drops half a surrogate pair at the cut, which PostgreSQL would refuse. */
+function truncateText(text: string, maxLength: number): string {
+  return text.slice(0, maxLength).replace(/\p{Surrogate}$/u, '');
 }
 
 function formatStreet(tags: Tags): string {
@@ -104,25 +109,25 @@ export function convertFeature(feature: unknown): ImportedVenue | SkipReason {
   if (!tags.name) return 'no name';
   const osmId = findOsmId(feature, tags);
   if (!osmId) return 'no OpenStreetMap id (export with "osmium export -a type,id")';
-  const center = findCenter(feature);
-  if (!center) return 'no valid coordinates';
+  const centre = findCentre(feature);
+  if (!centre) return 'no valid coordinates';
 
   const postcode = /^\d{5}$/.exec(tags['addr:postcode'] ?? '')?.[0] ?? '';
-  const town = locateTown(center, { postcode, town: tags['addr:city'] });
+  const town = locateTown(centre, { postcode, town: tags['addr:city'] });
   if (!town || (tags['addr:country'] ?? 'DE').toUpperCase() !== 'DE') return 'outside Germany';
 
   const schedule = tags.opening_hours ? parseOpeningHours(tags.opening_hours) : null;
   const phone = getContactValue(tags, 'phone');
   return {
-    ...center,
+    ...centre,
     osmId,
-    name: tags.name.slice(0, MAX_TITLE_LENGTH),
-    description: tags.description?.slice(0, MAX_DESCRIPTION_LENGTH) ?? '',
+    name: truncateText(tags.name, MAX_TITLE_LENGTH),
+    description: truncateText(tags.description ?? '', MAX_DESCRIPTION_LENGTH),
     areas: areas.slice(0, MAX_VENUE_AREAS),
     properties: mapProperties(tags),
-    street: formatStreet(tags).slice(0, MAX_TITLE_LENGTH),
+    street: truncateText(formatStreet(tags), MAX_TITLE_LENGTH),
     postcode,
-    town: (tags['addr:city'] || town.name).slice(0, MAX_TITLE_LENGTH),
+    town: truncateText(tags['addr:city'] || town.name, MAX_TITLE_LENGTH),
     phone: phone ? normalizePhone(phone) : null,
     website: normalizeWebsite(getContactValue(tags, 'website')),
     hours: { ...(schedule ?? UNKNOWN_SCHEDULE), state: town.stateCode },

@@ -8,6 +8,8 @@ import { upsertVenues } from './upsert-venues';
 
 const BATCH_SIZE = 500;
 
+type ImportSkipReason = SkipReason | 'repeated in the file' | 'claimed or hidden';
+
 export interface ImportReport {
   featureCount: number;
   createdCount: number;
@@ -15,12 +17,12 @@ export interface ImportReport {
   unchangedCount: number;
   /** Venues stored with unknown hours although they have an `opening_hours` tag. */
   unsupportedHoursCount: number;
-  skippedCounts: Map<SkipReason | 'repeated in the file' | 'claimed or hidden', number>;
+  skippedCounts: Map<ImportSkipReason, number>;
 }
 
 function countSkipped(
   { skippedCounts }: ImportReport,
-  reason: Parameters<ImportReport['skippedCounts']['get']>[0],
+  reason: ImportSkipReason,
   count: number,
 ): void {
   if (count > 0) skippedCounts.set(reason, (skippedCounts.get(reason) ?? 0) + count);
@@ -87,6 +89,6 @@ export async function importOsm(
     }
     await importBatch(transaction, batch, report, now);
   });
-  await sql`analyze venues, venue_listings, search_entries`.execute(database);
+  await sql`analyze venues, venue_listings, venue_positions, search_entries`.execute(database);
   return report;
 }

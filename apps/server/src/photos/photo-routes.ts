@@ -1,7 +1,7 @@
 import multipart from '@fastify/multipart';
-import { API_PREFIX, Id, MAX_PHOTO_BYTES, PhotoUsage, Retryable } from '@restaurant-finder/domain';
+import { API_PREFIX, Id, PhotoUsage, Retryable } from '@restaurant-finder/domain';
 import { type } from 'arktype';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 
 import { ApiError } from '../api/api-error';
 import { enforceRateLimit } from '../api/rate-limit';
@@ -10,27 +10,13 @@ import { getBearerToken, requireSession } from '../auth/sessions';
 import type { Dependencies } from '../dependencies';
 import { addPhoto } from './add-photo';
 import { readPhoto } from './read-photo';
+import { readUploadedFile } from './read-uploaded-file';
 
-const UPLOAD_RATE_LIMIT = { name: 'photo upload', maxRequestsPerHour: 300 };
+const UPLOADS_PER_USER = { name: 'photos.upload', maxRequestsPerHour: 300 };
 const CACHE_SECONDS = 365 * 24 * 60 * 60;
 
 const DownloadParameters = type({ id: Id, size: "'full' | 'thumbnail'" });
 const UploadParameters = type({ venueId: Id, usage: PhotoUsage });
-
-function rejectBody(): never {
-  throw new ApiError('BAD_REQUEST', 'The body must be multipart/form-data with one file');
-}
-
-async function readUploadedFile(request: FastifyRequest): Promise<Buffer> {
-  // The plugin's own size error is missed when the limit falls on the end of a chunk.
-  const part =
-    (await request.file({ throwFileSizeLimit: false }).catch(rejectBody)) ?? rejectBody();
-  const bytes = await part.toBuffer().catch(rejectBody);
-  if (part.file.truncated) {
-    throw new ApiError('PHOTO_TOO_LARGE', `file is larger than ${MAX_PHOTO_BYTES} bytes`);
-  }
-  return bytes;
-}
 
 /** Photos are binary, so these two routes are not part of the JSON contract. */
 export async function registerPhotoRoutes(
@@ -38,7 +24,7 @@ export async function registerPhotoRoutes(
   dependencies: Dependencies,
 ): Promise<void> {
   await app.register(async (scope) => {
-    await scope.register(multipart, { limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 0 } });
+    await scope.register(multipart);
 
     scope.post(`${API_PREFIX}/venues/:venueId/photos/:usage`, async (request) => {
       const { user } = await requireSession(dependencies, getBearerToken(request));
@@ -49,7 +35,7 @@ export async function registerPhotoRoutes(
       if (!Retryable.allows(query))
         throw new ApiError('BAD_REQUEST', 'idempotencyKey must be a UUID');
       await requireOwnedVenue(dependencies.database, user, params.venueId);
-      await enforceRateLimit(dependencies, UPLOAD_RATE_LIMIT, user.id);
+      await enforceRateLimit(dependencies, UPLOADS_PER_USER, user.id);
       const bytes = await readUploadedFile(request);
       return addPhoto(dependencies, user, {
         ...params,

@@ -2,6 +2,7 @@ import type { PhotoSize } from '@restaurant-finder/domain';
 import { sql } from 'kysely';
 
 import { ApiError } from '../api/api-error';
+import { canViewUnpublished } from '../auth/authorization';
 import { findSession } from '../auth/sessions';
 import { executePrepared } from '../database/prepared-statement';
 import type { Dependencies } from '../dependencies';
@@ -27,14 +28,9 @@ export async function readPhoto(
       from photos join venues on venues.id = venue_id
       where photos.id = ${id}`,
   );
-  const notFoundMessage = `Photo ${id} does not exist`;
-  if (!photo) throw new ApiError('NOT_FOUND', notFoundMessage);
-
-  if (!photo.isPublic) {
-    const user = (await findSession(dependencies, sessionToken))?.user;
-    if (user?.id !== photo.ownerId && user?.role !== 'moderator') {
-      throw new ApiError('NOT_FOUND', notFoundMessage);
-    }
+  const session = photo?.isPublic ? undefined : await findSession(dependencies, sessionToken);
+  if (!photo || !(photo.isPublic || canViewUnpublished(session?.user, photo.ownerId))) {
+    throw new ApiError('NOT_FOUND', `Photo ${id} does not exist`);
   }
   return { bytes: await dependencies.photoStore.read(id, size), isPublic: photo.isPublic };
 }

@@ -1,9 +1,8 @@
 import {
-  addDays,
   getBerlinDate,
+  getEndOfDay,
   type NearbySpecial,
   type Page,
-  toBerlinInstant,
   type WhatsOnQuery,
 } from '@restaurant-finder/domain';
 import { sql } from 'kysely';
@@ -30,7 +29,7 @@ export function listLaterSpecials(
   query: WhatsOnQuery,
 ): Promise<Page<NearbySpecial>> {
   const now = dependencies.clock.now();
-  const midnight = toBerlinInstant({ date: addDays(getBerlinDate(now), 1), time: '00:00' });
+  const midnight = getEndOfDay(getBerlinDate(now));
   return listInRegion(dependencies, query, {
     table: 'specials',
     sortColumn: 'starts_at',

@@ -89,7 +89,7 @@ test("leaves none of a rejected applicant's personal data in any table", async (
   await expectErased(applicant, ['Wirtin', 'HRB 4711']);
 });
 
-test("cancels a guest's future booking and tells the operator", async () => {
+test("cancels a guest's future booking and notifies the operator", async () => {
   const { guest, operator, booking } = await createPendingBooking(server);
 
   await guest.api.account.delete();

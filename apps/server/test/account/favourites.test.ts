@@ -6,7 +6,7 @@ import { expect, test } from 'vitest';
 import { insertRows } from '../../src/database/insert-rows';
 import { refreshListings } from '../../src/listings/refresh-listings';
 import { setUpServer } from '../set-up-server';
-import { createUser, createVenue } from '../support';
+import { createUser, createVenue, createVenues } from '../support';
 
 const server = await setUpServer();
 
@@ -14,13 +14,16 @@ function getNames(page) {
   return page.items.map((venue) => venue.name);
 }
 
-function createVenues(...names) {
-  return Promise.all(names.map((name) => createVenue(server, { name })));
+function createNamedVenues(...names) {
+  return createVenues(
+    server,
+    names.map((name) => ({ name })),
+  );
 }
 
 test('lists favourites newest first, each once', async () => {
   const { api } = await createUser(server);
-  const [first, second] = await createVenues('Adler', 'Bären');
+  const [first, second] = await createNamedVenues('Adler', 'Bären');
 
   for (const venue of [first, second, first]) await api.favourites.add({ venueId: venue.id });
 
@@ -29,7 +32,7 @@ test('lists favourites newest first, each once', async () => {
 
 test('removes a favourite of this user only', async () => {
   const users = [await createUser(server), await createUser(server)];
-  const [{ id: venueId }] = await createVenues('Adler');
+  const [{ id: venueId }] = await createNamedVenues('Adler');
   for (const user of users) await user.api.favourites.add({ venueId });
 
   await users[0].api.favourites.remove({ venueId });
@@ -40,7 +43,7 @@ test('removes a favourite of this user only', async () => {
 
 test("merges a device's favourites and skips venues that no longer exist", async () => {
   const { api } = await createUser(server);
-  const [first, second, third] = await createVenues('Adler', 'Bären', 'Krone');
+  const [first, second, third] = await createNamedVenues('Adler', 'Bären', 'Krone');
   await api.favourites.add({ venueId: first.id });
 
   const page = await api.favourites.merge({
@@ -52,7 +55,7 @@ test("merges a device's favourites and skips venues that no longer exist", async
 
 test('rejects a favourite past the limit', async () => {
   const { api } = await createUser(server);
-  const [venue] = await createVenues('Adler');
+  const [venue] = await createNamedVenues('Adler');
   const venueIds = Array.from({ length: MAX_FAVOURITES }, () => randomUUID());
   await insertRows(
     server.database,
@@ -68,7 +71,7 @@ test('rejects a favourite past the limit', async () => {
 });
 
 test('lists published venues by id for a signed-out guest, in the given order', async () => {
-  const [first, second] = await createVenues('Adler', 'Bären');
+  const [first, second] = await createNamedVenues('Adler', 'Bären');
   const draft = await createVenue(server, { status: 'draft' });
 
   const page = await server.api.venues.listByIds({ ids: [second.id, draft.id, first.id] });

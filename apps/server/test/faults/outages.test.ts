@@ -25,10 +25,10 @@ function bookWithRetries(servers, guest, request, serverIndex) {
   );
 }
 
-/** Freezes `server` at a moment when its job runner holds a job, and kills it. */
-async function killWhileHoldingJob(server, survivor) {
-  // With the other server frozen, a job that gets locked can only be this server's.
-  survivor.child.kill('SIGSTOP');
+/** Suspends `server` at a moment when its job runner holds a job, and kills it. */
+async function killWhileHoldingJob(server, remainingServer) {
+  // With the other server suspended, a job that gets locked can only be this server's.
+  remainingServer.child.kill('SIGSTOP');
   const { rows } = await pool.query('select now()::text as since');
   await vi.waitUntil(async () => {
     server.child.kill('SIGSTOP');
@@ -37,7 +37,7 @@ async function killWhileHoldingJob(server, survivor) {
     server.child.kill(isHoldingJob ? 'SIGKILL' : 'SIGCONT');
     return isHoldingJob;
   }, POLLING);
-  survivor.child.kill('SIGCONT');
+  remainingServer.child.kill('SIGCONT');
 }
 
 test(
@@ -45,13 +45,13 @@ test(
   { timeout: 420_000 },
   async () => {
     const servers = await Promise.all([startServer(ENVIRONMENT), startServer(ENVIRONMENT)]);
-    const [victim, survivor] = servers;
-    const operator = await createOperator(survivor);
+    const [killedServer, remainingServer] = servers;
+    const operator = await createOperator(remainingServer);
     const acknowledgedIds = [];
 
     async function bookAsNewGuest(_, guestIndex) {
-      const guest = await createUser(survivor);
-      const venue = await createVenue(survivor, { ownerId: operator.id });
+      const guest = await createUser(remainingServer);
+      const venue = await createVenue(remainingServer, { ownerId: operator.id });
       for (let index = 0; index < BOOKINGS_PER_GUEST; index++) {
         // The guest's retries must not use up the hourly limit of requests.
         await pool.query('delete from rate_limits');
@@ -65,7 +65,7 @@ test(
       const waitForBookings = (count) =>
         vi.waitUntil(() => acknowledgedIds.length >= count, { ...POLLING, interval: 10 });
       await waitForBookings(150);
-      await killWhileHoldingJob(victim, survivor);
+      await killWhileHoldingJob(killedServer, remainingServer);
       await waitForBookings(450);
       await pool.query(`
       select pg_terminate_backend(pid) from pg_stat_activity

@@ -4,23 +4,10 @@ import { describe, expect, test } from 'vitest';
 import { setUpServer } from '../set-up-server';
 import { buildBookingRequest, createUser, createVenue } from '../support';
 import { buildInput, listOperations, replaceEachField } from './contract-inputs';
+import { EXTREME_VALUES, findFailures, isClientError } from './invalid-values';
 
 const server = await setUpServer();
 const operationsWithInput = listOperations().filter(({ schema }) => schema);
-const EXTREME_VALUES = [
-  null,
-  '',
-  -1,
-  0.5,
-  2 ** 31,
-  1e308,
-  1e-320,
-  'x'.repeat(5000),
-  '2027-02-30',
-  '2999-12-31',
-  [],
-  {},
-];
 
 function buildNestedValue(depth) {
   return depth === 0 ? 1 : { key: buildNestedValue(depth - 1) };
@@ -62,25 +49,6 @@ async function setUpCaller({ name, method, path, schema }) {
 
   const input = buildInput(schema, { id, venueId: venue.id, targetId: venue.id });
   return { input, send, sendBody: (body) => sendText(buildUrl(input), body) };
-}
-
-/** Returns those of `inputs` whose response has a status for which `isExpected` is false. */
-async function findFailures(send, inputs, isExpected) {
-  const failures = [];
-  for (const input of inputs) {
-    const status = await send(input);
-    if (!isExpected(status))
-      failures.push(
-        `${status} for ${JSON.stringify(input)
-          .replace(/x{99,}/, 'x…')
-          .slice(0, 400)}`,
-      );
-  }
-  return failures;
-}
-
-function isClientError(status) {
-  return status >= 400 && status < 500;
 }
 
 describe.each(operationsWithInput)('$name', (operation) => {

@@ -82,6 +82,15 @@ test('shows guests only the active offers', async () => {
   ]);
 });
 
+test.each([-1, 0.5, 10_000_001])('refuses the price of %d cents', async (priceCents) => {
+  const { operator, edit } = await createOwnedVenue(server);
+  const offers = [{ title: 'Suite', priceCents, unit: null, isActive: true }];
+
+  const response = operator.api.offers.replace({ ...edit, offers });
+
+  await expect(response).rejects.toMatchObject({ code: 'BAD_REQUEST' });
+});
+
 test.each([
   ['14T14:30', '14T16:00', 'SPECIAL_NOT_ON_HOUR'],
   ['14T12:00', '14T16:00', 'START_IN_PAST'],

@@ -119,6 +119,29 @@ test('applies new hours to the open-now filter at once', async () => {
   expect(await listNearbyNames({ openNow: true })).toEqual([]);
 });
 
+test('keeps the name of a deleted venue in its past bookings', async () => {
+  const { operator, guest, venue, booking } = await createPendingBooking(server);
+  await operator.api.bookings.setStatus({ id: booking.id, status: 'confirmed' });
+  server.clock.set(booking.endsAt);
+
+  await operator.api.venues.delete({ id: venue.id });
+
+  expect(await guest.api.bookings.get({ id: booking.id })).toMatchObject({
+    status: 'confirmed',
+    venue: { id: null, name: venue.name },
+  });
+});
+
+test('refuses more than three areas', async () => {
+  const { api } = await createUser(server);
+
+  const response = api.venues.upsert(
+    buildVenueProfile({ areas: ['restaurant', 'bar', 'pub', 'hotel'] }),
+  );
+
+  await expect(response).rejects.toMatchObject({ code: 'BAD_REQUEST' });
+});
+
 test('cancels the future bookings of a deleted venue', async () => {
   const { operator, guest, venue, booking } = await createPendingBooking(server);
 

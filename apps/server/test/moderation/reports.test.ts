@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { setUpServer } from '../set-up-server';
 import {
   createOwnedVenue,
+  createPhoto,
   createReport,
   createSpecial,
   createUser,
@@ -68,7 +69,19 @@ test('the operator receives the reason for hiding', async () => {
   ]);
 });
 
-test('hiding settles the other reports of the same content', async () => {
+test("a hidden photo is named in the operator's language", async () => {
+  const { operator, venue, moderation } = await createReportedVenue();
+  await operator.api.account.update({ locale: 'en' });
+  const photo = await createPhoto(server, venue.id);
+  const { id } = await createReport(server, venue.id, { targetType: 'photo', targetId: photo.id });
+
+  await moderation.decideReport({ id, action: 'hide', reason: 'Blurred' });
+
+  const { items } = await operator.api.notifications.list({});
+  expect(items[0].body).toContain('Photo of Zur Alten Kelter');
+});
+
+test('hiding dismisses the other reports of the same content', async () => {
   const { venue, moderation, id } = await createReportedVenue();
   await createReport(server, venue.id);
 

@@ -30,13 +30,13 @@ test('sends a new request to the operator with its notification', async () => {
 
 test('sends a change to the guest and to no other user', async () => {
   const { guest, operator, booking } = await createPendingBooking(server);
-  const strangerSocket = await openSocket(server.url, (await createUser(server)).token);
+  const otherUserSocket = await openSocket(server.url, (await createUser(server)).token);
   const guestSocket = await openSocket(server.url, guest.token);
 
   await operator.api.bookings.setStatus({ id: booking.id, status: 'confirmed' });
 
   await expect.poll(() => guestSocket.messages, POLLING).toHaveLength(2);
-  expect(strangerSocket.messages).toEqual([]);
+  expect(otherUserSocket.messages).toEqual([]);
 });
 
 test('closes a socket with an invalid token', async () => {

@@ -4,7 +4,12 @@ import { convertFeature } from '../../src/osm-import/convert-feature';
 import { createFeature } from './create-feature';
 
 test.each([
+  [{ amenity: 'cafe' }, ['cafe_brunch']],
   [{ amenity: 'ice_cream' }, ['cafe_brunch']],
+  [{ amenity: 'biergarten', shop: 'butcher' }, ['pub', 'butcher']],
+  [{ amenity: 'bar', tourism: 'hostel' }, ['bar', 'guesthouse']],
+  [{ amenity: null, shop: 'pastry' }, ['bakery']],
+  [{ amenity: 'events_venue', tourism: 'chalet' }, ['holiday_lodging', 'event_room']],
   [{ amenity: 'fast_food', cuisine: 'burger' }, ['fast_food']],
   [{ amenity: 'fast_food', cuisine: 'pizza; kebab' }, ['snack']],
   [{ amenity: 'restaurant', cuisine: 'pizza', delivery: 'yes' }, ['restaurant', 'pizza_delivery']],

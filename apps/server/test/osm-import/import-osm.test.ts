@@ -1,6 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { MAX_TITLE_LENGTH } from '@restaurant-finder/domain';
 import { expect, test } from 'vitest';
 
 import { importOsm } from '../../src/osm-import/import-osm';
@@ -36,6 +37,14 @@ test('reads a file with a byte order mark', async () => {
   expect(await importText(`\uFEFF${toCollection([createFeature(1)])}`)).toMatchObject({
     createdCount: 1,
   });
+});
+
+test('imports a venue whose name has an emoji across the length limit', async () => {
+  const name = `${'x'.repeat(MAX_TITLE_LENGTH - 1)}🍕`;
+
+  await importText(toCollection([createFeature(1, { name })]));
+
+  expect(await listVenues()).toMatchObject([{ name: name.slice(0, -2) }]);
 });
 
 test('a repeated import updates only what changed', async () => {
@@ -75,7 +84,7 @@ test('counts the skipped features by reason', async () => {
   });
 });
 
-test('a file that breaks off after the first batch changes nothing', async () => {
+test('a file that is truncated after the first batch changes nothing', async () => {
   const features = Array.from({ length: 1200 }, (_, index) => createFeature(index));
 
   await expect(importText(toCollection(features).slice(0, -100))).rejects.toThrow(

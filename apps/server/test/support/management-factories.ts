@@ -1,11 +1,7 @@
-import { randomUUID } from 'node:crypto';
-
-import { getPhotoUploadPath, type VenueUpsert } from '@restaurant-finder/domain';
-import sharp from 'sharp';
+import type { VenueUpsert } from '@restaurant-finder/domain';
 
 import type { NewRow, Row } from '../../src/database/tables';
 import { grantModerator } from '../../src/moderation/grant-moderator';
-import type { PhotoUpload } from '../../src/photos/add-photo';
 import { createOperator, type FactoryContext, type TestUser } from './user-factories';
 import { createVenue, type VenueValues } from './venue-factories';
 import { HEIDELBERG } from './venue-values';
@@ -90,33 +86,4 @@ export function createReport(
 /** Does what `admin grant-moderator` does. */
 export function grantModeratorRole(server: FactoryContext, email: string): Promise<string> {
   return grantModerator(server.database, email, server.dependencies.clock.now());
-}
-
-export function createImage(width = 40, height = 30): ReturnType<typeof sharp> {
-  return sharp({ create: { width, height, channels: 3, background: 'tomato' } });
-}
-
-/** Sends `bytes` as "room.jpg" of type image/jpeg. They default to a small JPEG. */
-export async function uploadPhoto(
-  server: FactoryContext,
-  token: string | undefined,
-  {
-    venueId,
-    usage = 'gallery',
-    idempotencyKey = randomUUID(),
-    bytes,
-  }: Partial<PhotoUpload> & { venueId: string },
-): Promise<{ id: string; thumbhash: string }> {
-  const body = new FormData();
-  const content = new Uint8Array(bytes ?? (await createImage().jpeg().toBuffer()));
-  body.append('file', new Blob([content], { type: 'image/jpeg' }), 'room.jpg');
-  const url = `${server.url}${getPhotoUploadPath(venueId, usage)}?idempotencyKey=${idempotencyKey}`;
-  const response = await fetch(url, {
-    method: 'POST',
-    headers: token ? { authorization: `Bearer ${token}` } : {},
-    body,
-  });
-  const result = (await response.json()) as { id: string; thumbhash: string };
-  if (!response.ok) throw Object.assign(new Error('The upload was refused'), result);
-  return result;
 }

@@ -6,7 +6,7 @@ import { connectDatabase } from '../../src/database/connection';
 import { migrateDatabase, MIGRATION_SCRIPTS } from '../../src/database/migrate';
 
 /** A test run sets this variable, so that its global teardown finds its databases. */
-export const RUN_ID_VARIABLE = 'TEST_RUN_ID';
+const RUN_ID_VARIABLE = 'TEST_RUN_ID';
 
 export interface TestDatabase {
   url: string;

@@ -1,10 +1,9 @@
 import { mkdtemp, rm } from 'node:fs/promises';
-import { setTimeout } from 'node:timers/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 
 import type { ApiClient } from '@restaurant-finder/domain';
-import type { FastifyInstance } from 'fastify';
 import { runOnce } from 'graphile-worker';
 import { sql } from 'kysely';
 
@@ -46,8 +45,6 @@ export interface TestServer {
 
 export interface TestServerOptions extends ServerOptions {
   dependencies?: Partial<Dependencies>;
-  /** Runs before the server listens, for example to register CORS. */
-  configureApp?: (app: FastifyInstance) => unknown;
 }
 
 async function deleteAllRows(database: Database): Promise<void> {
@@ -98,7 +95,6 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     log: { level: 'error' },
     ...options,
   });
-  await options.configureApp?.(app);
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
 
   return {

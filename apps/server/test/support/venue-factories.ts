@@ -57,6 +57,13 @@ export async function createVenue(
   return venue;
 }
 
+export function createVenues(
+  server: FactoryContext,
+  valuesList: VenueValues[],
+): Promise<Row<'venues'>[]> {
+  return Promise.all(valuesList.map((values) => createVenue(server, values)));
+}
+
 export type MenuItemValues = Partial<MenuItem> & {
   name: string;
   section?: string;

@@ -6,12 +6,12 @@ export const germanTexts: NotificationTexts = {
     booking_requested: {
       title: 'Neue Anfrage',
       formatSentence: (venue) =>
-        `Für „${venue}“ ist eine Anfrage eingegangen. Bitte bestätigen Sie sie in der App oder lehnen Sie sie ab.`,
+        `Für „${venue}“ ist eine Anfrage eingegangen. Bitte sagen Sie in der App zu oder ab.`,
     },
     booking_reminder: {
       title: 'Anfrage wartet auf Antwort',
       formatSentence: (venue) =>
-        `Eine Anfrage für „${venue}“ ist noch offen. Ohne Antwort verfällt sie zum Termin.`,
+        `Eine Anfrage für „${venue}“ ist noch offen. Ohne Ihre Antwort läuft sie ab, sobald der Termin beginnt.`,
     },
     booking_confirmed: {
       title: 'Buchung bestätigt',
@@ -20,7 +20,7 @@ export const germanTexts: NotificationTexts = {
     booking_confirmed_instantly: {
       title: 'Neue Buchung',
       formatSentence: (venue) =>
-        `Ein Tisch bei „${venue}“ wurde gebucht und sofort bestätigt. Sie müssen nichts weiter tun.`,
+        `Bei „${venue}“ wurde ein Tisch gebucht und sofort bestätigt. Sie müssen nichts weiter tun.`,
     },
     booking_declined: {
       title: 'Anfrage abgelehnt',
@@ -28,7 +28,7 @@ export const germanTexts: NotificationTexts = {
     },
     booking_cancelled_by_guest: {
       title: 'Vom Gast storniert',
-      formatSentence: (venue) => `Ein Gast hat seine Buchung bei „${venue}“ storniert.`,
+      formatSentence: (venue) => `Eine Buchung bei „${venue}“ wurde vom Gast storniert.`,
     },
     booking_cancelled_by_operator: {
       title: 'Buchung storniert',
@@ -41,7 +41,8 @@ export const germanTexts: NotificationTexts = {
     },
     booking_missed: {
       title: 'Anfrage verpasst',
-      formatSentence: (venue) => `Eine Anfrage für „${venue}“ ist ohne Antwort abgelaufen.`,
+      formatSentence: (venue) =>
+        `Eine Anfrage für „${venue}“ blieb unbeantwortet und ist abgelaufen.`,
     },
     application_approved: {
       title: 'Betrieb bestätigt',
@@ -51,7 +52,7 @@ export const germanTexts: NotificationTexts = {
     application_rejected: {
       title: 'Antrag abgelehnt',
       formatSentence: (company) =>
-        `Wir konnten Ihren Antrag für „${company}“ leider nicht bestätigen.`,
+        `Wir konnten Ihren Antrag für „${company}“ leider nicht annehmen.`,
     },
     claim_approved: {
       title: 'Eintrag übertragen',
@@ -59,7 +60,8 @@ export const germanTexts: NotificationTexts = {
     },
     claim_rejected: {
       title: 'Übernahme abgelehnt',
-      formatSentence: (venue) => `Wir konnten Ihnen „${venue}“ leider nicht übertragen.`,
+      formatSentence: (venue) =>
+        `Wir konnten Ihnen den Eintrag „${venue}“ leider nicht übertragen.`,
     },
     content_hidden: {
       title: 'Inhalt ausgeblendet',
@@ -89,8 +91,9 @@ export const germanTexts: NotificationTexts = {
   formatPersons: (count) => (count === 1 ? '1 Person' : `${count} Personen`),
   formatNights: (count) => (count === 1 ? '1 Nacht' : `${count} Nächte`),
   formatRooms: (count) => `${count} Zimmer`,
+  formatPhotoTitle: (venue) => `Foto von ${venue}`,
   openBooking: 'In der App ansehen',
   answerRequest: 'In der App antworten',
-  venueRemovedReason: 'Der Betrieb nimmt nicht mehr an der App teil.',
-  footer: 'Diese E-Mail wurde automatisch versendet. Antworten darauf werden nicht gelesen.',
+  venueRemovedReason: 'Der Betrieb ist nicht mehr in der App vertreten.',
+  footer: 'Diese E-Mail wurde automatisch versendet. Bitte antworten Sie nicht darauf.',
 };

@@ -11,7 +11,7 @@ export const englishTexts: NotificationTexts = {
     booking_reminder: {
       title: 'Request awaiting your reply',
       formatSentence: (venue) =>
-        `A request for ${venue} is still open. Without a reply, it expires when it is due to start.`,
+        `A request for ${venue} is still open. Unless you reply, it will expire at the requested time.`,
     },
     booking_confirmed: {
       title: 'Booking confirmed',
@@ -20,7 +20,7 @@ export const englishTexts: NotificationTexts = {
     booking_confirmed_instantly: {
       title: 'New booking',
       formatSentence: (venue) =>
-        `A table at ${venue} was booked and confirmed instantly. You do not need to do anything.`,
+        `A table at ${venue} was booked and confirmed instantly. There is nothing you need to do.`,
     },
     booking_declined: {
       title: 'Request declined',
@@ -36,7 +36,7 @@ export const englishTexts: NotificationTexts = {
     },
     booking_expired: {
       title: 'Request expired',
-      formatSentence: (venue) => `${venue} did not reply in time. Nothing is reserved for you.`,
+      formatSentence: (venue) => `${venue} did not reply in time. No booking has been made.`,
     },
     booking_missed: {
       title: 'Missed request',
@@ -82,8 +82,9 @@ export const englishTexts: NotificationTexts = {
   formatPersons: (count) => (count === 1 ? '1 person' : `${count} people`),
   formatNights: (count) => (count === 1 ? '1 night' : `${count} nights`),
   formatRooms: (count) => (count === 1 ? '1 room' : `${count} rooms`),
+  formatPhotoTitle: (venue) => `Photo of ${venue}`,
   openBooking: 'View in the app',
   answerRequest: 'Reply in the app',
   venueRemovedReason: 'The venue is no longer listed in the app.',
-  footer: 'This email was sent automatically. Replies to it are not read.',
+  footer: 'This email was sent automatically. Please do not reply to it.',
 };

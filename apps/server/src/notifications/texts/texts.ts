@@ -18,6 +18,7 @@ export interface NotificationTexts {
   formatPersons(count: number): string;
   formatNights(count: number): string;
   formatRooms(count: number): string;
+  formatPhotoTitle(venueName: string): string;
   openBooking: string;
   answerRequest: string;
   venueRemovedReason: string;

@@ -1,10 +1,8 @@
 import { listUnmetRequirements, type ManagedVenue, type User } from '@restaurant-finder/domain';
 
 import { ApiError } from '../api/api-error';
-import { requireOwnedVenue } from '../auth/authorization';
 import type { Row } from '../database/tables';
 import type { Dependencies } from '../dependencies';
-import { deleteVenues } from '../venues/delete-venues';
 import { editVenue } from './edit-venue';
 
 function assertPublishable(venue: Row<'venues'>, user: User): void {
@@ -30,16 +28,5 @@ export function setVenueStatus(
     }
     if (status === 'published') assertPublishable(venue, user);
     return transaction.updateTable('venues').set({ status }).where('id', '=', id).execute();
-  });
-}
-
-export function deleteVenue(
-  { database, clock }: Dependencies,
-  user: User,
-  venueId: string,
-): Promise<void> {
-  return database.transaction().execute(async (transaction) => {
-    await requireOwnedVenue(transaction, user, venueId);
-    await deleteVenues(transaction, [venueId], clock.now());
   });
 }
