@@ -16,6 +16,7 @@ const settings: PreviewSettings = {
     dark: process.env.EXPO_PUBLIC_MAP_STYLE_DARK_URL ?? DEFAULT_MAP_STYLE_URLS.dark,
   },
   locationPermission: 'granted',
+  pushPermission: 'undetermined',
   position: HEIDELBERG,
   ...globalThis.previewSettings,
 };

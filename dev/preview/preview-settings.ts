@@ -2,6 +2,7 @@ export interface PreviewSettings {
   apiUrl: string;
   mapStyleUrls: { light: string; dark: string };
   locationPermission: 'undetermined' | 'granted' | 'denied';
+  pushPermission: 'undetermined' | 'granted' | 'denied';
   position: { lat: number; lng: number };
   /** An ISO timestamp at which the app's clock stands still. */
   fixedTime?: string;

@@ -15,7 +15,7 @@ export const PHONES = {
 };
 
 export interface PhoneOptions extends Partial<
-  Pick<PreviewSettings, 'locationPermission' | 'position'>
+  Pick<PreviewSettings, 'locationPermission' | 'pushPermission' | 'position'>
 > {
   /** The demo account that is already signed in. */
   account?: keyof typeof DEMO_ACCOUNTS;
@@ -63,6 +63,7 @@ export async function createPhonePage(
     phone = 'regular',
     hasBasemap = true,
     locationPermission,
+    pushPermission,
     position,
   }: PhoneOptions = {},
 ): Promise<Page> {
@@ -85,6 +86,7 @@ export async function createPhonePage(
     mapStyleUrls: getMapStyleUrls(server, hasBasemap),
     fixedTime: server.dependencies.clock.now().toISOString(),
     locationPermission,
+    pushPermission,
     position,
   };
   await context.addInitScript(`globalThis.previewSettings = ${JSON.stringify(settings)}`);

@@ -15,7 +15,9 @@ import { browserToast } from './toast';
 import { browserUploader } from './uploader';
 
 export function createBrowserAdapters(settings: PreviewSettings): Adapters {
-  const { locationPermission, position, fixedTime } = settings;
+  const { locationPermission, pushPermission, position, fixedTime } = settings;
+  const push = createFakePush(null);
+  push.setPermissionStatus(pushPermission);
   return {
     alert: {
       confirm: async ({ title, message = '' }) => window.confirm(`${title}\n\n${message}`),
@@ -39,7 +41,7 @@ export function createBrowserAdapters(settings: PreviewSettings): Adapters {
     location: createFakeLocation({ permission: locationPermission, position }),
     MapView: BrowserMapView,
     photoPicker: browserPhotoPicker,
-    push: createFakePush(null),
+    push,
     secureStorage: createBrowserStorage('secure'),
     storage: createBrowserStorage('storage'),
     TimePicker: BrowserTimePicker,

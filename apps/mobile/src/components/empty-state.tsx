@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { applyOpacity } from '@/theme/colors';
 import type { IllustrationName } from '@/theme/illustrations';
 import { radius, spacing } from '@/theme/tokens';
@@ -17,6 +17,7 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
+/** Centred in the free space of its parent. It scrolls where large text exceeds that space. */
 export function EmptyState({
   illustration,
   title,
@@ -26,7 +27,11 @@ export function EmptyState({
 }: EmptyStateProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.container}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.container}
+    >
       <View style={styles.circle}>
         <Illustration name={illustration} size={76} />
       </View>
@@ -38,7 +43,7 @@ export function EmptyState({
       </Text>
       {action && <Button {...action} />}
       {children}
-    </View>
+    </ScrollView>
   );
 }
 

@@ -60,8 +60,8 @@ interface TabHeaderProps {
 /** The large title of a tab's first screen. */
 export function TabHeader({ title, subtitle, action }: TabHeaderProps): ReactElement {
   return (
-    <Row gap="sm" isInset style={styles.tabHeader}>
-      <Column isFlexible>
+    <Row gap="sm" align="flex-start" isInset style={styles.tabHeader}>
+      <Column isFlexible style={styles.tabTitle}>
         <Text role="heading" variant="title" maxFontSizeMultiplier={1.4}>
           {title}
         </Text>
@@ -80,4 +80,5 @@ const styles = StyleSheet.create({
   header: { minHeight: 52, paddingHorizontal: spacing.sm },
   action: { minWidth: TOUCH_TARGET_SIZE },
   tabHeader: { minHeight: 60, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  tabTitle: { paddingTop: spacing.xs },
 });

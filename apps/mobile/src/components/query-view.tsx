@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { getFailureCode } from '@/api/errors';
 import { useIsOffline } from '@/state/use-connection';
 import { EmptyState } from './empty-state';
+import { navigateBack } from './navigate-back';
 
 type QueryState = Pick<UseQueryResult, 'error' | 'isFetching'> & { refetch: () => unknown };
 
@@ -40,6 +41,16 @@ export function QueryFallback({
   }
   if (!query.error) return skeleton;
   if (isMissingResource(query.error)) return <NotFoundState />;
+  if (getFailureCode(query.error) === 'FORBIDDEN') {
+    return (
+      <EmptyState
+        illustration="key"
+        title={t('common.forbiddenTitle')}
+        message={t('errors.FORBIDDEN')}
+        action={{ label: t('common.back'), onPress: navigateBack }}
+      />
+    );
+  }
   return (
     <EmptyState
       illustration="barrier"

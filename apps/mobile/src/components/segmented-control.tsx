@@ -17,6 +17,8 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  // Two segments are equal; of three, each follows its label so that long ones fit.
+  const minWidth = options.length === 2 ? '50%' : undefined;
   return (
     <View role="tablist" style={styles.track}>
       {options.map((option) => {
@@ -28,7 +30,7 @@ export function SegmentedControl<Value extends string>({
             aria-selected={isSelected}
             hitSlop={{ top: 3, bottom: 3 }}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[styles.segment, { minWidth }, isSelected && styles.selected]}
           >
             <Text
               variant="secondaryStrong"

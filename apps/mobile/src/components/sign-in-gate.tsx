@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useHasSessionExpired, useUser } from '@/state/use-session';
 import type { IllustrationName } from '@/theme/illustrations';
 import { EmptyState } from './empty-state';
-import { ScrollBody } from './scroll-body';
 
 interface SignInGateProps {
   illustration?: IllustrationName;
@@ -24,23 +23,19 @@ export function SignInGate({
   const hasExpired = useHasSessionExpired();
   if (useUser()) return children;
   const action = { label: t('signIn.action'), onPress: () => router.navigate('/sign-in') };
-  return (
-    <ScrollBody isInset={false}>
-      {hasExpired ? (
-        <EmptyState
-          illustration="key"
-          title={t('signIn.expiredTitle')}
-          message={t('signIn.expiredMessage')}
-          action={action}
-        />
-      ) : (
-        <EmptyState
-          illustration={illustration}
-          title={title ?? t('account.signInRequiredTitle')}
-          message={message ?? t('account.signInRequiredMessage')}
-          action={action}
-        />
-      )}
-    </ScrollBody>
+  return hasExpired ? (
+    <EmptyState
+      illustration="key"
+      title={t('signIn.expiredTitle')}
+      message={t('signIn.expiredMessage')}
+      action={action}
+    />
+  ) : (
+    <EmptyState
+      illustration={illustration}
+      title={title ?? t('account.signInRequiredTitle')}
+      message={message ?? t('account.signInRequiredMessage')}
+      action={action}
+    />
   );
 }

@@ -41,9 +41,14 @@ export function formatWeekday(weekday: number, length: 'long' | 'short', locale:
   return formatDate(addDays(KNOWN_MONDAY, weekday), style, locale).replace('.', '');
 }
 
-/** "22.–24. Jan.", "30. Jan. – 2. Feb.", or one date if both are equal. */
-export function formatDateRange(startDate: string, endDate: string, locale: Locale): string {
-  const end = formatDate(endDate, 'short', locale);
+/** "22.–24. Jan.", "30. Jan. – 2. Feb.", or one date if both are equal. `endStyle` may add the year. */
+export function formatDateRange(
+  startDate: string,
+  endDate: string,
+  endStyle: 'short' | 'withYear',
+  locale: Locale,
+): string {
+  const end = formatDate(endDate, endStyle, locale);
   if (startDate === endDate) return end;
   const isSameMonth = startDate.slice(0, 7) === endDate.slice(0, 7);
   if (!isSameMonth) return `${formatDate(startDate, 'short', locale)} – ${end}`;

@@ -46,10 +46,14 @@ export function useFormat(): Formatters {
   const [units] = useSetting('units');
   const today = getBerlinDate(useNow());
 
+  function isInCurrentYear(date: string): boolean {
+    return date.slice(0, 4) === today.slice(0, 4);
+  }
+
   function formatDay(date: string): string {
     const relativeKey = RELATIVE_DAY_KEYS[countDaysBetween(today, date)];
     if (relativeKey) return t(`common.${relativeKey}`);
-    return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'medium' : 'withYear', locale);
+    return formatDate(date, isInCurrentYear(date) ? 'medium' : 'withYear', locale);
   }
 
   return {
@@ -58,7 +62,8 @@ export function useFormat(): Formatters {
     formatDistance: (meters) => formatDistance(meters, units, locale),
     formatRadius: (radiusKm) => formatRadius(radiusKm, units, locale),
     formatDate: (date, style) => formatDate(date, style, locale),
-    formatDateRange: (startDate, endDate) => formatDateRange(startDate, endDate, locale),
+    formatDateRange: (startDate, endDate) =>
+      formatDateRange(startDate, endDate, isInCurrentYear(endDate) ? 'short' : 'withYear', locale),
     formatWeekday: (weekday, length) => formatWeekday(weekday, length, locale),
     formatDay,
     formatInstant(timestamp) {

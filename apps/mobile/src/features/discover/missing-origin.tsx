@@ -2,7 +2,7 @@ import { router, useIsFocused } from 'expo-router';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/empty-state';
-import { ScrollBody } from '@/components/scroll-body';
+
 import { TextButton } from '@/components/text-button';
 import { useServices } from '@/state/services';
 import { useLocationState } from '@/state/use-location';
@@ -28,25 +28,21 @@ export function MissingOrigin(): ReactElement {
     openTowns();
   }, [canExplain, isFocused]);
 
-  return (
-    <ScrollBody isInset={false}>
-      {canExplain ? (
-        <EmptyState
-          illustration="pin"
-          title={t('discover.location.title')}
-          message={t('discover.location.message')}
-          action={{ label: t('discover.location.allow'), onPress: locator.requestAccess }}
-        >
-          <TextButton label={t('discover.chooseTown')} color="text" onPress={openTowns} />
-        </EmptyState>
-      ) : (
-        <EmptyState
-          illustration="town"
-          title={t('discover.noOrigin.title')}
-          message={t('towns.prompt')}
-          action={{ label: t('discover.chooseTown'), onPress: openTowns }}
-        />
-      )}
-    </ScrollBody>
+  return canExplain ? (
+    <EmptyState
+      illustration="pin"
+      title={t('discover.location.title')}
+      message={t('discover.location.message')}
+      action={{ label: t('discover.location.allow'), onPress: locator.requestAccess }}
+    >
+      <TextButton label={t('discover.chooseTown')} color="text" onPress={openTowns} />
+    </EmptyState>
+  ) : (
+    <EmptyState
+      illustration="town"
+      title={t('discover.noOrigin.title')}
+      message={t('towns.prompt')}
+      action={{ label: t('discover.chooseTown'), onPress: openTowns }}
+    />
   );
 }

@@ -44,6 +44,7 @@ export const common = {
     title: 'Nicht mehr verfügbar',
     message: 'Dieser Inhalt wurde entfernt, oder der Link stimmt nicht.',
   },
+  forbiddenTitle: 'Kein Zugriff',
   discoverVenues: 'Lokale entdecken',
   tabs: {
     discover: 'Entdecken',

@@ -44,6 +44,7 @@ export const common: typeof german = {
     title: 'No longer available',
     message: 'This has been removed, or the link is wrong.',
   },
+  forbiddenTitle: 'No access',
   discoverVenues: 'Discover venues',
   tabs: {
     discover: 'Discover',
