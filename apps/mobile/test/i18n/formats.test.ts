@@ -65,5 +65,5 @@ test.each([
   ['2027-03-29', 'en', '27–29 Mar'],
   ['2027-04-02', 'en', '27 Mar – 2 Apr'],
 ])('formats the range from 2027-03-27 to %s in %s', (endDate, locale, expectedText) => {
-  expect(formatDateRange('2027-03-27', endDate, locale)).toBe(expectedText);
+  expect(formatDateRange('2027-03-27', endDate, 'short', locale)).toBe(expectedText);
 });
