@@ -39,29 +39,27 @@ export function DiscoverScreen(): ReactElement {
           onChangeFilter={(filter) => openWithFilter('/results', filter)}
           onOpenMap={() => openWithFilter('/map', NO_FILTER)}
           header={
-            <Column gap="lg" style={{ paddingTop: spacing.xs }}>
+            <Column gap="lg" style={{ paddingVertical: spacing.xs }}>
               <Column isInset>
                 <SearchButton
                   label={t('discover.searchPlaceholder')}
                   onPress={() => openWithFilter('/search', NO_FILTER)}
                 />
               </Column>
-              <Column gap="xs">
-                <AreaTiles onSelect={(area) => openWithFilter('/results', { area })} />
-                <Column isInset>
-                  <Section
-                    title={t(
-                      origin?.isTownCenter ? 'discover.closestToCenter' : 'discover.closest',
-                    )}
-                    action={
-                      <TextButton
-                        label={t('discover.seeAll')}
-                        onPress={() => openWithFilter('/results', NO_FILTER)}
-                      />
-                    }
+              <AreaTiles onSelect={(area) => openWithFilter('/results', { area })} />
+            </Column>
+          }
+          caption={
+            <Column isInset>
+              <Section
+                title={t(origin?.isTownCenter ? 'discover.closestToCenter' : 'discover.closest')}
+                action={
+                  <TextButton
+                    label={t('discover.seeAll')}
+                    onPress={() => openWithFilter('/results', NO_FILTER)}
                   />
-                </Column>
-              </Column>
+                }
+              />
             </Column>
           }
         />

@@ -20,7 +20,7 @@ export function FilteredVenueList({ onOpenVenue }: { onOpenVenue?: () => void })
       onChangeFilter={replaceFilter}
       onOpenMap={() => router.navigate('/map')}
       onOpenVenue={onOpenVenue}
-      header={
+      caption={
         <Column isInset style={{ paddingBottom: spacing.md }}>
           <Text variant="secondary" color="textSecondary">
             {origin?.isTownCenter

@@ -1,6 +1,7 @@
 import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsOffline } from '@/state/use-connection';
 import { useNearbyVenues } from '@/api/venues';
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '@/components/floating-button';
 import { PagedList } from '@/components/paged-list';
@@ -13,7 +14,9 @@ import { NoVenues } from './no-venues';
 
 interface VenueListProps {
   filter: SearchFilter;
-  header: ReactElement;
+  header?: ReactElement;
+  /** Follows `header` while there are venues, or they are loading. */
+  caption: ReactElement;
   /** Receives the wider filter that an empty result offers. */
   onChangeFilter: (filter: SearchFilter) => void;
   onOpenMap: () => void;
@@ -24,6 +27,7 @@ interface VenueListProps {
 export function VenueList({
   filter,
   header,
+  caption,
   onChangeFilter,
   onOpenMap,
   onOpenVenue,
@@ -33,6 +37,8 @@ export function VenueList({
   const origin = useSearchOrigin();
   const query = useNearbyVenues(origin, filter);
   const hasVenues = Boolean(query.data?.pages[0]?.items.length);
+  const isOffline = useIsOffline();
+  const isLoading = query.isPending && !isOffline;
   return (
     <>
       <PagedList
@@ -43,7 +49,12 @@ export function VenueList({
         estimatedItemSize={VENUE_CARD_HEIGHT}
         gap={spacing.screen}
         bottomPadding={FLOATING_BUTTON_CLEARANCE}
-        header={header}
+        header={
+          <>
+            {header}
+            {(hasVenues || isLoading) && caption}
+          </>
+        }
         skeleton={<VenueCardsSkeleton />}
         empty={
           origin ? (

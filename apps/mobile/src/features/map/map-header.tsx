@@ -11,6 +11,7 @@ import { MAP_FILTER_SECTIONS } from '@/components/map/map-filter';
 import { QueryChip } from '@/components/map/query-chip';
 import { navigateBack } from '@/components/navigate-back';
 import { OfflineBanner } from '@/components/offline-banner';
+import { Row } from '@/components/stack';
 import { useSearchFilter, useSearchFilterActions } from '@/state/use-search-filter';
 import { spacing } from '@/theme/tokens';
 import { SearchStatus } from './search-status';
@@ -24,24 +25,26 @@ export function MapHeader({ search }: { search: MapSearch }): ReactElement {
   return (
     <View style={[styles.header, { paddingTop: insets.top }]}>
       <OfflineBanner />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.chips}
-      >
+      <Row style={styles.bar}>
         <IconButton
           icon={ChevronLeft}
           variant="floating"
           label={t('common.back')}
           onPress={navigateBack}
         />
-        <FilterButton variant="floating" sections={MAP_FILTER_SECTIONS} />
-        {filter.query ? <QueryChip {...chipProps} /> : null}
-        <FilterSheetChip section="area" {...chipProps} />
-        <OpenNowChip {...chipProps} />
-        {filter.query ? null : <QueryChip {...chipProps} />}
-      </ScrollView>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.chips}
+        >
+          <FilterButton variant="floating" sections={MAP_FILTER_SECTIONS} />
+          {filter.query ? <QueryChip {...chipProps} /> : null}
+          <FilterSheetChip section="area" {...chipProps} />
+          <OpenNowChip {...chipProps} />
+          {filter.query ? null : <QueryChip {...chipProps} />}
+        </ScrollView>
+      </Row>
       <View style={styles.status}>
         <SearchStatus search={search} />
       </View>
@@ -51,11 +54,12 @@ export function MapHeader({ search }: { search: MapSearch }): ReactElement {
 
 const styles = StyleSheet.create({
   header: { pointerEvents: 'box-none' },
+  bar: { paddingLeft: spacing.md, pointerEvents: 'box-none' },
   // The vertical padding keeps the chips' shadows inside the scroll view.
   chips: {
-    paddingHorizontal: spacing.md,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.md,
+    paddingLeft: 6,
+    paddingRight: spacing.md,
+    paddingVertical: 10,
     gap: 6,
   },
   status: { alignItems: 'center', paddingHorizontal: spacing.screen, pointerEvents: 'box-none' },

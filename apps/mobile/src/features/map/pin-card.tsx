@@ -8,7 +8,7 @@ import {
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useVenueSummary } from '@/api/map';
 import { SkeletonBlock } from '@/components/skeleton';
 import { Column } from '@/components/stack';
@@ -22,10 +22,18 @@ import { joinParts } from '@/i18n/format-dates';
 import { useFormat } from '@/i18n/use-format';
 import { usePosition, useSearchOrigin } from '@/state/use-location';
 import { useNow } from '@/state/use-now';
-import { floatingShadow, radius, spacing, TOUCH_TARGET_SIZE } from '@/theme/tokens';
+import { isLargeText } from '@/theme/large-text';
+import {
+  floatingShadow,
+  NARROW_SCREEN_WIDTH,
+  radius,
+  spacing,
+  TOUCH_TARGET_SIZE,
+} from '@/theme/tokens';
 import { createStyles } from '@/theme/use-theme';
 
 const PICTURE_SIZE = 116;
+const NARROW_PICTURE_SIZE = 80;
 
 function TodaysOffer({ venue }: { venue: VenueSummary }): ReactElement {
   const { t } = useTranslation();
@@ -56,6 +64,7 @@ export function PinCard({
   const { t } = useTranslation();
   const styles = useStyles();
   const { data: venue, isLoading } = useVenueSummary(pin.id, knownVenue);
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH || isLargeText();
   const origin = useSearchOrigin();
   const distance = useDistanceLabel(pin, usePosition() ?? origin?.coordinates);
   return (
@@ -63,7 +72,7 @@ export function PinCard({
       <Touchable role="link" onPress={() => router.push(`/venues/${pin.id}`)} style={styles.link}>
         <VenuePicture
           venue={venue ?? { id: pin.id, areas: [pin.area], coverPhoto: null }}
-          size={PICTURE_SIZE}
+          size={isNarrow ? NARROW_PICTURE_SIZE : PICTURE_SIZE}
           style={styles.picture}
         />
         <Column isFlexible justify="center" style={styles.details}>

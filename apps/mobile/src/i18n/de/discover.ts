@@ -25,7 +25,7 @@ export const discover = {
     noVenuesTitle: 'Noch keine Lokale eingetragen',
     filterMessage: 'Zu diesen Filtern passt hier kein Lokal.',
     queryMessage: 'Zu „{{query}}“ gibt es in diesem Umkreis keinen Treffer.',
-    regionMessage: 'In diesem Umkreis ist dazu noch nichts bei uns eingetragen.',
+    regionMessage: 'In diesem Umkreis ist noch nichts eingetragen.',
     resetFilters: 'Filter zurücksetzen',
     widen: 'Im Umkreis von {{radius}} suchen',
     showTown: '{{town}} ansehen',
