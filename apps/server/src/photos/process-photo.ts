@@ -1,4 +1,5 @@
 import { MAX_PHOTO_PIXELS } from '@restaurant-finder/domain';
+import pLimit from 'p-limit';
 import sharp, { type Sharp } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
 
@@ -9,6 +10,11 @@ const LONG_EDGE_PIXELS = 1600;
 /** Fills a full-width card on a phone with a pixel ratio of 3. */
 const THUMBNAIL_SIZE = { width: 1020, height: 680 };
 const THUMBHASH_EDGE_PIXELS = 64;
+
+// No image is read twice, so the cache would only hold memory.
+sharp.cache(false);
+/** Decoding takes tens of megabytes, so concurrent uploads wait for each other. */
+const runSerially = pLimit(1);
 
 export interface ProcessedPhoto {
   files: PhotoFiles;
@@ -45,9 +51,8 @@ async function computeThumbhash(image: Sharp): Promise<string> {
   return Buffer.from(rgbaToThumbHash(info.width, info.height, data)).toString('base64');
 }
 
-/** Returns upright JPEG files. sharp writes no metadata unless it is asked to. */
-export async function processPhoto(bytes: Buffer): Promise<ProcessedPhoto> {
-  await assertAcceptable(bytes);
+/** sharp writes no metadata unless it is asked to. */
+async function convertPhoto(bytes: Buffer): Promise<ProcessedPhoto> {
   const { data, info } = await sharp(bytes, { autoOrient: true, failOn: 'error' })
     .resize(LONG_EDGE_PIXELS, LONG_EDGE_PIXELS, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
@@ -66,4 +71,10 @@ export async function processPhoto(bytes: Buffer): Promise<ProcessedPhoto> {
     computeThumbhash(image.clone()),
   ]);
   return { files: { full, thumbnail }, thumbhash };
+}
+
+/** Returns upright JPEG files without metadata. */
+export async function processPhoto(bytes: Buffer): Promise<ProcessedPhoto> {
+  await assertAcceptable(bytes);
+  return runSerially(convertPhoto, bytes);
 }
