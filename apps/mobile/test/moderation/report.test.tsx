@@ -8,7 +8,7 @@ test('a guest reports a special', async () => {
   await server.createSpecial(venue.id);
   const { device } = await renderEnglishApp({ path: `/venues/${venue.id}/report` });
   await pressButton(/The venue as a whole/);
-  await pressControl('radio', 'Special · Mittagstisch');
+  await pressControl('radio', /Mittagstisch/);
   await pressControl('radio', 'Advertising or spam');
 
   await pressButton('Send report');

@@ -45,6 +45,7 @@ export function ReportCard({ report }: { report: ContentReport }): ReactElement 
           {formatInstant(report.createdAt)}
         </Text>
       </Row>
+      {note !== '' && <Text variant="secondary">{t('common.quote', { text: note })}</Text>}
       <Touchable role="link" onPress={() => router.navigate(`/venues/${venue.id}`)}>
         <Row gap="sm">
           <Column isFlexible>
@@ -76,7 +77,6 @@ export function ReportCard({ report }: { report: ContentReport }): ReactElement 
           </Text>
         </Card>
       )}
-      {note !== '' && <Text variant="secondary">{t('common.quote', { text: note })}</Text>}
       {hiddenReason === null ? (
         <Row gap="sm">
           <Button

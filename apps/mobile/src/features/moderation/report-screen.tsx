@@ -27,20 +27,20 @@ import { Text } from '@/components/text';
 import { TextField } from '@/components/text-field';
 import { useDiscardConfirmation } from '@/components/use-discard-confirmation';
 import { spacing } from '@/theme/tokens';
-import { ReportTargetPicker, type ReportTarget } from './report-target-picker';
+import { ReportTargetPicker } from './report-target-picker';
+import { getVenueTarget } from './report-targets';
 
 function ReportForm({ venue }: { venue: VenueDetail }): ReactElement {
   const { t } = useTranslation();
   const { toast } = useAdapters();
   const createReport = useCreateReport();
-  const [target, setTarget] = useState<ReportTarget>({ targetType: 'venue', targetId: venue.id });
+  const [target, setTarget] = useState(getVenueTarget(venue));
   const [selectedReason, setSelectedReason] = useState<ReportReason>();
   const [note, setNote] = useState('');
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const markSaved = useDiscardConfirmation(note !== '');
-  const reasons = REPORT_REASONS.filter(
-    (option) => option !== 'closed' || target.targetType === 'venue',
-  );
+  const { targetType, targetId } = target;
+  const reasons = REPORT_REASONS.filter((option) => option !== 'closed' || targetType === 'venue');
   const reason = reasons.find((option) => option === selectedReason);
 
   function confirmAndClose(): void {
@@ -51,7 +51,8 @@ function ReportForm({ venue }: { venue: VenueDetail }): ReactElement {
 
   function submit(): void {
     setWasSubmitted(true);
-    if (reason) createReport.mutate({ ...target, reason, note }, { onSuccess: confirmAndClose });
+    if (reason)
+      createReport.mutate({ targetType, targetId, reason, note }, { onSuccess: confirmAndClose });
   }
 
   const footer = (

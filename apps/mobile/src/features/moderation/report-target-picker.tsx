@@ -1,14 +1,18 @@
-import type { ReportInput, ReportTargetType, VenueDetail } from '@restaurant-finder/domain';
+import type { VenueDetail } from '@restaurant-finder/domain';
+import Check from 'lucide-react-native/icons/check';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow } from '@/components/list-group';
-import { OptionSheet } from '@/components/option-sheet';
 import { Section } from '@/components/section';
+import { Sheet } from '@/components/sheet';
+import { Row } from '@/components/stack';
+import { Touchable } from '@/components/touchable';
+import { RemotePhoto } from '@/components/venue/remote-photo';
 import { VenuePicture } from '@/components/venue/venue-picture';
-import { joinParts } from '@/i18n/format-dates';
-
-export type ReportTarget = Pick<ReportInput, 'targetType' | 'targetId'>;
+import { radius } from '@/theme/tokens';
+import { createStyles } from '@/theme/use-theme';
+import { listReportTargets, type ReportTarget } from './report-targets';
 
 interface ReportTargetPickerProps {
   venue: VenueDetail;
@@ -16,7 +20,52 @@ interface ReportTargetPickerProps {
   onChange: (target: ReportTarget) => void;
 }
 
-/** Selects the venue itself, or one of its photos, specials and events. */
+function TargetOptions({ venue, value, onChange }: ReportTargetPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const targets = listReportTargets(venue, t);
+  const isSelected = (target: ReportTarget): boolean => target.targetId === value.targetId;
+  const photoTiles = targets.flatMap((target) =>
+    target.photo ? (
+      <Touchable
+        key={target.targetId}
+        role="radio"
+        aria-label={target.label}
+        aria-checked={isSelected(target)}
+        onPress={() => onChange(target)}
+        style={[styles.tile, isSelected(target) && styles.selectedTile]}
+      >
+        <RemotePhoto photo={target.photo} size="thumbnail" style={styles.photo} />
+      </Touchable>
+    ) : (
+      []
+    ),
+  );
+  return (
+    <>
+      <ListGroup>
+        {targets
+          .filter((target) => !target.photo)
+          .map((target) => (
+            <ListRow
+              key={target.targetId}
+              label={target.label}
+              description={t(`moderation.targetTypes.${target.targetType}`)}
+              isChecked={isSelected(target)}
+              trailingIcon={isSelected(target) ? Check : null}
+              onPress={() => onChange(target)}
+            />
+          ))}
+      </ListGroup>
+      {photoTiles.length > 0 && (
+        <Section variant="field" title={t('moderation.report.photos')}>
+          <Row isWrapping>{photoTiles}</Row>
+        </Section>
+      )}
+    </>
+  );
+}
+
 export function ReportTargetPicker({
   venue,
   value,
@@ -24,56 +73,36 @@ export function ReportTargetPicker({
 }: ReportTargetPickerProps): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const photos = [...venue.photos, ...venue.events.flatMap((event) => event.photo ?? [])];
-  // A weekly special repeats its titles, of which the next occurrence stands for all.
-  const specials = venue.specials.filter(
-    (special) => venue.specials.find(({ title }) => title === special.title) === special,
-  );
-  const options: { value: string; targetType: ReportTargetType; label: string }[] = [
-    { value: venue.id, targetType: 'venue', label: t('moderation.report.wholeVenue') },
-    ...photos.map(({ id }, index) => ({
-      value: id,
-      targetType: 'photo' as const,
-      label: t('moderation.report.photo', { number: index + 1 }),
-    })),
-    ...specials.map(({ id, title }) => ({
-      value: id,
-      targetType: 'special' as const,
-      label: joinParts(t('moderation.targetTypes.special'), title),
-    })),
-    ...venue.events.map(({ id, title }) => ({
-      value: id,
-      targetType: 'event' as const,
-      label: joinParts(t('moderation.targetTypes.event'), title),
-    })),
-  ];
-  const selectedPhoto = photos.find((photo) => photo.id === value.targetId);
 
-  function selectTarget(targetId: string): void {
-    const option = options.find((candidate) => candidate.value === targetId);
-    if (option) onChange({ targetType: option.targetType, targetId });
+  function selectTarget(target: ReportTarget): void {
+    setIsOpen(false);
+    onChange(target);
   }
 
   return (
     <Section variant="field" title={t('moderation.report.target')}>
       <ListGroup>
         <ListRow
-          label={options.find((option) => option.value === value.targetId)?.label ?? ''}
-          description={venue.name}
+          label={value.label}
+          description={
+            value.targetType === 'venue' ? t('moderation.report.wholeVenue') : venue.name
+          }
           trailingIcon={ChevronsUpDown}
           onPress={() => setIsOpen(true)}
         />
       </ListGroup>
-      {selectedPhoto && <VenuePicture venue={{ ...venue, coverPhoto: selectedPhoto }} />}
+      {value.photo && <VenuePicture venue={{ ...venue, coverPhoto: value.photo }} />}
       {isOpen && (
-        <OptionSheet
-          title={t('moderation.report.target')}
-          options={options}
-          value={value.targetId}
-          onSelect={selectTarget}
-          onClose={() => setIsOpen(false)}
-        />
+        <Sheet title={t('moderation.report.target')} onClose={() => setIsOpen(false)}>
+          <TargetOptions venue={venue} value={value} onChange={selectTarget} />
+        </Sheet>
       )}
     </Section>
   );
 }
+
+const useStyles = createStyles((colors) => ({
+  tile: { width: '25%', aspectRatio: 1, padding: 3, borderRadius: radius.button },
+  selectedTile: { backgroundColor: colors.text },
+  photo: { flex: 1, borderRadius: radius.small },
+}));

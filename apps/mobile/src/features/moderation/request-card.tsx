@@ -58,8 +58,8 @@ export function RequestCard({ request }: { request: OperatorRequest }): ReactEle
         <ListGroup>
           <ListRow
             icon={Store}
-            label={t('moderation.claims', { name: claimedVenue.name })}
-            description={claimedVenue.town}
+            label={claimedVenue.name}
+            description={joinParts(t('moderation.claim'), claimedVenue.town)}
             onPress={() => router.navigate(`/venues/${claimedVenue.id}`)}
           />
         </ListGroup>

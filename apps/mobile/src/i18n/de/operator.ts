@@ -8,6 +8,7 @@ export const operator = {
   checkFields: 'Bitte prüfen Sie die markierten Angaben.',
   reload: 'Aktuellen Stand laden',
   hiddenNotice: 'Von der Moderation ausgeblendet: „{{reason}}“',
+  requestReview: 'Korrigiert? Schreiben Sie uns',
   status: {
     draft: 'Entwurf',
     published: 'Veröffentlicht',

@@ -3,6 +3,8 @@ import type { operatorVenue as german } from '../de/operator-venue';
 export const operatorVenue: typeof german = {
   profile: {
     title: 'Profile and location',
+    heading: 'Introduce your venue',
+    introduction: 'Guests won’t see it until you publish it.',
     name: 'Venue name',
     areas: 'Categories (up to {{count}})',
     areasInvalid: 'Please choose 1 to {{count}} categories.',
@@ -64,7 +66,7 @@ export const operatorVenue: typeof german = {
     copyTo: 'Copy to these days',
     exceptions: 'Exceptions',
     exception: 'Exception',
-    exceptionHint: 'Choose one day, or the first and last day of a range.',
+    exceptionHint: 'Choose a date or a range of dates.',
     holidays: 'Public holidays',
     holidayHint: 'Applies on your federal state’s public holidays.',
     likeWeekday: 'As usual',
@@ -81,10 +83,10 @@ export const operatorVenue: typeof german = {
       event_room: 'Event room',
     },
     descriptions: {
-      table: 'By date and time, up to 50 people',
-      lodging: 'Stays of up to 30 nights',
-      catering: 'By date, up to 500 guests',
-      event_room: 'With start and end times, up to 500 guests',
+      table: 'Up to 50 people',
+      lodging: 'Up to 30 nights',
+      catering: 'Off site, up to 500 guests',
+      event_room: 'On site, up to 500 guests',
     },
   },
   instant: {

@@ -9,6 +9,7 @@ export const operator: typeof german = {
   checkFields: 'Please check the highlighted fields.',
   reload: 'Load the latest version',
   hiddenNotice: 'Hidden by a moderator: “{{reason}}”',
+  requestReview: 'Fixed it? Let us know',
   status: {
     draft: 'Draft',
     published: 'Published',

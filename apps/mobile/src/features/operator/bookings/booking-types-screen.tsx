@@ -1,20 +1,30 @@
 import { BOOKING_TYPES, type BookingType, type ManagedVenue } from '@restaurant-finder/domain';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Zap from 'lucide-react-native/icons/zap';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBookingSettings, useSetBookingTypes } from '@/api/booking-settings';
+import { Divider } from '@/components/divider';
 import { ErrorNotice } from '@/components/error-notice';
 import { toggleItem } from '@/components/filter/toggle-item';
 import { ListGroup, ListRow } from '@/components/list-group';
 import { ScrollBody } from '@/components/scroll-body';
 import { SkeletonBlock } from '@/components/skeleton';
+import { Column } from '@/components/stack';
 import { Text } from '@/components/text';
 import { useIsOffline } from '@/state/use-connection';
+import type { IllustrationName } from '@/theme/illustrations';
 import { VenueScreen } from '../editor/operator-screen';
 import { EntriesSkeleton, ParagraphSkeleton, ScreenSkeleton } from '../editor/skeletons';
 import { ToggleRow } from '../editor/toggle';
 import { openVenuePage } from '../editor/venue-routes';
+
+const ILLUSTRATIONS: Record<BookingType, IllustrationName> = {
+  table: 'spaghetti',
+  lodging: 'bed',
+  catering: 'pan',
+  event_room: 'champagne',
+};
 
 function BookingTypeSettings({ venue }: { venue: ManagedVenue }): ReactElement {
   const { t } = useTranslation();
@@ -36,16 +46,21 @@ function BookingTypeSettings({ venue }: { venue: ManagedVenue }): ReactElement {
     <ScrollBody>
       <Text color="textSecondary">{t('operator.bookingTypes.introduction')}</Text>
       <ErrorNotice error={setBookingTypes.error} />
-      {BOOKING_TYPES.map((bookingType) => (
-        <ToggleRow
-          key={bookingType}
-          label={t(`booking.types.${bookingType}`)}
-          description={t(`operator.bookingTypes.descriptions.${bookingType}`)}
-          isOn={bookingTypes.includes(bookingType)}
-          isDisabled={isOffline}
-          onChange={() => toggleBookingType(bookingType)}
-        />
-      ))}
+      <Column gap="md">
+        {BOOKING_TYPES.map((bookingType, index) => (
+          <Fragment key={bookingType}>
+            {index > 0 && <Divider />}
+            <ToggleRow
+              illustration={ILLUSTRATIONS[bookingType]}
+              label={t(`booking.types.${bookingType}`)}
+              description={t(`operator.bookingTypes.descriptions.${bookingType}`)}
+              isOn={bookingTypes.includes(bookingType)}
+              isDisabled={isOffline}
+              onChange={() => toggleBookingType(bookingType)}
+            />
+          </Fragment>
+        ))}
+      </Column>
       <ListGroup>
         <ListRow
           icon={Zap}

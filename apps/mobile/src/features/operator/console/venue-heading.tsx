@@ -26,10 +26,10 @@ export function VenueHeading({ venue }: { venue: ManagedVenueSummary }): ReactEl
       <VenuePicture venue={venue} size={PICTURE_SIZE} isRestricted />
       <Column gap="xs" isFlexible>
         <Column>
-          <Text variant="cardTitle" numberOfLines={2}>
+          <Text variant="cardTitle" numberOfLines={3}>
             {venue.name}
           </Text>
-          <Text variant="secondary" color="textSecondary" numberOfLines={1}>
+          <Text variant="secondary" color="textSecondary" numberOfLines={2}>
             {[venue.street, venue.town].filter(Boolean).join(', ')}
           </Text>
         </Column>

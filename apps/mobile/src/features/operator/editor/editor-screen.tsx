@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/empty-state';
 import { navigateBack } from '@/components/navigate-back';
-import { ScrollBody } from '@/components/scroll-body';
 import {
   QueryScreen,
   VenueScreen,
@@ -55,13 +54,11 @@ export function EntryEditorScreen<Data, Entry extends { id: string }>({
 function MissingEntryState(): ReactElement {
   const { t } = useTranslation();
   return (
-    <ScrollBody isInset={false}>
-      <EmptyState
-        illustration="search"
-        title={t('operator.missingEntry.title')}
-        message={t('operator.missingEntry.message')}
-        action={{ label: t('common.back'), onPress: navigateBack }}
-      />
-    </ScrollBody>
+    <EmptyState
+      illustration="search"
+      title={t('operator.missingEntry.title')}
+      message={t('operator.missingEntry.message')}
+      action={{ label: t('common.back'), onPress: navigateBack }}
+    />
   );
 }

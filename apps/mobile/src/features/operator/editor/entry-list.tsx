@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { Footer } from '@/components/footer';
-import { ScrollBody } from '@/components/scroll-body';
 import { Row } from '@/components/stack';
 import { TextButton } from '@/components/text-button';
 import { useIsOffline } from '@/state/use-connection';
@@ -35,11 +34,9 @@ export function EntryList({
   const addAction = { label: addLabel, onPress: onAdd, isBusy: isAdding };
   if (isEmpty) {
     return (
-      <ScrollBody isInset={false}>
-        <EmptyState {...emptyState} action={{ ...addAction, isDisabled }}>
-          {secondaryAction && <TextButton {...secondaryAction} isDisabled={isDisabled} />}
-        </EmptyState>
-      </ScrollBody>
+      <EmptyState {...emptyState} action={{ ...addAction, isDisabled }}>
+        {secondaryAction && <TextButton {...secondaryAction} isDisabled={isDisabled} />}
+      </EmptyState>
     );
   }
   return (

@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/icon';
-import { Column } from '@/components/stack';
+import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { isLargeText } from '@/theme/large-text';
@@ -16,22 +16,25 @@ interface EntryRowProps {
   leading?: ReactNode;
   /** Badges, below the description. */
   children?: ReactNode;
+  hasDivider?: boolean;
   /** Without it, the row is read-only. */
   onPress?: () => void;
 }
 
-/** A row that opens an entry's editor, with a hairline below it. */
+/** A row that opens an entry's editor. */
 export function EntryRow({
   title,
   description,
   value,
   leading,
   children,
+  hasDivider = true,
   onPress,
 }: EntryRowProps): ReactElement {
   const styles = useStyles();
+  const rowStyle = [styles.row, hasDivider && styles.divider];
   const valueText = value !== undefined && (
-    <Text variant="bodyStrong" isTabular>
+    <Text variant="button" isTabular>
       {value}
     </Text>
   );
@@ -40,7 +43,15 @@ export function EntryRow({
       {leading}
       <Column gap="xs" isFlexible>
         <Column>
-          <Text variant="button">{title}</Text>
+          <Row gap="md" align="flex-start">
+            <Column isFlexible>
+              <Text variant="button">{title}</Text>
+            </Column>
+            <Row gap="sm">
+              {!isLargeText() && valueText}
+              {onPress && <Icon icon={ChevronRight} size={18} color="textSecondary" />}
+            </Row>
+          </Row>
           {description ? (
             <Text variant="secondary" color="textSecondary" numberOfLines={2}>
               {description}
@@ -50,14 +61,12 @@ export function EntryRow({
         {isLargeText() && valueText}
         {children}
       </Column>
-      {!isLargeText() && valueText}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={rowStyle}>{content}</View>;
   return (
-    <Touchable onPress={onPress} style={styles.row}>
+    <Touchable onPress={onPress} style={rowStyle}>
       {content}
-      <Icon icon={ChevronRight} size={18} color="textSecondary" />
     </Touchable>
   );
 }
@@ -69,7 +78,6 @@ const useStyles = createStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    borderBottomWidth: 1,
-    borderColor: colors.border,
   },
+  divider: { borderBottomWidth: 1, borderColor: colors.border },
 }));

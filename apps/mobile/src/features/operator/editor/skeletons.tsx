@@ -81,7 +81,7 @@ export function EntriesSkeleton({
             </Column>
             <SkeletonBlock width={52} height={trailing === 'price' ? 16 : 31} />
           </Row>
-          {trailing === 'price' && <Divider />}
+          {index < rowCount - 1 && <Divider />}
         </Column>
       ))}
     </Column>

@@ -3,7 +3,10 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useAdapters } from '@/adapters/context';
 import { FieldLabel } from '@/components/field-label';
+import { Illustration } from '@/components/illustration';
 import { Touchable } from '@/components/touchable';
+import type { IllustrationName } from '@/theme/illustrations';
+import { isLargeText } from '@/theme/large-text';
 import { radius, spacing, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 import { createStyles } from '@/theme/use-theme';
 
@@ -60,9 +63,13 @@ export function Toggle({
   );
 }
 
-export function ToggleRow(props: ToggleProps): ReactElement {
+export function ToggleRow({
+  illustration,
+  ...props
+}: ToggleProps & { illustration?: IllustrationName }): ReactElement {
   return (
     <Toggle {...props}>
+      {illustration && !isLargeText() && <Illustration name={illustration} size={40} />}
       <FieldLabel label={props.label} description={props.description} />
     </Toggle>
   );

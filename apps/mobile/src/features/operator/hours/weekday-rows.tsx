@@ -118,8 +118,8 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'center',
     gap: spacing.xs,
   },
-  weekday: { minWidth: 38, flexShrink: 0 },
-  wideWeekday: { minWidth: 52 },
+  weekday: { minWidth: 42, flexShrink: 0 },
+  wideWeekday: { minWidth: 58 },
   pill: {
     paddingHorizontal: 10,
     paddingVertical: 6,

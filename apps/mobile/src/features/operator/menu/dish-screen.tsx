@@ -60,13 +60,7 @@ function DishForm({ venue, dish }: { venue: ManagedVenue; dish?: MenuItem }): Re
         maxLength={MAX_TITLE_LENGTH}
         {...NEXT_INPUT_PROPS}
       />
-      <FormTextField
-        control={control}
-        name="description"
-        label={t('operator.fields.optionalDescription')}
-        maxLength={MAX_DETAILS_LENGTH}
-        {...NEXT_INPUT_PROPS}
-      />
+      <VariantFields control={control} />
       <Column gap="sm">
         <FormTextField
           control={control}
@@ -75,7 +69,7 @@ function DishForm({ venue, dish }: { venue: ManagedVenue; dish?: MenuItem }): Re
           placeholder={t('operator.menu.sectionPlaceholder')}
           invalidMessage={t('operator.menu.sectionRequired')}
           maxLength={MAX_TITLE_LENGTH}
-          {...NEXT_INPUT_PROPS}
+          returnKeyType="done"
         />
         <Controller
           control={control}
@@ -95,7 +89,13 @@ function DishForm({ venue, dish }: { venue: ManagedVenue; dish?: MenuItem }): Re
           )}
         />
       </Column>
-      <VariantFields control={control} />
+      <FormTextField
+        control={control}
+        name="description"
+        label={t('operator.fields.optionalDescription')}
+        maxLength={MAX_DETAILS_LENGTH}
+        multiline
+      />
       <DietaryFields control={control} />
     </EntryForm>
   );

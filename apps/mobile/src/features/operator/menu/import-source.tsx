@@ -34,7 +34,7 @@ function ExampleTable(): ReactElement {
   return (
     <Card>
       {EXAMPLE_ROWS.map((row) => (
-        <Row key={row} gap="xs">
+        <Row key={row} accessible gap="xs">
           {t(`operator.import.example.${row}`)
             .split('|')
             .map((cell, index) => (

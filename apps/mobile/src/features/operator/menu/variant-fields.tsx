@@ -26,39 +26,41 @@ export function VariantFields({ control }: { control: DishControl }): ReactEleme
   }
 
   return (
-    <Column gap="sm">
-      {fields.map((field, index) => (
-        <Row key={field.id} gap="sm" align="flex-start">
-          <Column isFlexible>
-            <FieldPair widths={[1, 1]}>
-              <PriceField
-                control={control}
-                name={`variants.${index}.priceCents`}
-                aria-label={getFieldLabel(t('operator.fields.price'), index)}
-              />
-              <FormTextField
-                control={control}
-                name={`variants.${index}.label`}
-                label={t('operator.menu.variant')}
-                aria-label={getFieldLabel(t('operator.menu.variant'), index)}
-                placeholder={t('common.optional')}
-                autoCapitalize="none"
-                maxLength={MAX_LABEL_LENGTH}
-              />
-            </FieldPair>
-          </Column>
-          {fields.length > 1 && (
-            <View style={{ marginTop: REMOVE_BUTTON_OFFSET }}>
-              <IconButton
-                icon={CircleMinus}
-                color="textSecondary"
-                label={t('operator.menu.removeVariant', { number: index + 1 })}
-                onPress={() => remove(index)}
-              />
-            </View>
-          )}
-        </Row>
-      ))}
+    <Column gap="xs">
+      <Column gap="lg">
+        {fields.map((field, index) => (
+          <Row key={field.id} gap="sm" align="flex-start">
+            <Column isFlexible>
+              <FieldPair widths={[1, 1]}>
+                <PriceField
+                  control={control}
+                  name={`variants.${index}.priceCents`}
+                  aria-label={getFieldLabel(t('operator.fields.price'), index)}
+                />
+                <FormTextField
+                  control={control}
+                  name={`variants.${index}.label`}
+                  label={t('operator.menu.variant')}
+                  aria-label={getFieldLabel(t('operator.menu.variant'), index)}
+                  placeholder={t('common.optional')}
+                  autoCapitalize="none"
+                  maxLength={MAX_LABEL_LENGTH}
+                />
+              </FieldPair>
+            </Column>
+            {fields.length > 1 && (
+              <View style={{ marginTop: REMOVE_BUTTON_OFFSET }}>
+                <IconButton
+                  icon={CircleMinus}
+                  color="textSecondary"
+                  label={t('operator.menu.removeVariant', { number: index + 1 })}
+                  onPress={() => remove(index)}
+                />
+              </View>
+            )}
+          </Row>
+        ))}
+      </Column>
       {fields.length < MAX_MENU_VARIANTS && (
         <TextButton
           icon={Plus}

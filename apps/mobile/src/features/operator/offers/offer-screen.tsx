@@ -10,6 +10,7 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useReplaceOffers } from '@/api/venue-content';
 import { FormTextField } from '@/components/form-text-field';
+import { IllustratedMessage } from '@/components/illustrated-message';
 import { standardSchemaResolver } from '@/components/standard-schema-resolver';
 import { useLocale } from '@/i18n/use-locale';
 import { EntryEditorScreen } from '../editor/editor-screen';
@@ -63,6 +64,14 @@ function OfferForm({ venue, offer }: { venue: ManagedVenue; offer?: ManagedOffer
         }
       }
     >
+      {!offer && (
+        <IllustratedMessage
+          size="small"
+          illustration="gift"
+          title={t('operator.offers.heading')}
+          message={t('operator.offers.introduction')}
+        />
+      )}
       <TitleField
         control={control}
         name="title"

@@ -39,7 +39,7 @@ export function PhotoSheet({ venue, photo, onClose }: PhotoSheetProps): ReactEle
   return (
     <Sheet title={title} onClose={onClose}>
       <VenuePicture venue={{ ...venue, coverPhoto: photo }} isRestricted />
-      <HiddenNotice hiddenReason={photo.hiddenReason} />
+      <HiddenNotice hiddenReason={photo.hiddenReason} onNavigate={onClose} />
       <ErrorNotice error={reorderPhotos.error} />
       <ListGroup>
         <ListRow

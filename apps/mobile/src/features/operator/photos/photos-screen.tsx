@@ -79,7 +79,7 @@ function Gallery({ venue }: { venue: ManagedVenue }): ReactElement {
           {coverTile}
           {/* Uploads follow the cover, where they are visible without scrolling. */}
           {pendingUris.map((photoUri) => (
-            <View key={photoUri} style={styles.tile}>
+            <View key={photoUri} style={[styles.tile, styles.upload]}>
               <UploadTile
                 venueId={venue.id}
                 usage="gallery"
@@ -132,5 +132,7 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   cover: { width: '100%', aspectRatio: VENUE_PICTURE_ASPECT_RATIO },
+  // An error message may need more height than a photo.
+  upload: { aspectRatio: undefined, minHeight: 120 },
   badge: { padding: 10 },
 }));

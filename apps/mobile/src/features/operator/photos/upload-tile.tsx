@@ -105,7 +105,7 @@ export function UploadTile({
 
 const useStyles = createStyles((colors) => ({
   overlay: {
-    flex: 1,
+    flexGrow: 1,
     padding: spacing.sm,
     gap: spacing.sm,
     alignItems: 'center',

@@ -70,7 +70,7 @@ export function PinModal({
     >
       <Screen>
         <Header title={t('operator.pin.title')} dismissal="close" onDismiss={dismiss} />
-        <Column gap="sm" isInset isFlexible style={{ paddingBottom: spacing.sm }}>
+        <Column gap="sm" isInset isFlexible style={{ paddingVertical: spacing.sm }}>
           <Text color="textSecondary">
             {t(isTownUnknown ? 'operator.pin.unknownAddress' : 'operator.pin.instruction')}
           </Text>

@@ -11,6 +11,7 @@ import { useUpsertVenue } from '@/api/managed-venues';
 import { PHONE_INPUT_PROPS } from '@/components/contact-input-props';
 import { FormBody } from '@/components/form-body';
 import { FormTextField } from '@/components/form-text-field';
+import { Intro } from '@/components/intro';
 import { Section } from '@/components/section';
 import { standardSchemaResolver } from '@/components/standard-schema-resolver';
 import { EditorScreen } from '../editor/editor-screen';
@@ -50,6 +51,13 @@ function ProfileForm({ venue }: { venue?: ManagedVenue }): ReactElement {
 
   return (
     <FormBody footer={footer}>
+      {!venue && (
+        <Intro
+          illustration="house"
+          title={t('operator.profile.heading')}
+          message={t('operator.profile.introduction')}
+        />
+      )}
       <FormTextField
         control={control}
         name="name"

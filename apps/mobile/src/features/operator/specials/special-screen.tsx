@@ -9,13 +9,13 @@ import { useTranslation } from 'react-i18next';
 import { useDeleteSpecial, useUpsertSpecial } from '@/api/venue-content';
 import { FieldError } from '@/components/field-error';
 import { FormTextField } from '@/components/form-text-field';
+import { IllustratedMessage } from '@/components/illustrated-message';
 import { Section } from '@/components/section';
 import { standardSchemaResolver } from '@/components/standard-schema-resolver';
 import { useLocale } from '@/i18n/use-locale';
 import { useNow } from '@/state/use-now';
 import { EntryEditorScreen } from '../editor/editor-screen';
 import { EntryForm } from '../editor/entry-form';
-import { NEXT_INPUT_PROPS } from '../editor/input-props';
 import { useRouteVenue } from '../editor/operator-screen';
 import { DateRow } from '../editor/picker-rows';
 import { PriceField } from '../editor/price-field';
@@ -71,17 +71,18 @@ function SpecialForm({
       hiddenReason={special?.hiddenReason}
       hasPeriodError={periodError !== undefined}
     >
+      {!special && (
+        <IllustratedMessage
+          size="small"
+          illustration="tag"
+          title={t('operator.specials.heading')}
+          message={t('operator.specials.introduction')}
+        />
+      )}
       <TitleField
         control={control}
         name="title"
         placeholder={t('operator.specials.titlePlaceholder')}
-      />
-      <FormTextField
-        control={control}
-        name="details"
-        label={t('operator.fields.optionalDescription')}
-        maxLength={MAX_DETAILS_LENGTH}
-        {...NEXT_INPUT_PROPS}
       />
       <PriceField control={control} name="priceCents" isOptional />
       <Section title={t('operator.fields.period')}>
@@ -89,6 +90,13 @@ function SpecialForm({
         <TimeRangeRows start={startTime} end={endTime} />
         <FieldError message={periodError && t(`errors.${periodError}`)} />
       </Section>
+      <FormTextField
+        control={control}
+        name="details"
+        label={t('operator.fields.optionalDescription')}
+        maxLength={MAX_DETAILS_LENGTH}
+        multiline
+      />
     </EntryForm>
   );
 }

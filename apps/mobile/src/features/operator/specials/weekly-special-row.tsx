@@ -1,8 +1,12 @@
 import type { RecurringSpecial } from '@restaurant-finder/domain';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card } from '@/components/card';
 import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { useFormat } from '@/i18n/use-format';
+import { isLargeText } from '@/theme/large-text';
+import { spacing } from '@/theme/tokens';
 import { EntryRow } from '../editor/entry-row';
 import { HiddenBadge } from '../editor/hidden-content';
 
@@ -14,26 +18,41 @@ interface WeeklySpecialRowProps {
 export function WeeklySpecialRow({ special, onPress }: WeeklySpecialRowProps): ReactElement {
   const { formatPrice, formatWeekday } = useFormat();
   const { title, days, startTime, endTime, hiddenReason } = special;
+  const DayLayout = isLargeText() ? Column : Row;
   return (
-    <EntryRow title={title} description={`${startTime}–${endTime}`} onPress={onPress}>
-      <HiddenBadge hiddenReason={hiddenReason} />
-      {days.map(({ weekday, dish, priceCents }) => (
-        <Row key={weekday} gap="sm">
-          <Text variant="secondaryStrong" style={{ minWidth: 32 }}>
-            {formatWeekday(weekday, 'short')}
-          </Text>
-          <Column isFlexible>
-            <Text variant="secondary" numberOfLines={1}>
+    <Column>
+      <EntryRow
+        title={title}
+        description={`${startTime}–${endTime}`}
+        onPress={onPress}
+        hasDivider={false}
+      >
+        <HiddenBadge hiddenReason={hiddenReason} />
+      </EntryRow>
+      <Card variant="filled">
+        {days.map(({ weekday, dish, priceCents }) => (
+          <DayLayout key={weekday} accessible align="flex-start" style={styles.day}>
+            <Text variant="secondaryStrong" style={styles.weekday}>
+              {formatWeekday(weekday, 'short')}
+            </Text>
+            <Text variant="secondary" style={styles.dish}>
               {dish}
             </Text>
-          </Column>
-          {priceCents !== null && (
-            <Text variant="secondary" isTabular>
-              {formatPrice(priceCents)}
-            </Text>
-          )}
-        </Row>
-      ))}
-    </EntryRow>
+            {priceCents !== null && (
+              <Text variant="secondaryStrong" isTabular style={styles.price}>
+                {formatPrice(priceCents)}
+              </Text>
+            )}
+          </DayLayout>
+        ))}
+      </Card>
+    </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  day: { columnGap: spacing.sm },
+  weekday: { minWidth: 32, flexShrink: 0 },
+  dish: { flexGrow: 1 },
+  price: { flexShrink: 0 },
+});
