@@ -64,6 +64,9 @@ export function useFavouritesRefresh(): UseQueryResult<null> {
   return useQuery({
     queryKey: [...FAVOURITES_KEY, userId],
     meta: { isTransient: true },
+    // Stored favourites count as the query's data, so a failed refresh shows the offline banner.
+    initialData: () => (services.stores.favourites.getState().items.length > 0 ? null : undefined),
+    initialDataUpdatedAt: 0,
     async queryFn({ signal }) {
       const storeFavourites = await prepareFavouritesRefresh(services, queryClient, userId);
       const items = await fetchFavourites(services);

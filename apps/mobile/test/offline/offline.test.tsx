@@ -103,3 +103,21 @@ test.each([
 
   expect(await screen.findByRole('button', { name: label })).toBeDisabled();
 });
+
+test('a failed first load shows its error without the banner', async () => {
+  await renderEnglishApp({ prepareDevice: ({ network }) => network.addFault(/./, 'server_error') });
+
+  await screen.findByRole('heading', { name: 'That didn’t work' });
+
+  expect(screen.queryByText(BANNER)).not.toBeOnTheScreen();
+});
+
+test('a refresh that gets no response shows the banner above the cached list', async () => {
+  await server.createVenue();
+  const { restart, waitUntilStored } = await renderEnglishApp();
+  await waitUntilStored('Zur Alten Kelter');
+
+  await restart({ prepareDevice: ({ network }) => network.addFault(/./, 'no_response') });
+
+  expect(await screen.findByText(BANNER)).toBeOnTheScreen();
+});

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Card } from '@/components/card';
+import { CardListSkeleton } from '@/components/card-list-skeleton';
 import { RowsSkeleton, Skeleton, SkeletonBlock } from '@/components/skeleton';
 import { Column, Row } from '@/components/stack';
-import { spacing, TOUCH_TARGET_SIZE } from '@/theme/tokens';
+import { spacing } from '@/theme/tokens';
 
 /** The venue's row above blocks and tiles, as both a booking and its form have them. */
 export function BookingSkeleton(): ReactElement {
@@ -33,26 +33,14 @@ export function BookingListSkeleton({
   hasButtons,
 }: BookingListSkeletonProps): ReactElement {
   return (
-    <Skeleton>
-      <Column gap="md">
-        {[0, 1, 2].map((index) => (
-          <Card key={index}>
-            <Row gap="md">
-              <SkeletonBlock width={pictureSize} height={pictureSize} />
-              <Column gap="sm" isFlexible>
-                <SkeletonBlock width="60%" height={16} />
-                <SkeletonBlock width="80%" height={12} />
-              </Column>
-            </Row>
-            {hasButtons && (
-              <Row gap="sm">
-                <SkeletonBlock flex={1} height={TOUCH_TARGET_SIZE} />
-                <SkeletonBlock flex={1} height={TOUCH_TARGET_SIZE} />
-              </Row>
-            )}
-          </Card>
-        ))}
-      </Column>
-    </Skeleton>
+    <CardListSkeleton hasButtons={hasButtons}>
+      <Row gap="md">
+        <SkeletonBlock width={pictureSize} height={pictureSize} />
+        <Column gap="sm" isFlexible>
+          <SkeletonBlock width="60%" height={16} />
+          <SkeletonBlock width="80%" height={12} />
+        </Column>
+      </Row>
+    </CardListSkeleton>
   );
 }

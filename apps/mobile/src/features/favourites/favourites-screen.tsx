@@ -16,7 +16,6 @@ import { TabHeader } from '@/components/header';
 import { Notice } from '@/components/notice';
 import { QueryFallback } from '@/components/query-view';
 import { Screen } from '@/components/screen';
-import { ScrollBody } from '@/components/scroll-body';
 import { RowsSkeleton } from '@/components/skeleton';
 import { Column } from '@/components/stack';
 import { useRefreshControl } from '@/components/use-refresh-control';
@@ -59,20 +58,17 @@ export function FavouritesScreen(): ReactElement {
   }
 
   function renderContent(): ReactElement {
+    if (favourites.length === 0 && !areFavouritesLoaded) {
+      return <QueryFallback query={refreshQuery} skeleton={<RowsSkeleton />} />;
+    }
     if (favourites.length === 0) {
       return (
-        <ScrollBody isInset={false} refreshControl={refreshControl}>
-          {areFavouritesLoaded ? (
-            <EmptyState
-              illustration="heart"
-              title={t('favourites.empty.title')}
-              message={t('favourites.empty.message')}
-              action={{ label: t('common.discoverVenues'), onPress: () => router.navigate('/') }}
-            />
-          ) : (
-            <QueryFallback query={refreshQuery} skeleton={<RowsSkeleton />} />
-          )}
-        </ScrollBody>
+        <EmptyState
+          illustration="heart"
+          title={t('favourites.empty.title')}
+          message={t('favourites.empty.message')}
+          action={{ label: t('common.discoverVenues'), onPress: () => router.navigate('/') }}
+        />
       );
     }
     return (

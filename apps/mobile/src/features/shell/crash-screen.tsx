@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/empty-state';
 import { navigateBack } from '@/components/navigate-back';
 import { Screen } from '@/components/screen';
-import { ScrollBody } from '@/components/scroll-body';
 import { TextButton } from '@/components/text-button';
 
 /** Replaces the whole app after a layout has thrown during rendering. */
@@ -15,16 +14,14 @@ export function AppCrashScreen({
   const { t } = useTranslation();
   return (
     <Screen>
-      <ScrollBody isInset={false}>
-        <EmptyState
-          illustration="barrier"
-          title={t('common.error.title')}
-          message={t('common.crash.message')}
-          action={{ label: t('common.retry'), onPress: retry }}
-        >
-          {children}
-        </EmptyState>
-      </ScrollBody>
+      <EmptyState
+        illustration="barrier"
+        title={t('common.error.title')}
+        message={t('common.crash.message')}
+        action={{ label: t('common.retry'), onPress: retry }}
+      >
+        {children}
+      </EmptyState>
     </Screen>
   );
 }

@@ -5,8 +5,9 @@ import { useTownSearch } from '@/api/towns';
 import { EmptyState } from '@/components/empty-state';
 import { ICON_TILE_SIZE } from '@/components/icon-tile';
 import { QueryView } from '@/components/query-view';
-import { RowsSkeleton } from '@/components/skeleton';
-import { Column } from '@/components/stack';
+import { Skeleton, SkeletonBlock } from '@/components/skeleton';
+import { Column, Row } from '@/components/stack';
+import { spacing } from '@/theme/tokens';
 import { TownRow } from './town-row';
 
 interface TownResultsProps {
@@ -14,27 +15,48 @@ interface TownResultsProps {
   onSelect: (town: TownWithVenueCount) => void;
 }
 
+function TownsSkeleton(): ReactElement {
+  return (
+    <Skeleton isInset={false}>
+      <Column>
+        {[0, 1, 2, 3].map((index) => (
+          <Row key={index} gap="md" style={{ paddingVertical: spacing.sm }}>
+            <SkeletonBlock width={ICON_TILE_SIZE} height={ICON_TILE_SIZE} />
+            <Column gap="sm" isFlexible>
+              <SkeletonBlock width="55%" height={16} />
+              <SkeletonBlock width="40%" height={12} />
+            </Column>
+          </Row>
+        ))}
+      </Column>
+    </Skeleton>
+  );
+}
+
 export function TownResults({ query, onSelect }: TownResultsProps): ReactElement {
   const { t } = useTranslation();
+  const search = useTownSearch(query);
+  const hasMessage = search.data
+    ? search.data.items.length === 0
+    : search.isError || search.isPaused;
+  // A message is not centred on the screen, because the keyboard covers the lower half.
   return (
-    <QueryView
-      query={useTownSearch(query)}
-      skeleton={<RowsSkeleton pictureSize={ICON_TILE_SIZE} isInset={false} />}
-    >
-      {({ items }) => (
-        <Column>
-          {items.map((town) => (
-            <TownRow key={town.id} town={town} onPress={() => onSelect(town)} />
-          ))}
-          {items.length === 0 && (
+    <Column style={hasMessage && { paddingTop: spacing.xxl }}>
+      <QueryView query={search} skeleton={<TownsSkeleton />}>
+        {({ items }) =>
+          items.length === 0 ? (
             <EmptyState
               illustration="search"
               title={t('towns.noMatch.title')}
               message={t('towns.noMatch.message')}
             />
-          )}
-        </Column>
-      )}
-    </QueryView>
+          ) : (
+            items.map((town) => (
+              <TownRow key={town.id} town={town} onPress={() => onSelect(town)} />
+            ))
+          )
+        }
+      </QueryView>
+    </Column>
   );
 }

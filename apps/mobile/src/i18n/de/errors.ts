@@ -39,6 +39,6 @@ export const errors = {
   TRANSITION_NOT_ALLOWED: 'Diese Buchung lässt sich nicht mehr ändern.',
   IDEMPOTENCY_KEY_REUSED:
     'Ihre vorige Anfrage ist doch angekommen. Sie finden sie unter „Buchungen“.',
-  RECURRING_SPECIAL_LIMIT_REACHED: 'Sie können bis zu 10 wöchentliche Aktionen anlegen.',
+  RECURRING_SPECIAL_LIMIT_REACHED: 'Sie können bis zu 10 Wochenkarten anlegen.',
   ROUTE_UNAVAILABLE: 'Route nicht verfügbar',
 };

@@ -38,6 +38,6 @@ export const errors: typeof german = {
   REASON_REQUIRED: 'Please give a reason.',
   TRANSITION_NOT_ALLOWED: 'This booking can no longer be changed.',
   IDEMPOTENCY_KEY_REUSED: 'Your earlier request did arrive. You’ll find it under Bookings.',
-  RECURRING_SPECIAL_LIMIT_REACHED: 'You can have up to 10 weekly specials.',
+  RECURRING_SPECIAL_LIMIT_REACHED: 'You can have up to 10 weekly menus.',
   ROUTE_UNAVAILABLE: 'Route unavailable',
 };
