@@ -5,15 +5,18 @@ import { useServices, type Services } from '@/state/services';
 import { useUser } from '@/state/use-session';
 import { storeUpcomingBookings } from './booking-cache';
 import { prepareFavouritesRefresh } from './favourites';
+import { getRepeatDelay, type RefreshResult } from './mirrored-store';
 import { storeUser } from './session';
 import { prepareTownsRefresh } from './towns';
+
+type SyncResult = AccountOverview & RefreshResult;
 
 async function syncAccount(
   services: Services,
   queryClient: QueryClient,
   userId: string,
   signal: AbortSignal,
-): Promise<AccountOverview> {
+): Promise<SyncResult> {
   const { api, stores } = services;
   const [storeFavourites, storeTowns] = await Promise.all([
     prepareFavouritesRefresh(services, queryClient, userId),
@@ -21,15 +24,14 @@ async function syncAccount(
   ]);
   const overview = await api.account.getOverview.call(undefined, { signal });
   // A sign-out cancels the query, and a response that is already being read must not be stored.
-  if (signal.aborted) return overview;
+  if (signal.aborted) return { ...overview, isStored: false };
 
   const { user, unreadCount, openRequestCount } = overview;
   storeUser(stores, user);
   stores.badges.setState({ unreadCount, openRequestCount });
-  storeFavourites(overview.favourites);
-  storeTowns(overview.preferredTowns);
   storeUpcomingBookings(services, queryClient, overview.upcomingBookings);
-  return overview;
+  const results = [storeFavourites(overview.favourites), storeTowns(overview.preferredTowns)];
+  return { ...overview, isStored: results.every(({ isStored }) => isStored) };
 }
 
 /** The server writes notifications and mail in the locale of the account. */
@@ -48,10 +50,11 @@ export function useAccountSync({ isEnabled }: { isEnabled: boolean }): AccountOv
   const queryClient = useQueryClient();
   const locale = useLocale();
   const userId = useUser()?.id;
-  return useQuery({
+  return useQuery<SyncResult>({
     queryKey: [...services.api.account.getOverview.key(), userId, locale],
     enabled: isEnabled,
     gcTime: 0,
+    refetchInterval: getRepeatDelay,
     meta: { isTransient: true, isSilent: true },
     queryFn: userId
       ? async ({ signal }) => {

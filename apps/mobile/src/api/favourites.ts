@@ -11,7 +11,7 @@ import { useStore } from 'zustand';
 import { useAdapters } from '@/adapters/context';
 import { useServices, type Services } from '@/state/services';
 import { useUser } from '@/state/use-session';
-import { prepareStoreRefresh } from './mirrored-store';
+import { getRepeatDelay, prepareStoreRefresh, type RefreshResult } from './mirrored-store';
 
 // Screens read favourites from the device store, so they react at once and work offline. For a
 // signed-in user the store mirrors the server.
@@ -41,7 +41,7 @@ export async function prepareFavouritesRefresh(
   { api, stores }: Services,
   queryClient: QueryClient,
   userId: string | null,
-): Promise<(items: VenueSummary[]) => void> {
+): Promise<(items: VenueSummary[]) => RefreshResult> {
   const refreshStore = prepareStoreRefresh(stores.favourites, queryClient, FAVOURITES_KEY);
   const { ownerId, items } = stores.favourites.getState();
   if (userId !== null && ownerId !== userId && items.length > 0) {
@@ -57,7 +57,7 @@ async function fetchFavourites({ api, stores }: Services): Promise<VenueSummary[
 }
 
 /** Refreshes the stored favourites: the account's list, or the venues saved on the device. */
-export function useFavouritesRefresh(): UseQueryResult<null> {
+export function useFavouritesRefresh(): UseQueryResult<RefreshResult> {
   const services = useServices();
   const queryClient = useQueryClient();
   const userId = useUser()?.id ?? null;
@@ -65,13 +65,14 @@ export function useFavouritesRefresh(): UseQueryResult<null> {
     queryKey: [...FAVOURITES_KEY, userId],
     meta: { isTransient: true },
     // Stored favourites count as the query's data, so a failed refresh shows the offline banner.
-    initialData: () => (services.stores.favourites.getState().items.length > 0 ? null : undefined),
+    initialData: (): RefreshResult | undefined =>
+      services.stores.favourites.getState().items.length > 0 ? { isStored: true } : undefined,
     initialDataUpdatedAt: 0,
-    async queryFn({ signal }) {
+    refetchInterval: getRepeatDelay,
+    async queryFn({ signal }): Promise<RefreshResult> {
       const storeFavourites = await prepareFavouritesRefresh(services, queryClient, userId);
       const items = await fetchFavourites(services);
-      if (!signal.aborted) storeFavourites(items);
-      return null;
+      return signal.aborted ? { isStored: false } : storeFavourites(items);
     },
   });
 }

@@ -18,7 +18,7 @@ import { useStore } from 'zustand';
 import { useAdapters } from '@/adapters/context';
 import { useServices, type Services } from '@/state/services';
 import type { TownList } from '@/state/stores';
-import { prepareStoreRefresh } from './mirrored-store';
+import { prepareStoreRefresh, type RefreshResult } from './mirrored-store';
 import { TRANSIENT_QUERY_OPTIONS } from './query-client';
 
 // Like favourites, the towns live in a device store that mirrors the server after sign-in.
@@ -51,7 +51,7 @@ export async function prepareTownsRefresh(
   { api, stores }: Services,
   queryClient: QueryClient,
   userId: string,
-): Promise<(towns: PreferredTowns) => void> {
+): Promise<(towns: PreferredTowns) => RefreshResult> {
   const refreshStore = prepareStoreRefresh(stores.towns, queryClient, PREFERRED_TOWNS_KEY);
   const { ownerId, items, activeTownId } = stores.towns.getState();
   if (ownerId !== userId && items.length > 0) {

@@ -128,3 +128,20 @@ test('a town selected offline stays selected after reconnecting', async () => {
   await screen.findByRole('button', { name: 'Notifications, 1 unread' });
   expect(screen.getByRole('button', { name: 'Passau' })).toBeOnTheScreen();
 });
+
+test("a heart tapped during the first sync is kept beside the account's favourites", async () => {
+  const user = await createActiveGuest();
+  await server.createVenue({ name: 'Trattoria Lucia' });
+  let releaseResponses;
+  const { device } = await renderEnglishApp({
+    user,
+    prepareDevice: ({ network }) => (releaseResponses = network.holdResponses(/overview/)),
+  });
+  await waitFor(() => expect(device.network.requests).toContain('GET /api/account/overview'));
+  await pressButton('Add Trattoria Lucia to favourites');
+
+  releaseResponses();
+
+  await screen.findByRole('button', { name: /Remove Zur Alten Kelter/ });
+  expect(screen.getByRole('button', { name: /Remove Trattoria Lucia/ })).toBeOnTheScreen();
+});

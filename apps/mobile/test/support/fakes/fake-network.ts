@@ -9,6 +9,7 @@ const CLOSED_WEBSOCKET_STATE = 3;
 export function createFakeNetwork() {
   const connectivityChanges = createEmitter<boolean>();
   const faults = new Set<{ pattern: RegExp; fault: RequestFault }>();
+  const holds: { pattern: RegExp; release: Promise<void> }[] = [];
   const sockets = new Set<WebSocket>();
   /** Each entry has the form "GET /api/venues?lat=49.4". */
   const requests: string[] = [];
@@ -27,6 +28,7 @@ export function createFakeNetwork() {
     if (fault === 'no_response') return new Promise<Response>(() => {});
     const response = await nodeNetwork.fetch(request);
     if (fault === 'lost_response') throw new TypeError('Network request failed');
+    await holds.find(({ pattern }) => pattern.test(requestLine))?.release;
     return response;
   }
 
@@ -65,6 +67,13 @@ export function createFakeNetwork() {
     /** Fails each later socket, as a proxy without WebSocket support does. */
     blockSockets() {
       areSocketsBlocked = true;
+    },
+
+    /** Delays the responses to the matching request lines, until the returned function is called. */
+    holdResponses(pattern: RegExp) {
+      let releaseResponses = () => {};
+      holds.push({ pattern, release: new Promise((resolve) => (releaseResponses = resolve)) });
+      return releaseResponses;
     },
 
     /** Applies to the request lines that match `pattern`, until the returned function is called. */
