@@ -1,3 +1,5 @@
+import { BOOKING_TYPES } from '@restaurant-finder/domain';
+
 import { getDemoVenueId } from '../../dev/demo-data/demo-id';
 import { addNetworkStates, type Scenario, type ScenarioContext } from '../screenshots/scenario';
 
@@ -44,6 +46,18 @@ export const scenarios: Scenario[] = [
     state: 'no-photo',
     path: getVenuePath('Currybude 69'),
     variants: ['light', 'dark'],
+  },
+  {
+    screen: 'venue',
+    state: 'booking-types',
+    path,
+    prepare: ({ server }) =>
+      server.database
+        .updateTable('venues')
+        .set({ bookingTypes: [...BOOKING_TYPES] })
+        .execute(),
+    interact: ({ page, texts }) =>
+      page.getByRole('button', { name: texts.booking.requestOther }).tap(),
   },
   { screen: 'venue', state: 'not-found', path: getVenuePath('Deleted venue') },
   {

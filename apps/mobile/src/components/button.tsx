@@ -14,6 +14,9 @@ const variantColors = {
   danger: { background: 'dangerSurface', foreground: 'danger' },
 } satisfies Record<string, { background: ColorName; foreground: ColorName }>;
 
+/** A dimmed accent would leave the label illegible. */
+const DISABLED_COLORS = { background: 'surface', foreground: 'textSecondary' } as const;
+
 interface ButtonProps {
   label: string;
   onPress: () => void;
@@ -39,7 +42,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const colors = useColors();
-  const { background, foreground } = variantColors[variant];
+  const { background, foreground } = isDisabled ? DISABLED_COLORS : variantColors[variant];
   return (
     <Touchable
       aria-label={label}
@@ -51,6 +54,7 @@ export function Button({
         { backgroundColor: colors[background] },
         isCompact && styles.compact,
         isFlexible && styles.flexible,
+        isDisabled && styles.disabled,
         style,
       ]}
     >
@@ -82,5 +86,6 @@ const styles = StyleSheet.create({
   },
   compact: { minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: spacing.lg, borderRadius: 14 },
   flexible: { flex: 1, paddingHorizontal: spacing.sm },
+  disabled: { opacity: 0.75 },
   hidden: { opacity: 0 },
 });

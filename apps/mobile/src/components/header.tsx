@@ -60,25 +60,25 @@ interface TabHeaderProps {
 /** The large title of a tab's first screen. */
 export function TabHeader({ title, subtitle, action }: TabHeaderProps): ReactElement {
   return (
-    <Row gap="sm" align="flex-start" isInset style={styles.tabHeader}>
-      <Column isFlexible style={styles.tabTitle}>
+    <Column isInset style={styles.tabHeader}>
+      <Row gap="sm" justify="space-between" style={styles.tabTitle}>
         <Text role="heading" variant="title" maxFontSizeMultiplier={1.4}>
           {title}
         </Text>
-        {subtitle !== undefined && (
-          <Text variant="secondary" color="textSecondary">
-            {subtitle}
-          </Text>
-        )}
-      </Column>
-      {action}
-    </Row>
+        {action}
+      </Row>
+      {subtitle !== undefined && (
+        <Text variant="secondary" color="textSecondary">
+          {subtitle}
+        </Text>
+      )}
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
   header: { minHeight: 52, paddingHorizontal: spacing.sm },
   action: { minWidth: TOUCH_TARGET_SIZE },
-  tabHeader: { minHeight: 60, paddingTop: spacing.xs, paddingBottom: spacing.sm },
-  tabTitle: { paddingTop: spacing.xs },
+  tabHeader: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  tabTitle: { minHeight: TOUCH_TARGET_SIZE },
 });

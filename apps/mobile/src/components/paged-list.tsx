@@ -6,6 +6,7 @@ import { flattenPages, type PagedQuery } from '@/api/paging';
 import { spacing } from '@/theme/tokens';
 import { useColors } from '@/theme/use-theme';
 import { Button } from './button';
+import { emptyListContentStyle } from './empty-list-content-style';
 import { QueryFallback } from './query-view';
 import { useBottomInset } from './use-bottom-inset';
 import { useRefreshControl } from './use-refresh-control';
@@ -80,13 +81,13 @@ export function PagedList<Item extends { id: string }>({
         </View>
       }
       style={styles.list}
-      contentContainerStyle={items.length === 0 ? styles.emptyContent : undefined}
+      contentContainerStyle={items.length === 0 ? emptyListContentStyle : undefined}
     />
   );
 }
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  emptyContent: { flexGrow: 1, display: 'flex', flexDirection: 'column' },
+
   row: { paddingHorizontal: spacing.screen },
 });

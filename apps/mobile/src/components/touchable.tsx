@@ -12,7 +12,7 @@ export function Touchable({ style, disabled, ...props }: TouchableProps): ReactE
     <Pressable
       role="button"
       disabled={disabled}
-      style={({ pressed }) => [style, pressed && { opacity: 0.65 }, disabled && { opacity: 0.4 }]}
+      style={({ pressed }) => [disabled && { opacity: 0.4 }, style, pressed && { opacity: 0.65 }]}
       {...props}
     />
   );

@@ -1,5 +1,7 @@
+import { AREAS } from '@restaurant-finder/domain';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { en } from '@/i18n/en';
 import { getPositionAt, renderApp, server, setTime } from '../support';
 import {
   enterText,
@@ -119,6 +121,30 @@ describe('towns', () => {
 });
 
 describe('results', () => {
+  test('Discover has a tile for each area', async () => {
+    await renderEnglishApp();
+
+    for (const area of AREAS) {
+      expect(await screen.findByRole('button', { name: en.areas[area] })).toBeOnTheScreen();
+    }
+  });
+
+  test('the filter button names the number of active filters', async () => {
+    await renderEnglishApp({ path: '/results' });
+
+    await pressControl('checkbox', 'Terrace');
+
+    expect(await screen.findByRole('button', { name: 'Filters, 1 active' })).toBeOnTheScreen();
+  });
+
+  test('an empty result has no caption about its order', async () => {
+    await renderEnglishApp({ path: '/results' });
+
+    await screen.findByText('No venues listed yet');
+
+    expect(screen.queryByText('Sorted by distance')).not.toBeOnTheScreen();
+  });
+
   test('acceptance 2: lists the restaurants within 5 km by distance', async () => {
     await server.createVenue({ name: 'Middle', ...getPositionAt(2000) });
     await server.createVenue({ name: 'Far', ...getPositionAt(7000) });

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { en } from '@/i18n/en';
 import { screen } from '@testing-library/react-native';
 
 import { buildWeeklyHours, server, setTime } from '../support';
@@ -127,6 +128,17 @@ describe('actions', () => {
 
     expect(device.links[linkFunction]).toHaveBeenCalledWith(expectedArgument);
   });
+});
+
+test('a venue with four booking types leads to the form of the last one', async () => {
+  await openVenue({ bookingTypes: ['table', 'lodging', 'catering', 'event_room'] });
+
+  await pressButton(en.booking.requestOther);
+  await pressButton(en.booking.request.event_room);
+
+  expect(
+    await screen.findByRole('heading', { name: en.booking.request.event_room }),
+  ).toBeOnTheScreen();
 });
 
 describe('menu', () => {

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { isLargeText } from '@/theme/large-text';
 import { spacing } from '@/theme/tokens';
-import { Column } from '../stack';
+import { Column, Row } from '../stack';
 import { Text } from '../text';
 import { VenueLink } from './venue-link';
 import { VenuePicture } from './venue-picture';
@@ -39,13 +39,15 @@ export function VenueRow({
     <VenueLink venue={venue} style={styles.row}>
       <VenuePicture venue={photo ? { ...venue, coverPhoto: photo } : venue} size={PICTURE_SIZE} />
       <Column isFlexible style={styles.lines}>
-        <Text variant="button" numberOfLines={2}>
-          {title}
-        </Text>
+        <Row gap="md" align="flex-start" justify="space-between">
+          <Text variant="button" numberOfLines={2}>
+            {title}
+          </Text>
+          {!isLargeText() && priceLabel}
+        </Row>
         {children}
         {isLargeText() && priceLabel}
       </Column>
-      {!isLargeText() && priceLabel}
     </VenueLink>
   );
 }

@@ -14,7 +14,6 @@ import { WaypointPanel } from './waypoint-panel';
 import { WaypointPicker } from './waypoint-picker';
 import { applyWaypointEdit, type Waypoint, type WaypointEdit } from './waypoints';
 
-const COLLAPSED_SHEET_HEIGHT = 128;
 const HALF_SHEET_RATIO = 0.48;
 
 export function RouteScreen(): ReactElement {
@@ -22,10 +21,11 @@ export function RouteScreen(): ReactElement {
   const { height } = useWindowDimensions();
   const planner = useRoutePlanner();
   const [panelHeight, setPanelHeight] = useState(0);
+  const [sheetHeaderHeight, setSheetHeaderHeight] = useState(0);
   const [selectedId, setSelectedId] = useState<string>();
   const [sheetSize, setSheetSize] = useState<SheetSize>('half');
   const sheetHeights = {
-    collapsed: COLLAPSED_SHEET_HEIGHT + insets.bottom,
+    collapsed: sheetHeaderHeight + insets.bottom,
     half: Math.round(height * HALF_SHEET_RATIO),
     expanded: height - insets.top,
   };
@@ -71,6 +71,7 @@ export function RouteScreen(): ReactElement {
         heights={sheetHeights}
         size={sheetSize}
         onSizeChange={setSheetSize}
+        onHeaderHeightChange={setSheetHeaderHeight}
         header={
           <Column gap="xs">
             {route && (

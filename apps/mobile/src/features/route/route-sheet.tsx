@@ -17,6 +17,8 @@ const SNAP_TIMING = { duration: 240 };
 /** A release is projected this far ahead, so that a flick reaches the next size. */
 const PROJECTION_SECONDS = 0.15;
 const DRAG_THRESHOLD = 8;
+/** The content fades out over this distance, so that no row shows behind the home indicator. */
+const FADE_DISTANCE = 40;
 
 export type SheetSize = 'collapsed' | 'half' | 'expanded';
 
@@ -26,6 +28,7 @@ interface RouteSheetProps {
   onSizeChange: (size: SheetSize) => void;
   /** Dragging it resizes the sheet. */
   header: ReactNode;
+  onHeaderHeightChange: (height: number) => void;
   children: ReactNode;
 }
 
@@ -35,6 +38,7 @@ export function RouteSheet({
   size,
   onSizeChange,
   header,
+  onHeaderHeightChange,
   children,
 }: RouteSheetProps): ReactElement {
   const { t } = useTranslation();
@@ -43,6 +47,9 @@ export function RouteSheet({
   const restingHeight = heights[size];
   const height = useSharedValue(restingHeight);
   const heightStyle = useAnimatedStyle(() => ({ height: height.get() }));
+  const contentStyle = useAnimatedStyle(() => ({
+    opacity: clamp((height.get() - collapsed) / FADE_DISTANCE, 0, 1),
+  }));
 
   useEffect(() => height.set(withTiming(restingHeight, SNAP_TIMING)), [height, restingHeight]);
 
@@ -65,7 +72,11 @@ export function RouteSheet({
   return (
     <Animated.View style={[styles.sheet, heightStyle]}>
       <GestureDetector gesture={drag}>
-        <View collapsable={false} style={styles.header}>
+        <View
+          collapsable={false}
+          onLayout={({ nativeEvent }) => onHeaderHeightChange(nativeEvent.layout.height)}
+          style={styles.header}
+        >
           <Touchable
             aria-label={t(isExpanded ? 'route.collapseList' : 'route.expandList')}
             hitSlop={{ top: 12, bottom: 12 }}
@@ -77,7 +88,9 @@ export function RouteSheet({
           {header}
         </View>
       </GestureDetector>
-      {children}
+      <Animated.View aria-hidden={size === 'collapsed'} style={[styles.content, contentStyle]}>
+        {children}
+      </Animated.View>
     </Animated.View>
   );
 }
@@ -96,6 +109,7 @@ const useStyles = createStyles((colors) => ({
     boxShadow: floatingShadow,
     overflow: 'hidden',
   },
+  content: { flex: 1 },
   header: { paddingBottom: spacing.sm },
   handle: { alignSelf: 'center', paddingVertical: spacing.sm, paddingHorizontal: spacing.xl },
   indicator: { width: 38, height: 5, borderRadius: radius.full, backgroundColor: colors.border },

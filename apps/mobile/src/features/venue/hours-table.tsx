@@ -14,6 +14,7 @@ import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { useFormat } from '@/i18n/use-format';
 import { useNow } from '@/state/use-now';
+import { spacing } from '@/theme/tokens';
 
 function HoursRow({
   label,
@@ -67,7 +68,7 @@ export function HoursTable({ hours }: { hours: OpeningHours }): ReactElement {
         />
       )}
       {exceptions.length > 0 && (
-        <Card variant="filled">
+        <Card variant="filled" style={{ marginTop: spacing.sm }}>
           <Text variant="secondaryStrong">{t('hours.exceptions')}</Text>
           {exceptions.map(({ startDate, endDate, intervals }, index) => (
             <HoursRow

@@ -9,6 +9,7 @@ import { Divider } from '@/components/divider';
 import { EmptyState } from '@/components/empty-state';
 import { DietChips } from '@/components/filter/filter-chips';
 import { FilterSheetChip } from '@/components/filter/filter-sheet-chip';
+import { emptyListContentStyle } from '@/components/empty-list-content-style';
 import { Notice } from '@/components/notice';
 import { Column } from '@/components/stack';
 import { Text } from '@/components/text';
@@ -95,6 +96,7 @@ export function MenuList({ menu }: { menu: MenuSection[] }): ReactElement {
           </Column>
         }
         style={styles.list}
+        contentContainerStyle={rows.length === 0 ? emptyListContentStyle : undefined}
       />
     </>
   );

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { Divider } from '@/components/divider';
 import { Text } from '@/components/text';
+import { spacing } from '@/theme/tokens';
 import { MenuItemRow } from './menu-item-row';
 import { getMenuRows } from './menu-rows';
 
@@ -16,10 +17,15 @@ export function MenuPreview({ venue }: { venue: VenueDetail }): ReactElement {
   const rows = getMenuRows(venue.menu, {});
   return (
     <>
-      {rows.slice(0, PREVIEW_ITEM_COUNT).map(({ item, sectionName, isFirstInSection }) => (
+      {rows.slice(0, PREVIEW_ITEM_COUNT).map(({ item, sectionName, isFirstInSection }, index) => (
         <Fragment key={item.id}>
           {isFirstInSection ? (
-            <Text role="heading" variant="secondaryStrong" color="accent">
+            <Text
+              role="heading"
+              variant="secondaryStrong"
+              color="accent"
+              style={index > 0 && { marginTop: spacing.md }}
+            >
               {sectionName}
             </Text>
           ) : (

@@ -12,7 +12,7 @@ import { VenueRow } from '@/components/venue/venue-row';
 import { formatInterval, joinParts } from '@/i18n/format-dates';
 import { useFormat } from '@/i18n/use-format';
 import { useNow } from '@/state/use-now';
-import { useVenueLabel } from './use-whats-on-labels';
+import { VenueLine } from './venue-line';
 
 /** An event that began on an earlier day is listed under today. */
 function getListedDate({ startsAt }: NearbyEvent, today: string): string {
@@ -48,7 +48,7 @@ export function EventRow({
   const today = getBerlinDate(useNow());
   const date = getListedDate(event, today);
   const timeLabel = useTimeLabel(event, date);
-  const venueLabel = useVenueLabel(event.venue);
+
   return (
     <Column gap="md">
       {(!previousEvent || getListedDate(previousEvent, today) !== date) && (
@@ -62,9 +62,7 @@ export function EventRow({
         photo={event.photo}
         price={event.priceCents ? formatPrice(event.priceCents) : undefined}
       >
-        <Text variant="secondary" color="textSecondary" numberOfLines={2}>
-          {venueLabel}
-        </Text>
+        <VenueLine venue={event.venue} />
         <Text variant="secondaryStrong" isTabular>
           {joinParts(timeLabel, event.priceCents === 0 && t('venue.free'))}
         </Text>

@@ -11,7 +11,8 @@ import { VenueLink } from '@/components/venue/venue-link';
 import { VenuePicture } from '@/components/venue/venue-picture';
 import { useFormat } from '@/i18n/use-format';
 import { radius, spacing } from '@/theme/tokens';
-import { useSpecialTimeLabel, useVenueLabel } from './use-whats-on-labels';
+import { useSpecialTimeLabel } from './use-special-time-label';
+import { VenueLine } from './venue-line';
 
 const CARD_HEIGHT = 220;
 /** Dark enough behind the text for white on any photo. */
@@ -20,7 +21,7 @@ const SHADE_COLORS = ['#00000000', '#000000A6', '#000000CC'] as const;
 /** The special that ends first, as a large picture. */
 export function FeaturedSpecial({ special }: { special: NearbySpecial }): ReactElement {
   const { formatPrice } = useFormat();
-  const venueLabel = useVenueLabel(special.venue);
+
   const timeLabel = useSpecialTimeLabel(special);
   return (
     <VenueLink venue={special.venue} style={styles.card}>
@@ -34,9 +35,7 @@ export function FeaturedSpecial({ special }: { special: NearbySpecial }): ReactE
             <Text variant="section" color="onScrim" numberOfLines={2}>
               {special.title}
             </Text>
-            <Text variant="secondary" color="onScrim" numberOfLines={2}>
-              {venueLabel}
-            </Text>
+            <VenueLine venue={special.venue} color="onScrim" />
           </Column>
           {special.priceCents !== null && (
             <Text variant="section" color="onScrim" isTabular maxFontSizeMultiplier={1.4}>

@@ -3,11 +3,12 @@ import type { ReactElement } from 'react';
 import { Text } from '@/components/text';
 import { VenueRow } from '@/components/venue/venue-row';
 import { useFormat } from '@/i18n/use-format';
-import { useSpecialTimeLabel, useVenueLabel } from './use-whats-on-labels';
+import { useSpecialTimeLabel } from './use-special-time-label';
+import { VenueLine } from './venue-line';
 
 export function SpecialRow({ special }: { special: NearbySpecial }): ReactElement {
   const { formatPrice } = useFormat();
-  const venueLabel = useVenueLabel(special.venue);
+
   const { text, endsSoon } = useSpecialTimeLabel(special);
   return (
     <VenueRow
@@ -15,9 +16,7 @@ export function SpecialRow({ special }: { special: NearbySpecial }): ReactElemen
       title={special.title}
       price={special.priceCents === null ? undefined : formatPrice(special.priceCents)}
     >
-      <Text variant="secondary" color="textSecondary" numberOfLines={2}>
-        {venueLabel}
-      </Text>
+      <VenueLine venue={special.venue} />
       <Text
         variant={endsSoon ? 'secondaryStrong' : 'secondary'}
         color={endsSoon ? 'warning' : 'textSecondary'}

@@ -3,22 +3,12 @@ import {
   getBerlinDateTime,
   MILLISECONDS_PER_MINUTE,
   type Special,
-  type VenueSummary,
 } from '@restaurant-finder/domain';
 import { useTranslation } from 'react-i18next';
-import { useDistanceLabel } from '@/components/venue/use-venue-labels';
-import { formatInterval, joinParts } from '@/i18n/format-dates';
-import { useSearchOrigin } from '@/state/use-location';
+import { formatInterval } from '@/i18n/format-dates';
 import { useNow } from '@/state/use-now';
 
 const COUNTDOWN_MINUTES = 120;
-
-/** "Trattoria Lucia · 850 m" */
-export function useVenueLabel(venue: VenueSummary): string {
-  const distance = useDistanceLabel(venue, useSearchOrigin()?.coordinates);
-  // The non-breaking space keeps the unit on the number's line.
-  return joinParts(venue.name, distance?.replace(' ', '\u00A0'));
-}
 
 /** "15:00–17:00" before the start, then "Until 17:00", and towards the end "40 min left". */
 export function useSpecialTimeLabel({ startsAt, endsAt }: Special): {
