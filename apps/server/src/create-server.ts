@@ -57,6 +57,12 @@ export async function createServer(
     max: options.requestsPerMinute ?? DEFAULT_REQUESTS_PER_MINUTE,
     timeWindow: '1 minute',
     keyGenerator: getClientAddress,
+    // No client reads the remaining quota. A refusal still has `Retry-After`.
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
   });
   await app.register(compress, {
     encodings: ['gzip'],

@@ -40,10 +40,14 @@ function selectPage(
   now: Date,
 ): RawBuilder<NearbyRow> {
   const rowLimit = sql.lit(PAGE_SIZE + 1);
+  // A later page skips all nearer venues. Without `summary`, that scan reads only the index.
+  const summary = query.cursor
+    ? sql`(select summary from venue_listings listing where listing.id = venue_listings.id)`
+    : sql`summary`;
   // Ordering by chord and id at once would disable the index scan. The inner query therefore keeps
   // all venues that tie with its last row, and the outer one orders them.
   return sql`
-    select id, summary::text, chord, ${buildMatchedDish(query, now)} as dish
+    select id, ${summary}::text as summary, chord, ${buildMatchedDish(query, now)} as dish
     from (
       select id, summary, chord from (${source}) venue_listings
       where ${buildVenueFilter(query, now)}

@@ -25,7 +25,7 @@ export const listingsMigration = `
     summary json not null,
     search_text text not null
   );
-  create index venue_listings_location_index on venue_listings using gist (location);
+  create index venue_listings_location_index on venue_listings using gist (location) include (id);
   create index venue_listings_search_index on venue_listings using gin (search_text gin_trgm_ops);
   create index on venue_listings (refresh_due_at) where refresh_due_at is not null;
   ${areaIndexes}
