@@ -1,6 +1,15 @@
 import { type } from 'arktype';
+import ipaddr from 'ipaddr.js';
 
 const PositiveInteger = type('string.integer.parse').to('number > 0');
+
+const AddressList = type('string').narrow(
+  (text, context) =>
+    text
+      .split(',')
+      .every((entry) => ipaddr.isValid(entry.trim()) || ipaddr.isValidCIDR(entry.trim())) ||
+    context.mustBe('comma-separated IP addresses or CIDR ranges'),
+);
 
 const Config = type({
   DATABASE_URL: type(/^postgres(?:ql)?:\/\//).describe('a postgres:// URL'),
@@ -13,7 +22,7 @@ const Config = type({
   HOST: 'string = "127.0.0.1"',
   PORT: type('string.integer.parse').to('0 <= number <= 65535').default('3000'),
   LOG_LEVEL: "'error' | 'warn' | 'info' = 'info'",
-  'TRUSTED_PROXIES?': 'string',
+  'TRUSTED_PROXIES?': AddressList,
   'REQUESTS_PER_MINUTE?': PositiveInteger,
   'DATABASE_POOL_SIZE?': PositiveInteger.to('number >= 4'),
   'JOB_LEASE_SECONDS?': PositiveInteger,

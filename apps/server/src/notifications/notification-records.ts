@@ -6,6 +6,7 @@ import type { Row } from '../database/tables';
 import { formatBookingDate, formatParty } from './format-booking';
 import { NOTIFICATION_TEXTS } from './texts';
 
+const NO_BREAK_SPACE = '\u00a0';
 const KINDS_WITH_BOOKING_REASON: NotificationKind[] = [
   'booking_declined',
   'booking_cancelled_by_guest',
@@ -66,8 +67,8 @@ export function toUserNotification(record: NotificationRecord, locale: Locale): 
     ? [
         booking.venueSnapshot.name,
         formatBookingDate(booking, texts),
-        formatParty(booking, texts),
-      ].join(' · ')
+        formatParty(booking, texts).replace(/(?<=\d) /g, NO_BREAK_SPACE),
+      ].join(`${NO_BREAK_SPACE}· `)
     : texts.messages[kind].formatSentence(subject ?? '');
   return {
     id,

@@ -60,6 +60,7 @@ export function projectOntoPieces(
   for (const piece of pieces) {
     if (getChordMeters(point, piece.centre) - piece.radiusMeters > boundMeters) continue;
     nearest = projectOntoLine(point, line, piece, nearest?.offMeters ?? maxOffMeters) ?? nearest;
+    if (nearest) boundMeters = Math.min(boundMeters, nearest.offMeters);
   }
   return nearest;
 }

@@ -31,7 +31,7 @@ test("pushes a request to the operator's device, without contact data", async ()
     {
       to: device.token,
       title: 'Neue Anfrage',
-      body: 'Zur Alten Kelter · Fr., 15. Jan. 2027, 19:00 · 4 Personen',
+      body: 'Zur Alten Kelter\u00a0· Fr., 15. Jan. 2027, 19:00\u00a0· 4\u00a0Personen',
       data: { bookingId: booking.id },
     },
   ]);
