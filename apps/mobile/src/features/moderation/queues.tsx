@@ -3,13 +3,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFeedbackEntries, useOpenRequests, useReports } from '@/api/moderation';
 import type { PagedQuery } from '@/api/paging';
+import { CardListSkeleton } from '@/components/card-list-skeleton';
 import { Chip, ChipBar } from '@/components/chip';
 import { EmptyState } from '@/components/empty-state';
 import { PagedList } from '@/components/paged-list';
+import { SkeletonBlock } from '@/components/skeleton';
 import { Column } from '@/components/stack';
 import { TextButton } from '@/components/text-button';
 import { FeedbackCard } from './feedback-card';
-import { QueueSkeleton } from './queue-skeleton';
 import { ReportCard } from './report-card';
 import { RequestCard } from './request-card';
 
@@ -33,7 +34,14 @@ function Queue<Item extends { id: string }>({
       query={query}
       renderItem={renderItem}
       estimatedItemSize={CARD_HEIGHT}
-      skeleton={<QueueSkeleton hasActions={name !== 'feedback'} />}
+      skeleton={
+        <CardListSkeleton hasButtons={name !== 'feedback'}>
+          <SkeletonBlock width="50%" height={18} />
+          <SkeletonBlock width="70%" height={12} />
+          <SkeletonBlock height={12} />
+          <SkeletonBlock width="85%" height={12} />
+        </CardListSkeleton>
+      }
       empty={
         <EmptyState
           illustration={name === 'feedback' ? 'speechBubble' : 'mailbox'}

@@ -9,6 +9,7 @@ import { SkeletonBlock } from '@/components/skeleton';
 import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { VenuePicture } from '@/components/venue/venue-picture';
+import { isLargeText } from '@/theme/large-text';
 
 const PICTURE_SIZE = 76;
 
@@ -23,7 +24,7 @@ export function VenueHeading({ venue }: { venue: ManagedVenueSummary }): ReactEl
   const { t } = useTranslation();
   return (
     <Row gap="md" isFlexible>
-      <VenuePicture venue={venue} size={PICTURE_SIZE} isRestricted />
+      {!isLargeText() && <VenuePicture venue={venue} size={PICTURE_SIZE} isRestricted />}
       <Column gap="xs" isFlexible>
         <Column>
           <Text variant="cardTitle" numberOfLines={3}>

@@ -31,10 +31,15 @@ export function EntryList({
   children,
 }: EntryListProps): ReactElement {
   const isDisabled = useIsOffline();
-  const addAction = { label: addLabel, onPress: onAdd, isBusy: isAdding };
+  const addAction = {
+    label: addLabel,
+    onPress: onAdd,
+    isBusy: isAdding,
+    isDisabled: isDisabled || isFull,
+  };
   if (isEmpty) {
     return (
-      <EmptyState {...emptyState} action={{ ...addAction, isDisabled }}>
+      <EmptyState {...emptyState} action={addAction}>
         {secondaryAction && <TextButton {...secondaryAction} isDisabled={isDisabled} />}
       </EmptyState>
     );
@@ -43,12 +48,14 @@ export function EntryList({
     <>
       {children}
       <Footer>
-        <Row gap="sm" align="stretch">
-          {secondaryAction && (
+        {secondaryAction ? (
+          <Row gap="sm" align="stretch">
             <Button {...secondaryAction} variant="secondary" isFlexible isDisabled={isDisabled} />
-          )}
-          <Button {...addAction} isFlexible isDisabled={isDisabled || isFull} />
-        </Row>
+            <Button {...addAction} isFlexible />
+          </Row>
+        ) : (
+          <Button {...addAction} />
+        )}
       </Footer>
     </>
   );

@@ -5,7 +5,6 @@ import { Keyboard } from 'react-native';
 import { Calendar } from '@/components/calendar';
 import { FieldLabel } from '@/components/field-label';
 import { Sheet } from '@/components/sheet';
-import { Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { TimeField } from '@/components/time-field';
 import { Touchable } from '@/components/touchable';
@@ -13,6 +12,7 @@ import { useFormat } from '@/i18n/use-format';
 import { useNow } from '@/state/use-now';
 import { radius, spacing, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 import { createStyles } from '@/theme/use-theme';
+import { ControlRow } from './control-row';
 
 const MAX_PLANNING_DAYS = 730;
 
@@ -42,8 +42,7 @@ export function SheetRow({
   }
 
   return (
-    <Row gap="md">
-      <FieldLabel label={label} />
+    <ControlRow label={<FieldLabel label={label} />}>
       <Touchable aria-label={`${label}, ${valueLabel}`} onPress={openSheet} style={styles.value}>
         <Text variant="bodyStrong" isTabular>
           {valueLabel}
@@ -54,7 +53,7 @@ export function SheetRow({
           {children(closeSheet)}
         </Sheet>
       )}
-    </Row>
+    </ControlRow>
   );
 }
 
@@ -89,13 +88,16 @@ export function TimeRow({
 }: PickerRowProps & { isNextDay?: boolean }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Row gap="md">
-      <FieldLabel
-        label={props.label}
-        description={isNextDay ? t('operator.fields.nextDay') : undefined}
-      />
+    <ControlRow
+      label={
+        <FieldLabel
+          label={props.label}
+          description={isNextDay ? t('operator.fields.nextDay') : undefined}
+        />
+      }
+    >
       <TimeField {...props} />
-    </Row>
+    </ControlRow>
   );
 }
 

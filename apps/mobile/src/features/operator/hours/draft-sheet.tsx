@@ -36,23 +36,23 @@ export function DraftSheet({
     onClose();
   }
 
-  const footer = (
+  const applyAction = {
+    label: t('operator.apply'),
+    isDisabled: !onApply,
+    onPress: () => runAndClose(onApply),
+  };
+  const footer = onDelete ? (
     <Row gap="sm">
-      {onDelete && (
-        <Button
-          variant="danger"
-          label={t('common.delete')}
-          isFlexible
-          onPress={() => runAndClose(onDelete)}
-        />
-      )}
       <Button
-        label={t('operator.apply')}
+        variant="danger"
+        label={t('common.delete')}
         isFlexible
-        isDisabled={!onApply}
-        onPress={() => runAndClose(onApply)}
+        onPress={() => runAndClose(onDelete)}
       />
+      <Button {...applyAction} isFlexible />
     </Row>
+  ) : (
+    <Button {...applyAction} />
   );
   return (
     <Sheet title={title} onClose={dismiss} footer={footer}>

@@ -10,6 +10,7 @@ import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { TextButton } from '@/components/text-button';
 import { TimeField } from '@/components/time-field';
+import { isLargeText } from '@/theme/large-text';
 import { DEFAULT_INTERVAL, endsNextDay } from './schedule-edits';
 
 const EVENING_INTERVAL = { opens: '17:30', closes: '22:00' };
@@ -63,7 +64,7 @@ export function IntervalFields({ intervals, onChange }: IntervalFieldsProps): Re
   }
 
   return (
-    <Column gap="sm">
+    <Column gap={isLargeText() ? 'xl' : 'sm'}>
       {intervals.map(renderInterval)}
       {intervals.length === 0 && (
         <Notice tone="neutral" icon={CalendarOff} message={t('operator.hours.closedAllDay')} />

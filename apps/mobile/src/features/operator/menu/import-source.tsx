@@ -41,7 +41,7 @@ function ExampleTable(): ReactElement {
               <Text
                 key={index}
                 variant={row === 'header' ? 'label' : 'caption'}
-                numberOfLines={1}
+                maxFontSizeMultiplier={1.2}
                 style={{ flex: index < 2 ? 3 : 2 }}
               >
                 {cell}

@@ -7,11 +7,12 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/card';
 import { Divider } from '@/components/divider';
 import { Icon } from '@/components/icon';
-import { Column, Row } from '@/components/stack';
+import { Column } from '@/components/stack';
 import { Text } from '@/components/text';
 import { TextField } from '@/components/text-field';
 import { Touchable } from '@/components/touchable';
 import { spacing, TOUCH_TARGET_SIZE } from '@/theme/tokens';
+import { ControlRow } from '../editor/control-row';
 import { DeleteRow } from '../editor/delete-row';
 import { MoveButtons } from './move-buttons';
 
@@ -33,39 +34,38 @@ export function SectionCard({
   const [isExpanded, setIsExpanded] = useState(false);
   const { name, items } = section;
   const hasName = name.trim() !== '';
+  const heading = (
+    <Touchable
+      aria-expanded={isExpanded}
+      onPress={() => setIsExpanded(!isExpanded)}
+      style={styles.heading}
+    >
+      <Icon icon={isExpanded ? ChevronDown : ChevronRight} size={18} color="textSecondary" />
+      <Column isFlexible>
+        <Text variant="cardTitle">{name}</Text>
+        <Text variant="secondary" color="textSecondary">
+          {t('operator.menu.dishCount', { count: items.length })}
+        </Text>
+      </Column>
+    </Touchable>
+  );
   return (
     <Card>
-      <Row gap="sm">
-        <Touchable
-          aria-expanded={isExpanded}
-          onPress={() => setIsExpanded(!isExpanded)}
-          style={styles.heading}
-        >
-          <Icon icon={isExpanded ? ChevronDown : ChevronRight} size={18} color="textSecondary" />
-          <Column isFlexible>
-            <Text variant="cardTitle">{name}</Text>
-            <Text variant="secondary" color="textSecondary">
-              {t('operator.menu.dishCount', { count: items.length })}
-            </Text>
-          </Column>
-        </Touchable>
-        {moveButtons}
-      </Row>
+      <ControlRow label={heading}>{moveButtons}</ControlRow>
       {(isExpanded || !hasName) && (
         <>
           <Column>
             <Divider />
             {items.map((dish, index) => (
               <Fragment key={dish.id}>
-                <Row gap="md" justify="space-between" style={styles.dish}>
-                  <Text>{dish.name}</Text>
+                <ControlRow label={<Text>{dish.name}</Text>} style={styles.dish}>
                   <MoveButtons
                     items={items}
                     index={index}
                     name={dish.name}
                     onChange={(movedItems) => onChange({ name, items: movedItems })}
                   />
-                </Row>
+                </ControlRow>
                 <Divider />
               </Fragment>
             ))}

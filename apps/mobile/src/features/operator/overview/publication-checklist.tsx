@@ -16,6 +16,7 @@ import { Column } from '@/components/stack';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { spacing, TOUCH_TARGET_SIZE } from '@/theme/tokens';
+import { ControlRow } from '../editor/control-row';
 import { openVenuePage, type VenuePage } from '../editor/venue-routes';
 
 interface Step {
@@ -37,13 +38,14 @@ function StepRow({ name, isDone, isOptional, onPress }: Step): ReactElement {
         color={isDone ? 'success' : 'textSecondary'}
       />
       <Column isFlexible>
-        <Text color={isDone ? 'textSecondary' : 'text'}>{label}</Text>
+        <ControlRow label={<Text color={isDone ? 'textSecondary' : 'text'}>{label}</Text>}>
+          {!isDone && (
+            <View>
+              <Badge tone={isOptional ? 'neutral' : 'warning'} label={state} />
+            </View>
+          )}
+        </ControlRow>
       </Column>
-      {!isDone && (
-        <View>
-          <Badge tone={isOptional ? 'neutral' : 'warning'} label={state} />
-        </View>
-      )}
     </Touchable>
   );
 }
@@ -111,6 +113,7 @@ export function PublicationChecklist({
 const styles = StyleSheet.create({
   row: {
     minHeight: TOUCH_TARGET_SIZE,
+    paddingVertical: spacing.xs,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -7,7 +7,7 @@ import { Modal } from 'react-native';
 import { getFailureCode } from '@/api/errors';
 import { useTownCenter } from '@/api/managed-venues';
 import { Button } from '@/components/button';
-import { Chip, ChipGroup } from '@/components/chip';
+import { Chip, ChipBar } from '@/components/chip';
 import { Footer } from '@/components/footer';
 import { Header } from '@/components/header';
 import { PinPlacementMap } from '@/components/map/pin-placement-map';
@@ -70,12 +70,14 @@ export function PinModal({
     >
       <Screen>
         <Header title={t('operator.pin.title')} dismissal="close" onDismiss={dismiss} />
-        <Column gap="sm" isInset isFlexible style={{ paddingVertical: spacing.sm }}>
-          <Text color="textSecondary">
-            {t(isTownUnknown ? 'operator.pin.unknownAddress' : 'operator.pin.instruction')}
-          </Text>
-          <PinPlacementMap area={area} value={pin} onChange={setPlacedPin} />
-          <ChipGroup>
+        <Column gap="xs" isFlexible style={{ paddingVertical: spacing.xs }}>
+          <Column gap="md" isInset isFlexible>
+            <Text color="textSecondary" maxFontSizeMultiplier={1.4}>
+              {t(isTownUnknown ? 'operator.pin.unknownAddress' : 'operator.pin.instruction')}
+            </Text>
+            <PinPlacementMap area={area} value={pin} onChange={setPlacedPin} />
+          </Column>
+          <ChipBar>
             <Chip
               role="button"
               icon={LocateFixed}
@@ -90,7 +92,7 @@ export function PinModal({
                 onPress={() => setPlacedPin(townCenter)}
               />
             )}
-          </ChipGroup>
+          </ChipBar>
         </Column>
         <Footer>
           <Button

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/card';
 import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
 import { useFormat } from '@/i18n/use-format';
 import { isLargeText } from '@/theme/large-text';
 import { spacing } from '@/theme/tokens';
@@ -29,23 +30,25 @@ export function WeeklySpecialRow({ special, onPress }: WeeklySpecialRowProps): R
       >
         <HiddenBadge hiddenReason={hiddenReason} />
       </EntryRow>
-      <Card variant="filled">
-        {days.map(({ weekday, dish, priceCents }) => (
-          <DayLayout key={weekday} accessible align="flex-start" style={styles.day}>
-            <Text variant="secondaryStrong" style={styles.weekday}>
-              {formatWeekday(weekday, 'short')}
-            </Text>
-            <Text variant="secondary" style={styles.dish}>
-              {dish}
-            </Text>
-            {priceCents !== null && (
-              <Text variant="secondaryStrong" isTabular style={styles.price}>
-                {formatPrice(priceCents)}
+      <Touchable onPress={onPress}>
+        <Card variant="filled">
+          {days.map(({ weekday, dish, priceCents }) => (
+            <DayLayout key={weekday} align="flex-start" style={styles.day}>
+              <Text variant="secondaryStrong" style={styles.weekday}>
+                {formatWeekday(weekday, 'short')}
               </Text>
-            )}
-          </DayLayout>
-        ))}
-      </Card>
+              <Text variant="secondary" style={styles.dish}>
+                {dish}
+              </Text>
+              {priceCents !== null && (
+                <Text variant="secondaryStrong" isTabular style={styles.price}>
+                  {formatPrice(priceCents)}
+                </Text>
+              )}
+            </DayLayout>
+          ))}
+        </Card>
+      </Touchable>
     </Column>
   );
 }
