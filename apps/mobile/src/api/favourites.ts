@@ -77,12 +77,6 @@ export function useFavouritesRefresh(): UseQueryResult<RefreshResult> {
   });
 }
 
-/** False from a sign-in until the account's list has arrived. An empty store then means nothing. */
-export function useAreFavouritesLoaded(): boolean {
-  const user = useUser();
-  return useStore(useServices().stores.favourites, ({ ownerId }) => !user || ownerId === user.id);
-}
-
 /** Returns a function that adds (at `index`, for undo) or removes a favourite. */
 export function useSetFavourite(): (
   venue: VenueSummary,

@@ -14,3 +14,9 @@ export function useSessionToken(): string | null {
 export function useHasSessionExpired(): boolean {
   return useStore(useServices().stores.session, (state) => state.hasExpired);
 }
+
+/** False from a sign-in until the account's list has arrived; an empty store then means nothing. */
+export function useIsListLoaded(name: 'favourites' | 'towns'): boolean {
+  const user = useUser();
+  return useStore(useServices().stores[name], ({ ownerId }) => !user || ownerId === user.id);
+}

@@ -8,6 +8,7 @@ import { Icon } from '@/components/icon';
 import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
+import { isLargeText } from '@/theme/large-text';
 import { Avatar } from './avatar';
 
 export function ProfileCard({ user }: { user: User }): ReactElement {
@@ -19,7 +20,7 @@ export function ProfileCard({ user }: { user: User }): ReactElement {
     >
       <Card>
         <Row gap="md">
-          <Avatar name={user.displayName || user.email} size="small" />
+          {!isLargeText() && <Avatar name={user.displayName || user.email} size="small" />}
           <Column isFlexible>
             <Text variant="cardTitle" numberOfLines={2}>
               {user.displayName || t('account.addName')}

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { VenuePicture } from '@/components/venue/venue-picture';
+import { isLargeText } from '@/theme/large-text';
 import { useIsCompact } from './use-is-compact';
 
 export const VENUE_PICTURE_SIZE = 76;
@@ -23,7 +24,9 @@ export function BookedVenueHeader({
   const isCompact = useIsCompact();
   return (
     <Row gap="md" align={isCompact ? 'flex-start' : 'center'}>
-      <VenuePicture venue={venue} size={isCompact ? COMPACT_PICTURE_SIZE : VENUE_PICTURE_SIZE} />
+      {!isLargeText() && (
+        <VenuePicture venue={venue} size={isCompact ? COMPACT_PICTURE_SIZE : VENUE_PICTURE_SIZE} />
+      )}
       <Column gap="xs" isFlexible>
         <Column>
           <Text variant="cardTitle" numberOfLines={2}>

@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/empty-state';
 import { TextButton } from '@/components/text-button';
 import { useServices } from '@/state/services';
 import { useLocationState } from '@/state/use-location';
+import { useIsListLoaded } from '@/state/use-session';
 
 function openTowns(): void {
   router.navigate('/towns');
@@ -20,13 +21,15 @@ export function MissingOrigin(): ReactElement {
   const { locator } = useServices();
   const isFocused = useIsFocused();
   const canExplain = useLocationState().permission?.status === 'undetermined';
+  // The account's towns may still provide an origin.
+  const areTownsLoaded = useIsListLoaded('towns');
   const hasOpenedTownsRef = useRef(false);
 
   useEffect(() => {
-    if (canExplain || !isFocused || hasOpenedTownsRef.current) return;
+    if (canExplain || !areTownsLoaded || !isFocused || hasOpenedTownsRef.current) return;
     hasOpenedTownsRef.current = true;
     openTowns();
-  }, [canExplain, isFocused]);
+  }, [areTownsLoaded, canExplain, isFocused]);
 
   return canExplain ? (
     <EmptyState

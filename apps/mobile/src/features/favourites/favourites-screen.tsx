@@ -5,12 +5,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '@/adapters/context';
-import {
-  useAreFavouritesLoaded,
-  useFavourites,
-  useFavouritesRefresh,
-  useSetFavourite,
-} from '@/api/favourites';
+import { useFavourites, useFavouritesRefresh, useSetFavourite } from '@/api/favourites';
 import { EmptyState } from '@/components/empty-state';
 import { TabHeader } from '@/components/header';
 import { Notice } from '@/components/notice';
@@ -21,7 +16,7 @@ import { Column } from '@/components/stack';
 import { useRefreshControl } from '@/components/use-refresh-control';
 import { VENUE_ROW_HEIGHT } from '@/components/venue/venue-row';
 import { useServices } from '@/state/services';
-import { useUser } from '@/state/use-session';
+import { useIsListLoaded, useUser } from '@/state/use-session';
 import { spacing } from '@/theme/tokens';
 import { FavouriteRow } from './favourite-row';
 import { UNDO_BAR_CLEARANCE, UndoBar } from './undo-bar';
@@ -38,7 +33,7 @@ export function FavouritesScreen(): ReactElement {
   const user = useUser();
   const favourites = useFavourites();
   const setFavourite = useSetFavourite();
-  const areFavouritesLoaded = useAreFavouritesLoaded();
+  const areFavouritesLoaded = useIsListLoaded('favourites');
   const refreshQuery = useFavouritesRefresh();
   const refreshControl = useRefreshControl(refreshQuery.refetch);
   const [removal, setRemoval] = useState<Removal | null>(null);

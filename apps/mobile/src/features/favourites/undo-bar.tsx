@@ -5,6 +5,7 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useAdapters } from '@/adapters/context';
 import { Text } from '@/components/text';
 import { TextButton } from '@/components/text-button';
+import { isLargeText } from '@/theme/large-text';
 import { floatingShadow, radius, spacing } from '@/theme/tokens';
 import { createStyles } from '@/theme/use-theme';
 
@@ -33,8 +34,11 @@ export function UndoBar({ message, onUndo, onExpire }: UndoBarProps): ReactEleme
   }, [clock, message]);
 
   return (
-    <Animated.View entering={FadeInDown.duration(ENTRY_DURATION_MS)} style={styles.bar}>
-      <Text variant="secondary" color="background" numberOfLines={2} style={styles.message}>
+    <Animated.View
+      entering={FadeInDown.duration(ENTRY_DURATION_MS)}
+      style={[styles.bar, !isLargeText() && styles.row]}
+    >
+      <Text variant="secondary" color="background" numberOfLines={2}>
         {message}
       </Text>
       <TextButton label={t('common.undo')} color="background" onPress={onUndo} />
@@ -50,12 +54,14 @@ const useStyles = createStyles((colors) => ({
     bottom: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
     borderRadius: radius.button,
     backgroundColor: colors.text,
     boxShadow: floatingShadow,
   },
-  message: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+  },
 }));

@@ -36,7 +36,12 @@ export function SavedTowns({
         <Section
           title={t('towns.saved')}
           action={
-            <Text variant="secondary" color="textSecondary">
+            <Text
+              variant="secondary"
+              color="textSecondary"
+              maxFontSizeMultiplier={1.4}
+              style={{ flexShrink: 0 }}
+            >
               {t('towns.savedCount', { count: items.length, max: MAX_PREFERRED_TOWNS })}
             </Text>
           }

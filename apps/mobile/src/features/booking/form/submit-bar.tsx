@@ -7,6 +7,7 @@ import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { joinParts } from '@/i18n/format-dates';
 import { useIsOffline } from '@/state/use-connection';
+import { isLargeText } from '@/theme/large-text';
 import { spacing } from '@/theme/tokens';
 import { useBookingLabels } from '../use-booking-labels';
 import { useBookingFields } from './use-booking-form';
@@ -44,10 +45,11 @@ export function SubmitBar({ venue, isBusy, error, onSubmit }: SubmitBarProps): R
       </Column>
       <Button
         label={error && isTransientFailure(error) ? t('common.retry') : submitLabel}
+        isFlexible={isLargeText()}
         isBusy={isBusy}
         isDisabled={isOffline}
         onPress={onSubmit}
-        style={{ maxWidth: '60%', paddingHorizontal: spacing.screen }}
+        style={!isLargeText() && { maxWidth: '60%', paddingHorizontal: spacing.screen }}
       />
     </Row>
   );
