@@ -21,11 +21,11 @@ export function Badge({ label, tone, icon, suffix }: BadgeProps): ReactElement {
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }]}>
       {icon && <Icon icon={icon} size={14} color={foreground} />}
-      <Text variant="label" color={foreground} numberOfLines={1}>
+      <Text variant="label" color={foreground} numberOfLines={1} maxFontSizeMultiplier={1.4}>
         {label}
       </Text>
       {suffix !== undefined && (
-        <Text variant="label" color={foreground} style={styles.suffix}>
+        <Text variant="label" color={foreground} style={styles.suffix} maxFontSizeMultiplier={1.4}>
           {`· ${suffix}`}
         </Text>
       )}

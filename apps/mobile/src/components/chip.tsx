@@ -68,10 +68,16 @@ export function ChipGroup({ children }: { children: ReactNode }): ReactElement {
 }
 
 const useStyles = createStyles((colors) => ({
-  target: { minHeight: TOUCH_TARGET_SIZE, maxWidth: '100%', justifyContent: 'center' },
+  target: {
+    minHeight: TOUCH_TARGET_SIZE,
+    paddingVertical: 3,
+    maxWidth: '100%',
+    justifyContent: 'center',
+  },
   chip: {
     minHeight: 38,
     paddingHorizontal: 14,
+    paddingVertical: spacing.xs,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

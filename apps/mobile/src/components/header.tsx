@@ -68,7 +68,7 @@ export function TabHeader({ title, subtitle, action }: TabHeaderProps): ReactEle
         {action}
       </Row>
       {subtitle !== undefined && (
-        <Text variant="secondary" color="textSecondary">
+        <Text variant="secondary" color="textSecondary" maxFontSizeMultiplier={1.4}>
           {subtitle}
         </Text>
       )}

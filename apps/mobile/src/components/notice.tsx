@@ -9,6 +9,7 @@ import { Column, Row } from './stack';
 import { Text } from './text';
 import { TextButton } from './text-button';
 import { useAnnouncement } from './use-announcement';
+import { SplitRow } from './split-row';
 
 interface NoticeProps {
   tone: Tone;
@@ -25,12 +26,23 @@ export function Notice({ tone, icon, message, action }: NoticeProps): ReactEleme
   return (
     <Row gap="md" style={[styles.notice, { backgroundColor: colors[background] }]}>
       <Icon icon={icon} size={18} color={foreground} />
-      <Column isFlexible style={styles.message}>
-        <Text role={tone === 'danger' ? 'alert' : undefined} variant="secondary" color={foreground}>
-          {message}
-        </Text>
+      <Column isFlexible>
+        <SplitRow
+          align="center"
+          trailing={
+            action && <TextButton {...action} color={tone === 'neutral' ? 'text' : foreground} />
+          }
+        >
+          <Text
+            style={styles.message}
+            role={tone === 'danger' ? 'alert' : undefined}
+            variant="secondary"
+            color={foreground}
+          >
+            {message}
+          </Text>
+        </SplitRow>
       </Column>
-      {action && <TextButton {...action} color={tone === 'neutral' ? 'text' : foreground} />}
     </Row>
   );
 }

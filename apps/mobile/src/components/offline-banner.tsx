@@ -26,7 +26,7 @@ export function OfflineBanner(): ReactElement | null {
       style={styles.banner}
     >
       <Icon icon={WifiOff} size={16} color="warning" />
-      <Text variant="label" color="warning">
+      <Text variant="label" color="warning" maxFontSizeMultiplier={1.4}>
         {t('common.offline.banner')}
       </Text>
       {canRetry && <Icon icon={RotateCw} size={14} color="warning" />}

@@ -30,7 +30,7 @@ export function SearchField(props: SearchFieldProps): ReactElement {
         cursorColor={colors.accent}
         autoCorrect={false}
         returnKeyType="search"
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={1.4}
         style={styles.input}
         {...props}
       />
@@ -59,7 +59,7 @@ export function SearchButton({
   return (
     <Touchable onPress={onPress} style={styles.field}>
       <Icon icon={Search} size={18} color="textSecondary" />
-      <Text color="textSecondary" numberOfLines={1}>
+      <Text color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.4}>
         {label}
       </Text>
     </Touchable>

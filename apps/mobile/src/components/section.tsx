@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Column, Row } from './stack';
+import { Column } from './stack';
 import { Text } from './text';
+import { SplitRow } from './split-row';
 
 interface SectionProps {
   title: string;
@@ -19,12 +20,11 @@ export function Section({
 }: SectionProps): ReactElement {
   return (
     <Column gap={action ? 'xs' : 'md'}>
-      <Row gap="md" justify="space-between">
+      <SplitRow align="center" trailing={action}>
         <Text role="heading" variant={variant === 'field' ? 'button' : 'section'}>
           {title}
         </Text>
-        {action}
-      </Row>
+      </SplitRow>
       {children}
     </Column>
   );

@@ -1,6 +1,7 @@
 import type { Locale } from '@restaurant-finder/domain';
 import type { Units } from '@/state/stores';
 
+const NO_BREAK_SPACE = '\u00A0';
 const METERS_PER_MILE = 1609.344;
 const FEET_PER_METER = 3.28084;
 const MIN_DISPLAYED_MILES = 0.1;
@@ -40,7 +41,7 @@ function formatLongDistance(value: number, unit: string, locale: Locale): string
     value < MAX_DECIMAL_DISTANCE
       ? decimalFormats[locale].format(value)
       : shortFormats[locale].format(Math.round(value));
-  return `${text} ${unit}`;
+  return `${text}${NO_BREAK_SPACE}${unit}`;
 }
 
 function roundToTen(value: number): number {
@@ -52,17 +53,17 @@ export function formatDistance(meters: number, units: Units, locale: Locale): st
   if (units === 'miles') {
     const miles = meters / METERS_PER_MILE;
     return miles < MIN_DISPLAYED_MILES
-      ? `${roundToTen(meters * FEET_PER_METER)} ft`
+      ? `${roundToTen(meters * FEET_PER_METER)}${NO_BREAK_SPACE}ft`
       : formatLongDistance(miles, 'mi', locale);
   }
   return roundToTen(meters) < 1000
-    ? `${roundToTen(meters)} m`
+    ? `${roundToTen(meters)}${NO_BREAK_SPACE}m`
     : formatLongDistance(meters / 1000, 'km', locale);
 }
 
 /** "5 km" or "3.1 mi" */
 export function formatRadius(radiusKm: number, units: Units, locale: Locale): string {
   return units === 'miles'
-    ? `${shortFormats[locale].format((radiusKm * 1000) / METERS_PER_MILE)} mi`
-    : `${shortFormats[locale].format(radiusKm)} km`;
+    ? `${shortFormats[locale].format((radiusKm * 1000) / METERS_PER_MILE)}${NO_BREAK_SPACE}mi`
+    : `${shortFormats[locale].format(radiusKm)}${NO_BREAK_SPACE}km`;
 }

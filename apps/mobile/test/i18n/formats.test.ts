@@ -7,20 +7,20 @@ import { formatDistance, formatPrice } from '@/i18n/format-numbers';
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 300 };
 
 test.each([
-  [0, 'en', '0 m'],
-  [846, 'en', '850 m'],
-  [994, 'en', '990 m'],
-  [999.6, 'en', '1.0 km'],
-  [999.6, 'de', '1,0 km'],
-  [3400, 'en', '3.4 km'],
-  [480_400, 'de', '480 km'],
+  [0, 'en', '0\u00a0m'],
+  [846, 'en', '850\u00a0m'],
+  [994, 'en', '990\u00a0m'],
+  [999.6, 'en', '1.0\u00a0km'],
+  [999.6, 'de', '1,0\u00a0km'],
+  [3400, 'en', '3.4\u00a0km'],
+  [480_400, 'de', '480\u00a0km'],
 ])('formats %d metres in %s as %s', (meters, locale, expectedText) => {
   expect(formatDistance(meters, 'kilometers', locale)).toBe(expectedText);
 });
 
 test.each([
-  [100, '330 ft'],
-  [1609, '1.0 mi'],
+  [100, '330\u00a0ft'],
+  [1609, '1.0\u00a0mi'],
 ])('formats %d metres in imperial units as %s', (meters, expectedText) => {
   expect(formatDistance(meters, 'miles', 'en')).toBe(expectedText);
 });
@@ -28,7 +28,7 @@ test.each([
 test('a formatted distance is within half a step of the true one', () => {
   fc.assert(
     fc.property(fc.integer({ min: 0, max: 99_000 }), (meters) => {
-      const [value, unit] = formatDistance(meters, 'kilometers', 'en').split(' ');
+      const [value, unit] = formatDistance(meters, 'kilometers', 'en').split('\u00a0');
       const [factor, tolerance] = unit === 'km' ? [1000, 50] : [1, 5];
       expect(Math.abs(Math.round(Number(value) * factor) - meters)).toBeLessThanOrEqual(tolerance);
     }),

@@ -13,6 +13,7 @@ import { SpecialBadge } from './special-badge';
 import { useCategoryLabel, useDistanceLabel } from './use-venue-labels';
 import { VenueLink } from './venue-link';
 import { VENUE_PICTURE_ASPECT_RATIO, VenuePicture } from './venue-picture';
+import { SplitRow } from '../split-row';
 
 export const VENUE_CARD_HEIGHT = 272;
 
@@ -28,14 +29,18 @@ export const VenueCard = memo(function VenueCard({ venue, onOpen }: VenueCardPro
     <View>
       <VenueLink venue={venue} onOpen={onOpen}>
         <VenuePicture venue={venue} />
-        <Row gap="md" align="flex-start" justify="space-between" style={styles.title}>
+        <SplitRow
+          style={styles.title}
+          trailing={
+            <Text variant="secondaryStrong" isTabular style={styles.distance}>
+              {distance}
+            </Text>
+          }
+        >
           <Text variant="cardTitle" numberOfLines={2}>
             {venue.name}
           </Text>
-          <Text variant="secondaryStrong" isTabular style={styles.distance}>
-            {distance}
-          </Text>
-        </Row>
+        </SplitRow>
         <OpeningStatusLine hours={venue.hours} suffix={category} />
         {venue.matchedDish && <MatchedDishLine dish={venue.matchedDish} />}
         <View style={styles.special}>

@@ -3,10 +3,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { isLargeText } from '@/theme/large-text';
 import { spacing } from '@/theme/tokens';
-import { Column, Row } from '../stack';
+import { Column } from '../stack';
 import { Text } from '../text';
 import { VenueLink } from './venue-link';
 import { VenuePicture } from './venue-picture';
+import { SplitRow } from '../split-row';
 
 const PICTURE_SIZE = 76;
 export const VENUE_ROW_HEIGHT = PICTURE_SIZE + spacing.lg;
@@ -36,17 +37,15 @@ export function VenueRow({
     </Text>
   );
   return (
-    <VenueLink venue={venue} style={styles.row}>
+    <VenueLink venue={venue} style={[styles.row, isLargeText() && styles.topAligned]}>
       <VenuePicture venue={photo ? { ...venue, coverPhoto: photo } : venue} size={PICTURE_SIZE} />
       <Column isFlexible style={styles.lines}>
-        <Row gap="md" align="flex-start" justify="space-between">
+        <SplitRow trailing={priceLabel}>
           <Text variant="button" numberOfLines={2}>
             {title}
           </Text>
-          {!isLargeText() && priceLabel}
-        </Row>
+        </SplitRow>
         {children}
-        {isLargeText() && priceLabel}
       </Column>
     </VenueLink>
   );
@@ -54,6 +53,7 @@ export function VenueRow({
 
 const styles = StyleSheet.create({
   row: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  topAligned: { alignItems: 'flex-start' },
   lines: { gap: 1 },
   price: { flexShrink: 0 },
 });

@@ -12,6 +12,7 @@ import { Touchable } from '@/components/touchable';
 import { radius, spacing } from '@/theme/tokens';
 import { createStyles } from '@/theme/use-theme';
 import { useRecentSearches } from './use-recent-searches';
+import { isLargeText } from '@/theme/large-text';
 
 const IDEAS = [
   { key: 'schnitzel', illustration: 'steak' },
@@ -60,7 +61,7 @@ export function SearchSuggestions({
             <Touchable
               key={key}
               onPress={() => onSelect(t(`discover.search.ideas.${key}`))}
-              style={styles.idea}
+              style={[styles.idea, isLargeText() && styles.fullWidth]}
             >
               <Illustration name={illustration} size={28} />
               <Text variant="secondaryStrong">{t(`discover.search.ideas.${key}`)}</Text>
@@ -73,6 +74,7 @@ export function SearchSuggestions({
 }
 
 const useStyles = createStyles((colors) => ({
+  fullWidth: { flexBasis: '100%' },
   idea: {
     flexGrow: 1,
     flexBasis: '45%',

@@ -45,7 +45,7 @@ function TodaysOffer({ venue }: { venue: VenueSummary }): ReactElement {
       : t('map.closedToday');
   return (
     <Column gap="sm">
-      <Text variant="secondary" color="textSecondary" numberOfLines={2}>
+      <Text variant="secondary" color="textSecondary" numberOfLines={2} maxFontSizeMultiplier={1.4}>
         {hasKnownHours(venue.hours) ? hoursLabel : t('hours.unknown')}
       </Text>
       <SpecialBadge specials={venue.specials} />
@@ -76,10 +76,15 @@ export function PinCard({
           style={styles.picture}
         />
         <Column isFlexible justify="center" style={styles.details}>
-          <Text variant="cardTitle" numberOfLines={2} style={styles.name}>
+          <Text
+            variant="cardTitle"
+            numberOfLines={2}
+            style={styles.name}
+            maxFontSizeMultiplier={1.4}
+          >
             {pin.name}
           </Text>
-          <Text variant="secondary" color="textSecondary">
+          <Text variant="secondary" color="textSecondary" maxFontSizeMultiplier={1.4}>
             {joinParts(t(`areas.${pin.area}`), distance)}
           </Text>
           {venue && <TodaysOffer venue={venue} />}

@@ -10,11 +10,12 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/card';
-import { Column, Row } from '@/components/stack';
+import { Column } from '@/components/stack';
 import { Text } from '@/components/text';
 import { useFormat } from '@/i18n/use-format';
 import { useNow } from '@/state/use-now';
 import { spacing } from '@/theme/tokens';
+import { SplitRow } from '@/components/split-row';
 
 function HoursRow({
   label,
@@ -28,14 +29,18 @@ function HoursRow({
   const variant = isToday ? 'button' : 'body';
   const color = isToday ? 'text' : 'textSecondary';
   return (
-    <Row accessible gap="lg" align="flex-start" justify="space-between">
+    <SplitRow
+      accessible
+      trailing={
+        <Text variant={variant} color={color} isTabular>
+          {value}
+        </Text>
+      }
+    >
       <Text variant={variant} color={color}>
         {label}
       </Text>
-      <Text variant={variant} color={color} isTabular style={{ textAlign: 'right' }}>
-        {value}
-      </Text>
-    </Row>
+    </SplitRow>
   );
 }
 

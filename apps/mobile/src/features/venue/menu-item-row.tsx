@@ -6,6 +6,8 @@ import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { amenityIcons } from '@/theme/amenity-icons';
 import { Price } from './price';
+import { SplitRow } from '@/components/split-row';
+import { isLargeText } from '@/theme/large-text';
 
 export function MenuItemRow({ item }: { item: MenuItem }): ReactElement {
   const { t } = useTranslation();
@@ -19,30 +21,31 @@ export function MenuItemRow({ item }: { item: MenuItem }): ReactElement {
     });
   }
 
-  return (
-    <Column accessible gap="xs">
-      <Row gap="lg" align="flex-start">
-        <Column isFlexible>
-          <Text variant="bodyStrong">{name}</Text>
-          {description !== null && (
+  const prices = (
+    <Column align="flex-end" style={!isLargeText() && { maxWidth: '55%' }}>
+      {variants.map(({ label, priceCents }, index) => (
+        <Row key={index} gap="sm">
+          {label !== null && (
             <Text variant="secondary" color="textSecondary">
-              {description}
+              {label}
             </Text>
           )}
-        </Column>
-        <Column align="flex-end" style={{ maxWidth: '55%' }}>
-          {variants.map(({ label, priceCents }, index) => (
-            <Row key={index} gap="sm">
-              {label !== null && (
-                <Text variant="secondary" color="textSecondary">
-                  {label}
-                </Text>
-              )}
-              <Price cents={priceCents} />
-            </Row>
-          ))}
-        </Column>
-      </Row>
+          <Price cents={priceCents} />
+        </Row>
+      ))}
+    </Column>
+  );
+
+  return (
+    <Column accessible gap="xs">
+      <SplitRow trailing={prices}>
+        <Text variant="bodyStrong">{name}</Text>
+        {description !== null && (
+          <Text variant="secondary" color="textSecondary">
+            {description}
+          </Text>
+        )}
+      </SplitRow>
       <Row gap="sm">
         {diet && (
           <Badge tone="success" icon={amenityIcons[diet]} label={t(`dishes.diets.${diet}`)} />

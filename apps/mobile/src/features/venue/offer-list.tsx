@@ -1,25 +1,22 @@
 import type { Offer } from '@restaurant-finder/domain';
 import { Fragment, type ReactElement } from 'react';
 import { Divider } from '@/components/divider';
-import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { Price } from './price';
+import { SplitRow } from '@/components/split-row';
 
 export function OfferList({ offers }: { offers: Offer[] }): ReactElement[] {
   return offers.map((offer, index) => (
     <Fragment key={offer.id}>
       {index > 0 && <Divider />}
-      <Row accessible gap="lg" align="flex-start">
-        <Column isFlexible>
-          <Text variant="bodyStrong">{offer.title}</Text>
-          {offer.unit !== null && (
-            <Text variant="secondary" color="textSecondary">
-              {offer.unit}
-            </Text>
-          )}
-        </Column>
-        <Price cents={offer.priceCents} />
-      </Row>
+      <SplitRow accessible trailing={<Price cents={offer.priceCents} />}>
+        <Text variant="bodyStrong">{offer.title}</Text>
+        {offer.unit !== null && (
+          <Text variant="secondary" color="textSecondary">
+            {offer.unit}
+          </Text>
+        )}
+      </SplitRow>
     </Fragment>
   ));
 }

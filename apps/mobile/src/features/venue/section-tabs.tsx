@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
@@ -21,12 +21,12 @@ export function SectionTabs<Value extends string | number>({
 }: SectionTabsProps<Value>): ReactElement {
   const styles = useStyles();
   const scrollRef = useRef<ScrollView>(null);
-  const positionsRef = useRef(new Map<Value | undefined, number>());
+  const [positions, setPositions] = useState<Partial<Record<Value, number>>>({});
+  const selectedPosition = (value !== undefined && positions[value]) || 0;
 
   useEffect(() => {
-    const position = positionsRef.current.get(value) ?? 0;
-    scrollRef.current?.scrollTo({ x: Math.max(0, position - PREVIOUS_TAB_VISIBLE_WIDTH) });
-  }, [value]);
+    scrollRef.current?.scrollTo({ x: Math.max(0, selectedPosition - PREVIOUS_TAB_VISIBLE_WIDTH) });
+  }, [selectedPosition]);
 
   return (
     <View style={styles.bar}>
@@ -43,8 +43,8 @@ export function SectionTabs<Value extends string | number>({
             role="tab"
             aria-selected={tab.value === value}
             onPress={() => onSelect(tab.value)}
-            onLayout={({ nativeEvent }) =>
-              positionsRef.current.set(tab.value, nativeEvent.layout.x)
+            onLayout={({ nativeEvent: { layout } }) =>
+              setPositions((current) => ({ ...current, [tab.value]: layout.x }))
             }
             style={[styles.tab, tab.value === value && styles.selected]}
           >

@@ -9,6 +9,7 @@ import { useFormat } from '@/i18n/use-format';
 import { useNow } from '@/state/use-now';
 import { useColors } from '@/theme/use-theme';
 import { Price } from './price';
+import { SplitRow } from '@/components/split-row';
 
 /** The active specials, or else the next one. */
 export function VenueSpecials({ specials }: { specials: Special[] }): ReactElement[] {
@@ -30,19 +31,27 @@ export function VenueSpecials({ specials }: { specials: Special[] }): ReactEleme
       <Row gap="md">
         <Illustration name="tag" size={40} />
         <Column isFlexible>
-          <Text variant="label" color={isActive ? 'warning' : 'textSecondary'}>
-            {isActive
-              ? t('venue.specialUntil', { time: getBerlinDateTime(special.endsAt).time })
-              : t('venue.specialFrom', { start: formatInstant(special.startsAt) })}
-          </Text>
-          <Text variant="button">{special.title}</Text>
-          {special.details !== '' && (
-            <Text variant="secondary" color={isActive ? 'text' : 'textSecondary'}>
-              {special.details}
+          <SplitRow
+            align="center"
+            trailing={
+              special.priceCents !== null && (
+                <Price cents={special.priceCents} variant="cardTitle" />
+              )
+            }
+          >
+            <Text variant="label" color={isActive ? 'warning' : 'textSecondary'}>
+              {isActive
+                ? t('venue.specialUntil', { time: getBerlinDateTime(special.endsAt).time })
+                : t('venue.specialFrom', { start: formatInstant(special.startsAt) })}
             </Text>
-          )}
+            <Text variant="button">{special.title}</Text>
+            {special.details !== '' && (
+              <Text variant="secondary" color={isActive ? 'text' : 'textSecondary'}>
+                {special.details}
+              </Text>
+            )}
+          </SplitRow>
         </Column>
-        {special.priceCents !== null && <Price cents={special.priceCents} variant="cardTitle" />}
       </Row>
     </Card>
   ));

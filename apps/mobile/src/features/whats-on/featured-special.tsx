@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badge } from '@/components/badge';
 import { Skeleton, SkeletonBlock, RowsSkeleton } from '@/components/skeleton';
-import { Column, Row } from '@/components/stack';
+import { Column } from '@/components/stack';
 import { Text } from '@/components/text';
 import { VenueLink } from '@/components/venue/venue-link';
 import { VenuePicture } from '@/components/venue/venue-picture';
@@ -13,6 +13,7 @@ import { useFormat } from '@/i18n/use-format';
 import { radius, spacing } from '@/theme/tokens';
 import { useSpecialTimeLabel } from './use-special-time-label';
 import { VenueLine } from './venue-line';
+import { SplitRow } from '@/components/split-row';
 
 const CARD_HEIGHT = 220;
 /** Dark enough behind the text for white on any photo. */
@@ -30,19 +31,21 @@ export function FeaturedSpecial({ special }: { special: NearbySpecial }): ReactE
         <Badge tone="warning" icon={Timer} label={timeLabel.text} />
       </Column>
       <LinearGradient colors={SHADE_COLORS} style={styles.caption}>
-        <Row gap="md" align="flex-end">
-          <Column isFlexible>
-            <Text variant="section" color="onScrim" numberOfLines={2}>
-              {special.title}
-            </Text>
-            <VenueLine venue={special.venue} color="onScrim" />
-          </Column>
-          {special.priceCents !== null && (
-            <Text variant="section" color="onScrim" isTabular maxFontSizeMultiplier={1.4}>
-              {formatPrice(special.priceCents)}
-            </Text>
-          )}
-        </Row>
+        <SplitRow
+          align="flex-end"
+          trailing={
+            special.priceCents !== null && (
+              <Text variant="section" color="onScrim" isTabular>
+                {formatPrice(special.priceCents)}
+              </Text>
+            )
+          }
+        >
+          <Text variant="section" color="onScrim" numberOfLines={2}>
+            {special.title}
+          </Text>
+          <VenueLine venue={special.venue} color="onScrim" />
+        </SplitRow>
       </LinearGradient>
     </VenueLink>
   );

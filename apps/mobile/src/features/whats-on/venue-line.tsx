@@ -6,6 +6,7 @@ import { Text } from '@/components/text';
 import { useDistanceLabel } from '@/components/venue/use-venue-labels';
 import { useSearchOrigin } from '@/state/use-location';
 import type { ColorName } from '@/theme/colors';
+import { isLargeText } from '@/theme/large-text';
 
 interface VenueLineProps {
   venue: VenueSummary;
@@ -16,7 +17,7 @@ interface VenueLineProps {
 export function VenueLine({ venue, color = 'textSecondary' }: VenueLineProps): ReactElement {
   const distance = useDistanceLabel(venue, useSearchOrigin()?.coordinates);
   return (
-    <Row align="flex-end">
+    <Row isWrapping={isLargeText()}>
       <Text variant="secondary" color={color} numberOfLines={1}>
         {venue.name}
       </Text>
