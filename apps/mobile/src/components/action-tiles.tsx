@@ -39,7 +39,8 @@ const useStyles = createStyles((colors) => ({
   tile: {
     flexGrow: 1,
     minHeight: 62,
-    padding: spacing.xs,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,

@@ -36,6 +36,7 @@ const styles = StyleSheet.create({
   button: {
     minHeight: TOUCH_TARGET_SIZE,
     minWidth: TOUCH_TARGET_SIZE,
+    paddingVertical: spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs + 2,

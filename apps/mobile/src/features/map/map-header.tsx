@@ -57,6 +57,7 @@ const styles = StyleSheet.create({
   bar: { paddingLeft: spacing.md, pointerEvents: 'box-none' },
   // The vertical padding keeps the chips' shadows inside the scroll view.
   chips: {
+    alignItems: 'center',
     paddingLeft: 6,
     paddingRight: spacing.md,
     paddingVertical: 10,
