@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useAdapters } from '@/adapters/context';
+import { SplitRow } from '@/components/split-row';
 import { Text } from '@/components/text';
 import { TextButton } from '@/components/text-button';
-import { isLargeText } from '@/theme/large-text';
 import { floatingShadow, radius, spacing } from '@/theme/tokens';
 import { createStyles } from '@/theme/use-theme';
 
@@ -34,14 +34,15 @@ export function UndoBar({ message, onUndo, onExpire }: UndoBarProps): ReactEleme
   }, [clock, message]);
 
   return (
-    <Animated.View
-      entering={FadeInDown.duration(ENTRY_DURATION_MS)}
-      style={[styles.bar, !isLargeText() && styles.row]}
-    >
-      <Text variant="secondary" color="background" numberOfLines={2}>
-        {message}
-      </Text>
-      <TextButton label={t('common.undo')} color="background" onPress={onUndo} />
+    <Animated.View entering={FadeInDown.duration(ENTRY_DURATION_MS)} style={styles.bar}>
+      <SplitRow
+        align="center"
+        trailing={<TextButton label={t('common.undo')} color="background" onPress={onUndo} />}
+      >
+        <Text variant="secondary" color="background" numberOfLines={2}>
+          {message}
+        </Text>
+      </SplitRow>
     </Animated.View>
   );
 }
@@ -57,11 +58,5 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radius.button,
     backgroundColor: colors.text,
     boxShadow: floatingShadow,
-  },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.md,
   },
 }));

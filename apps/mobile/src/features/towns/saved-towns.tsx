@@ -36,12 +36,7 @@ export function SavedTowns({
         <Section
           title={t('towns.saved')}
           action={
-            <Text
-              variant="secondary"
-              color="textSecondary"
-              maxFontSizeMultiplier={1.4}
-              style={{ flexShrink: 0 }}
-            >
+            <Text variant="secondary" color="textSecondary">
               {t('towns.savedCount', { count: items.length, max: MAX_PREFERRED_TOWNS })}
             </Text>
           }

@@ -3,7 +3,7 @@ export const towns = {
   prompt: 'Wählen Sie einen Ort, um Lokale zu sehen',
   searchPlaceholder: 'Ort oder Postleitzahl',
   saved: 'Gespeicherte Orte',
-  savedCount: '{{count}}\u00a0von\u00a0{{max}}',
+  savedCount: '{{count}} von {{max}}',
   usePosition: 'Aktuellen Standort verwenden',
   locationOff: 'Der Standortzugriff ist aus. Zum Erlauben tippen.',
   positionUnavailable: 'Ihr Standort ist gerade nicht verfügbar.',

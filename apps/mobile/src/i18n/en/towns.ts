@@ -5,7 +5,7 @@ export const towns: typeof german = {
   prompt: 'Choose a town to see venues',
   searchPlaceholder: 'Town or postcode',
   saved: 'Saved towns',
-  savedCount: '{{count}}\u00a0of\u00a0{{max}}',
+  savedCount: '{{count}} of {{max}}',
   usePosition: 'Use your current location',
   locationOff: 'Location access is off. Tap to allow it.',
   positionUnavailable: 'Your location is unavailable right now.',
