@@ -90,7 +90,7 @@ export const operatorVenue = {
     },
   },
   instant: {
-    title: 'Sofortbestätigung',
+    title: 'Sofortzusage',
     heading: 'Zusage ohne Wartezeit',
     on: 'An',
     off: 'Aus',

@@ -43,7 +43,7 @@ export function EntryRow({
       {leading}
       <Column gap="xs" isFlexible>
         <Column>
-          <Row gap="md" align="flex-start">
+          <Row gap="md" align={isLargeText() ? 'center' : 'flex-start'}>
             <Column isFlexible>
               <Text variant="button">{title}</Text>
             </Column>

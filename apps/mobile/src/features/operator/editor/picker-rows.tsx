@@ -1,10 +1,12 @@
 import { addDays, getBerlinDate } from '@restaurant-finder/domain';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { Calendar } from '@/components/calendar';
 import { FieldLabel } from '@/components/field-label';
 import { Sheet } from '@/components/sheet';
+import { SplitRow } from '@/components/split-row';
+import { Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { TimeField } from '@/components/time-field';
 import { Touchable } from '@/components/touchable';
@@ -12,7 +14,6 @@ import { useFormat } from '@/i18n/use-format';
 import { useNow } from '@/state/use-now';
 import { radius, spacing, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 import { createStyles } from '@/theme/use-theme';
-import { ControlRow } from './control-row';
 
 const MAX_PLANNING_DAYS = 730;
 
@@ -20,6 +21,19 @@ export interface PickerRowProps {
   label: string;
   value: string;
   onChange: (value: string) => void;
+}
+
+function PickerRow({
+  children,
+  ...props
+}: ComponentProps<typeof FieldLabel> & { children: ReactNode }): ReactElement {
+  return (
+    <SplitRow align="center" trailing={children}>
+      <Row>
+        <FieldLabel {...props} />
+      </Row>
+    </SplitRow>
+  );
 }
 
 /** A labelled value that opens a sheet. */
@@ -42,18 +56,20 @@ export function SheetRow({
   }
 
   return (
-    <ControlRow label={<FieldLabel label={label} />}>
-      <Touchable aria-label={`${label}, ${valueLabel}`} onPress={openSheet} style={styles.value}>
-        <Text variant="bodyStrong" isTabular>
-          {valueLabel}
-        </Text>
-      </Touchable>
+    <>
+      <PickerRow label={label}>
+        <Touchable aria-label={`${label}, ${valueLabel}`} onPress={openSheet} style={styles.value}>
+          <Text variant="bodyStrong" isTabular>
+            {valueLabel}
+          </Text>
+        </Touchable>
+      </PickerRow>
       {isOpen && (
         <Sheet title={label} onClose={closeSheet}>
           {children(closeSheet)}
         </Sheet>
       )}
-    </ControlRow>
+    </>
   );
 }
 
@@ -88,16 +104,12 @@ export function TimeRow({
 }: PickerRowProps & { isNextDay?: boolean }): ReactElement {
   const { t } = useTranslation();
   return (
-    <ControlRow
-      label={
-        <FieldLabel
-          label={props.label}
-          description={isNextDay ? t('operator.fields.nextDay') : undefined}
-        />
-      }
+    <PickerRow
+      label={props.label}
+      description={isNextDay ? t('operator.fields.nextDay') : undefined}
     >
       <TimeField {...props} />
-    </ControlRow>
+    </PickerRow>
   );
 }
 

@@ -7,12 +7,12 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/card';
 import { Divider } from '@/components/divider';
 import { Icon } from '@/components/icon';
+import { SplitRow } from '@/components/split-row';
 import { Column } from '@/components/stack';
 import { Text } from '@/components/text';
 import { TextField } from '@/components/text-field';
 import { Touchable } from '@/components/touchable';
 import { spacing, TOUCH_TARGET_SIZE } from '@/theme/tokens';
-import { ControlRow } from '../editor/control-row';
 import { DeleteRow } from '../editor/delete-row';
 import { MoveButtons } from './move-buttons';
 
@@ -51,21 +51,29 @@ export function SectionCard({
   );
   return (
     <Card>
-      <ControlRow label={heading}>{moveButtons}</ControlRow>
+      <SplitRow align="center" trailing={moveButtons}>
+        {heading}
+      </SplitRow>
       {(isExpanded || !hasName) && (
         <>
           <Column>
             <Divider />
             {items.map((dish, index) => (
               <Fragment key={dish.id}>
-                <ControlRow label={<Text>{dish.name}</Text>} style={styles.dish}>
-                  <MoveButtons
-                    items={items}
-                    index={index}
-                    name={dish.name}
-                    onChange={(movedItems) => onChange({ name, items: movedItems })}
-                  />
-                </ControlRow>
+                <SplitRow
+                  align="center"
+                  trailing={
+                    <MoveButtons
+                      items={items}
+                      index={index}
+                      name={dish.name}
+                      onChange={(movedItems) => onChange({ name, items: movedItems })}
+                    />
+                  }
+                  style={styles.dish}
+                >
+                  <Text>{dish.name}</Text>
+                </SplitRow>
                 <Divider />
               </Fragment>
             ))}
@@ -92,7 +100,6 @@ export function SectionCard({
 
 const styles = StyleSheet.create({
   heading: {
-    flex: 1,
     minHeight: TOUCH_TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',

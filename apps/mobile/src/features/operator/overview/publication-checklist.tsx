@@ -12,11 +12,11 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/badge';
 import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
+import { SplitRow } from '@/components/split-row';
 import { Column } from '@/components/stack';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { spacing, TOUCH_TARGET_SIZE } from '@/theme/tokens';
-import { ControlRow } from '../editor/control-row';
 import { openVenuePage, type VenuePage } from '../editor/venue-routes';
 
 interface Step {
@@ -38,13 +38,18 @@ function StepRow({ name, isDone, isOptional, onPress }: Step): ReactElement {
         color={isDone ? 'success' : 'textSecondary'}
       />
       <Column isFlexible>
-        <ControlRow label={<Text color={isDone ? 'textSecondary' : 'text'}>{label}</Text>}>
-          {!isDone && (
-            <View>
-              <Badge tone={isOptional ? 'neutral' : 'warning'} label={state} />
-            </View>
-          )}
-        </ControlRow>
+        <SplitRow
+          align="center"
+          trailing={
+            !isDone && (
+              <View>
+                <Badge tone={isOptional ? 'neutral' : 'warning'} label={state} />
+              </View>
+            )
+          }
+        >
+          <Text color={isDone ? 'textSecondary' : 'text'}>{label}</Text>
+        </SplitRow>
       </Column>
     </Touchable>
   );
