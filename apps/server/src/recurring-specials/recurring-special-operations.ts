@@ -6,6 +6,7 @@ import {
   type RecurringSpecialUpdate,
   type User,
 } from '@restaurant-finder/domain';
+import { sql, type SqlBool } from 'kysely';
 
 import { ApiError } from '../api/api-error';
 import { requireOwnedVenue } from '../auth/authorization';
@@ -104,18 +105,21 @@ export function createRecurringSpecial(
   });
 }
 
+/** An outdated `version` is accepted if the rule equals the saved one, as it does in a retry. */
 export async function updateRecurringSpecial(
   dependencies: Dependencies,
   user: User,
   { id, version, ...rule }: RecurringSpecialUpdate,
 ): Promise<RecurringSpecial> {
   const venueId = await getVenueId(dependencies.database, id);
+  const { title, startTime, endTime, days } = toColumns(rule);
+  const isUnchanged = sql<SqlBool>`(title, start_time, end_time, days) = (${title}, ${startTime}, ${endTime}, ${days})`;
   return editRules(dependencies, user, venueId, (transaction) =>
     transaction
       .updateTable('recurringSpecials')
       .set((row) => ({ ...toColumns(rule), version: row('version', '+', 1) }))
       .where('id', '=', id)
-      .where('version', '=', version)
+      .where((row) => row.or([row('version', '=', version), isUnchanged]))
       .returning(COLUMNS)
       .executeTakeFirstOrThrow(
         () => new ApiError('STALE_VERSION', `version ${version} is outdated`),
