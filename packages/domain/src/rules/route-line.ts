@@ -77,15 +77,6 @@ export function createRouteLine(
   return line;
 }
 
-/** Returns where the point nearest to `point` lies between `start` (0) and `end` (1). */
-function getFootFraction(point: Vector, start: Vector, end: Vector): number {
-  const x = end.x - start.x;
-  const y = end.y - start.y;
-  const z = end.z - start.z;
-  const dotProduct = (point.x - start.x) * x + (point.y - start.y) * y + (point.z - start.z) * z;
-  return dotProduct <= 0 ? 0 : Math.min(dotProduct / (x * x + y * y + z * z), 1);
-}
-
 /** Returns the nearest point of the segments if it is nearer than `maxOffMeters`. */
 export function projectOntoLine(
   point: Vector,
@@ -95,24 +86,34 @@ export function projectOntoLine(
 ): Projection | undefined {
   let segmentIndex = -1;
   let footFraction = 0;
-  let offMeters = maxOffMeters;
+  let minSquaredMeters = maxOffMeters ** 2;
+  // Plain numbers, since a corridor runs this loop 100,000 times and vectors would be allocated.
   for (let index = startIndex; index < endIndex; index++) {
-    const start = getLinePoint(line, index);
-    const end = getLinePoint(line, index + 1);
-    const fraction = getFootFraction(point, start, end);
-    const meters = getChordMeters(point, {
-      x: start.x + fraction * (end.x - start.x),
-      y: start.y + fraction * (end.y - start.y),
-      z: start.z + fraction * (end.z - start.z),
-    });
-    if (meters < offMeters) {
+    const startX = (line.x[index] as number) - point.x;
+    const startY = (line.y[index] as number) - point.y;
+    const startZ = (line.z[index] as number) - point.z;
+    const deltaX = (line.x[index + 1] as number) - point.x - startX;
+    const deltaY = (line.y[index + 1] as number) - point.y - startY;
+    const deltaZ = (line.z[index + 1] as number) - point.z - startZ;
+    const dotProduct = -(startX * deltaX + startY * deltaY + startZ * deltaZ);
+    const squaredLength = deltaX * deltaX + deltaY * deltaY + deltaZ * deltaZ;
+    const fraction = dotProduct <= 0 ? 0 : Math.min(dotProduct / squaredLength, 1);
+    const footX = startX + fraction * deltaX;
+    const footY = startY + fraction * deltaY;
+    const footZ = startZ + fraction * deltaZ;
+    const squaredMeters = footX * footX + footY * footY + footZ * footZ;
+    if (squaredMeters < minSquaredMeters) {
       segmentIndex = index;
       footFraction = fraction;
-      offMeters = meters;
+      minSquaredMeters = squaredMeters;
     }
   }
   if (segmentIndex === -1) return undefined;
   const startMeters = getAlongMeters(line, segmentIndex);
   const lengthMeters = getAlongMeters(line, segmentIndex + 1) - startMeters;
-  return { segmentIndex, alongMeters: startMeters + footFraction * lengthMeters, offMeters };
+  return {
+    segmentIndex,
+    alongMeters: startMeters + footFraction * lengthMeters,
+    offMeters: Math.sqrt(minSquaredMeters),
+  };
 }
