@@ -6,6 +6,7 @@ import {
   type OpeningHours,
   toBerlinInstant,
   UNKNOWN_SCHEDULE,
+  WEEKDAYS,
   type WeeklyInterval,
 } from '../src';
 
@@ -14,11 +15,7 @@ export function parseBerlinTime(text: string): Date {
   return toBerlinInstant({ date: text.slice(0, 10), time: text.slice(11) });
 }
 
-export function buildRows(
-  opens: string,
-  closes: string,
-  weekdays = [0, 1, 2, 3, 4, 5, 6],
-): WeeklyInterval[] {
+export function buildRows(opens: string, closes: string, weekdays = WEEKDAYS): WeeklyInterval[] {
   return weekdays.map((weekday) => ({ weekday, opens, closes }));
 }
 

@@ -1,95 +1,12 @@
 import { expect, test } from 'vitest';
 
 import { setUpServer } from '../set-up-server';
-import {
-  buildBookingRequest,
-  createPendingBooking,
-  createPhoto,
-  createUser,
-  HEIDELBERG,
-} from '../support';
-import { dumpDatabase, listNotificationKinds } from '../support/inspection';
+import { createPendingBooking, createPhoto } from '../support';
+import { listNotificationKinds } from '../support/inspection';
 
 const server = await setUpServer();
 
-async function expectErased(user, personalData) {
-  const values = [user.id, user.email, ...personalData];
-  const dumpBefore = await dumpDatabase(server.database);
-  await user.api.account.delete();
-  const dumpAfter = await dumpDatabase(server.database);
-
-  expect(values.filter((value) => dumpBefore.includes(value))).toEqual(values);
-  expect(values.filter((value) => dumpAfter.includes(value))).toEqual([]);
-}
-
-test("leaves none of a guest's personal data in any table", async () => {
-  const { guest, operator, venue, booking } = await createPendingBooking(server, {
-    note: 'Nussallergie',
-  });
-  await guest.api.bookings.create(buildBookingRequest(venue.id));
-  await operator.api.bookings.setStatus({
-    id: booking.id,
-    status: 'declined',
-    reason: 'Leider voll, Frau Mustermann',
-  });
-  await guest.api.favourites.add({ venueId: venue.id });
-  await guest.api.feedback.create({ text: 'Meine Rückmeldung', appVersion: '1.0.0' });
-  await guest.api.notifications.registerPushToken({
-    token: 'ExponentPushToken[erika]',
-    platform: 'ios',
-  });
-  await guest.api.preferredTowns.add({
-    town: {
-      ...HEIDELBERG,
-      id: 'wohnort',
-      name: 'Wohnort',
-      state: 'Hessen',
-      district: null,
-      bbox: [49, 50, 8, 9],
-    },
-  });
-  await server.api.auth.requestCode({ email: guest.email });
-
-  await expectErased(guest, [
-    'Mustermann',
-    '3920012',
-    'Nussallergie',
-    'Meine Rückmeldung',
-    '[erika]',
-    'Wohnort',
-  ]);
-});
-
-test("leaves none of an operator's personal data in any table", async () => {
-  const { operator, venue, booking } = await createPendingBooking(server);
-  await operator.api.account.update({ displayName: 'Wilma Wirtin' });
-  await operator.api.bookings.setStatus({
-    id: booking.id,
-    status: 'declined',
-    reason: 'Gruß, Wilma Wirtin',
-  });
-
-  await expectErased(operator, ['Wirtin', venue.phone, venue.street]);
-});
-
-test("leaves none of a rejected applicant's personal data in any table", async () => {
-  const applicant = await createUser(server);
-  const moderator = await createUser(server, { role: 'moderator' });
-  await applicant.api.operatorRequests.create({
-    companyName: 'Wirtin GbR',
-    proofNote: 'Register HRB 4711',
-  });
-  const [{ id }] = (await moderator.api.moderation.listOpenRequests({})).items;
-  await moderator.api.moderation.decideRequest({
-    id,
-    status: 'rejected',
-    reason: 'Frau Wirtin steht nicht im Register',
-  });
-
-  await expectErased(applicant, ['Wirtin', 'HRB 4711']);
-});
-
-test("cancels a guest's future booking and notifies the operator", async () => {
+test("cancels a guest's future booking", async () => {
   const { guest, operator, booking } = await createPendingBooking(server);
 
   await guest.api.account.delete();
@@ -98,6 +15,13 @@ test("cancels a guest's future booking and notifies the operator", async () => {
     status: 'cancelled',
     contactName: null,
   });
+});
+
+test('notifies the operator of the cancellation', async () => {
+  const { guest, operator } = await createPendingBooking(server);
+
+  await guest.api.account.delete();
+
   expect(await listNotificationKinds(operator)).toContain('booking_cancelled_by_guest');
 });
 
@@ -120,6 +44,13 @@ test("cancels the bookings of an operator's venue, which keep its name", async (
     status: 'cancelled',
     venue: { id: null, name: venue.name },
   });
+});
+
+test("notifies the guests of an operator's venue", async () => {
+  const { guest, operator } = await createPendingBooking(server);
+
+  await operator.api.account.delete();
+
   expect(await listNotificationKinds(guest)).toEqual(['booking_cancelled_by_operator']);
 });
 

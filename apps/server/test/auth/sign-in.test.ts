@@ -112,7 +112,13 @@ test('limits an address to 5 codes an hour', async () => {
     code: 'TOO_MANY_REQUESTS',
     data: { retryAfterSeconds: 3600 },
   });
+});
+
+test('resets the limit of an address after an hour', async () => {
+  for (let index = 0; index < 5; index++) await requestCode();
+
   server.clock.advanceMinutes(60);
+
   await expect(requestCode()).resolves.toMatch(/^\d{6}$/);
 });
 

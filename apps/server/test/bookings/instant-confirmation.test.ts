@@ -53,10 +53,17 @@ test('is off by default', async () => {
   });
 });
 
-test('confirms a table at once and notifies both parties', async () => {
-  const { guest, operator, book } = await setUpVenue();
+test('confirms a table at once', async () => {
+  const { book } = await setUpVenue();
 
   expect((await book()).status).toBe('confirmed');
+});
+
+test('notifies both parties of an instant confirmation', async () => {
+  const { guest, operator, book } = await setUpVenue();
+
+  await book();
+
   expect(await listNotificationKinds(guest)).toEqual(['booking_confirmed']);
   expect(await listNotificationKinds(operator)).toEqual(['booking_confirmed_instantly']);
 });

@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import type { BookingCreation, Coordinates, WeeklyInterval } from '@restaurant-finder/domain';
+import {
+  type BookingCreation,
+  type Coordinates,
+  WEEKDAYS,
+  type WeeklyInterval,
+} from '@restaurant-finder/domain';
 import { computeDestinationPoint } from 'geolib';
 
 /** Thursday 2027-01-14, 12:20 in Berlin. */
@@ -26,7 +31,7 @@ export function getPositionAt(
 export function buildWeeklyHours(
   opens: string,
   closes: string,
-  weekdays = [0, 1, 2, 3, 4, 5, 6],
+  weekdays = WEEKDAYS,
 ): WeeklyInterval[] {
   return weekdays.map((weekday) => ({ weekday, opens, closes }));
 }

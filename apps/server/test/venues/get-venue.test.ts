@@ -56,10 +56,15 @@ test('omits inactive offers and what has ended', async () => {
   });
 });
 
-test('shows a draft to its owner and not to a guest', async () => {
+test('shows a draft to its owner', async () => {
   const owner = await createOperator(server);
   const { id } = await createVenue(server, { ownerId: owner.id, status: 'draft' });
 
   expect((await owner.api.venues.get({ id })).status).toBe('draft');
+});
+
+test('hides a draft from a signed-out guest', async () => {
+  const { id } = await createVenue(server, { status: 'draft' });
+
   await expect(server.api.venues.get({ id })).rejects.toMatchObject({ code: 'NOT_FOUND' });
 });
