@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { DateTile } from '@/components/date-tile';
 import { ScrollBody } from '@/components/scroll-body';
 import { Column } from '@/components/stack';
+import { joinParts } from '@/i18n/format-dates';
 import { useFormat } from '@/i18n/use-format';
 import { EntryList } from '../editor/entry-list';
 import { EntryRow } from '../editor/entry-row';
@@ -35,8 +36,10 @@ export function EventsScreen(): ReactElement {
                   key={event.id}
                   leading={<DateTile date={getBerlinDate(event.startsAt)} caption="shortMonth" />}
                   title={event.title}
-                  description={formatInstant(event.startsAt)}
-                  value={event.priceCents === null ? undefined : formatPrice(event.priceCents)}
+                  description={joinParts(
+                    formatInstant(event.startsAt),
+                    event.priceCents !== null && formatPrice(event.priceCents),
+                  )}
                   onPress={() => openVenuePage(id, 'event', event.id)}
                 >
                   <HiddenBadge hiddenReason={event.hiddenReason} />

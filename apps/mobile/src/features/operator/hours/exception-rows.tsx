@@ -7,6 +7,7 @@ import {
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Flag from 'lucide-react-native/icons/flag';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow } from '@/components/list-group';
@@ -45,6 +46,7 @@ export function ExceptionRows({ schedule, onChange }: ScheduleEditorProps): Reac
       title={t('operator.hours.exceptions')}
       action={
         <TextButton
+          icon={Plus}
           label={t('common.add')}
           isDisabled={exceptions.length >= MAX_HOURS_EXCEPTIONS}
           onPress={() => setOpenSheet('newException')}
