@@ -1,10 +1,11 @@
-import { addDays, getWeekday, WEEKDAYS } from '@restaurant-finder/domain';
+import { addDays, getBerlinDate, getWeekday, WEEKDAYS } from '@restaurant-finder/domain';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '@/i18n/use-format';
+import { useNow } from '@/state/use-now';
 import { CalendarDay } from './calendar-day';
 import { IconButton } from './icon-button';
 import { Column, Row } from './stack';
@@ -51,7 +52,9 @@ export function Calendar({
 }: CalendarProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatWeekday } = useFormat();
-  const [month, setMonth] = useState(getFirstOfMonth(startDate ?? minDate));
+  const today = getBerlinDate(useNow());
+  const initialDate = startDate ?? (today > minDate ? today : minDate);
+  const [month, setMonth] = useState(getFirstOfMonth(initialDate));
   const nextMonth = getFirstOfMonth(addDays(month, MAX_DAYS_PER_MONTH));
   return (
     <Column gap="xs">

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { getPositionAt, server } from '../support';
 import {
+  completeSignIn,
   enterText,
   openTab,
   pressButton,
@@ -68,6 +69,18 @@ test('sends feedback with the app version', async () => {
   expect(await server.runSql('select app_version from feedback')).toEqual([
     { app_version: '1.0.0' },
   ]);
+});
+
+test('keeps typed feedback through an expired session', async () => {
+  const { user } = await openAccount('/settings/feedback');
+  await enterText('Your message', 'Please add ice cream parlours.');
+  await user.api.auth.signOut();
+
+  await pressButton('Send feedback');
+  await pressButton('Sign in');
+  await completeSignIn('guest@example.org');
+
+  expect(await screen.findByDisplayValue('Please add ice cream parlours.')).toBeOnTheScreen();
 });
 
 test('refuses feedback of fewer than 10 characters', async () => {

@@ -10,9 +10,9 @@ import { FILTER_SECTION_FIELDS, FilterSection, type FilterSectionName } from './
 
 export const ALL_FILTER_SECTIONS: FilterSectionName[] = [
   'radius',
-  'amenities',
   'maxPrice',
   'diet',
+  'amenities',
   'withoutAllergens',
   'cuisines',
   'area',

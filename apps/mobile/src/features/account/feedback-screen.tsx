@@ -24,31 +24,40 @@ function FeedbackForm(): ReactElement {
   });
   const leaveForm = useLeaveForm(formState.isDirty, t('account.feedback.sent'));
 
+  // The form's state is outside the gate, so that the text outlasts an expired session.
   return (
-    <FormBody
-      footer={
-        <SubmitButton
-          label={t('account.feedback.submit')}
-          mutation={sendFeedback}
-          onPress={handleSubmit(({ text }) => sendFeedback.mutate(text, { onSuccess: leaveForm }))}
-        />
-      }
+    <SignInGate
+      illustration="speechBubble"
+      title={t('account.feedback.heading')}
+      message={t('account.feedback.signInMessage')}
     >
-      <Intro
-        illustration="speechBubble"
-        title={t('account.feedback.heading')}
-        message={t('account.feedback.message')}
-      />
-      <FormTextField
-        control={control}
-        name="text"
-        label={t('account.feedback.label')}
-        placeholder={t('account.feedback.placeholder')}
-        invalidMessage={t('account.feedback.invalid')}
-        multiline
-        maxLength={MAX_FEEDBACK_LENGTH}
-      />
-    </FormBody>
+      <FormBody
+        footer={
+          <SubmitButton
+            label={t('account.feedback.submit')}
+            mutation={sendFeedback}
+            onPress={handleSubmit(({ text }) =>
+              sendFeedback.mutate(text, { onSuccess: leaveForm }),
+            )}
+          />
+        }
+      >
+        <Intro
+          illustration="speechBubble"
+          title={t('account.feedback.heading')}
+          message={t('account.feedback.message')}
+        />
+        <FormTextField
+          control={control}
+          name="text"
+          label={t('account.feedback.label')}
+          placeholder={t('account.feedback.placeholder')}
+          invalidMessage={t('account.feedback.invalid')}
+          multiline
+          maxLength={MAX_FEEDBACK_LENGTH}
+        />
+      </FormBody>
+    </SignInGate>
   );
 }
 
@@ -57,13 +66,7 @@ export function FeedbackScreen(): ReactElement {
   return (
     <Screen>
       <Header title={t('account.feedback.title')} />
-      <SignInGate
-        illustration="speechBubble"
-        title={t('account.feedback.heading')}
-        message={t('account.feedback.signInMessage')}
-      >
-        <FeedbackForm />
-      </SignInGate>
+      <FeedbackForm />
     </Screen>
   );
 }

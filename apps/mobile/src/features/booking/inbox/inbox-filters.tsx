@@ -91,7 +91,7 @@ export function InboxFilters({ venues, filter, onChange }: InboxFiltersProps): R
           <Calendar
             minDate={addDays(today, -MAX_ADVANCE_DAYS)}
             maxDate={addDays(today, MAX_ADVANCE_DAYS)}
-            startDate={date ?? today}
+            startDate={date}
             onSelect={selectDate}
           />
         </Sheet>
