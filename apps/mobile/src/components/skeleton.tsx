@@ -73,20 +73,3 @@ export function RowsSkeleton({
     </Skeleton>
   );
 }
-
-/** The skeleton of a list of cards of the given `height`. */
-export function CardsSkeleton({
-  height,
-  cardCount = 3,
-}: {
-  height: number;
-  cardCount?: number;
-}): ReactElement {
-  return (
-    <Skeleton>
-      {Array.from({ length: cardCount }, (_, index) => (
-        <SkeletonBlock key={index} height={height} />
-      ))}
-    </Skeleton>
-  );
-}
