@@ -2,6 +2,7 @@ import { ORPCError } from '@orpc/client';
 import { getPhotoUploadPath, Photo, type PhotoUsage } from '@restaurant-finder/domain';
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { type } from 'arktype';
+import { useEffect, useRef } from 'react';
 import { useAdapters } from '@/adapters/context';
 import { useServices } from '@/state/services';
 import { useSessionToken } from '@/state/use-session';
@@ -19,7 +20,10 @@ export interface PhotoUploadRequest {
   onProgress: (fraction: number) => void;
 }
 
-/** Uploads one photo; further calls are retries. Resolves once the cached venue includes it. */
+/**
+ * Uploads one photo; further calls are retries. Resolves once the cached venue includes it.
+ * Unmounting discards an upload that has not started.
+ */
 export function useUploadPhoto(): UseMutationResult<Photo, Error, PhotoUploadRequest> {
   const { api, config } = useServices();
   const { uploader } = useAdapters();
@@ -27,6 +31,14 @@ export function useUploadPhoto(): UseMutationResult<Photo, Error, PhotoUploadReq
   const idempotencyKey = useIdempotencyKey();
   const queryClient = useQueryClient();
   const invalidateVenues = useInvalidateVenues();
+  const isDiscardedRef = useRef(false);
+
+  useEffect(() => {
+    isDiscardedRef.current = false;
+    return () => {
+      isDiscardedRef.current = true;
+    };
+  }, []);
 
   async function uploadPhoto({
     venueId,
@@ -34,6 +46,7 @@ export function useUploadPhoto(): UseMutationResult<Photo, Error, PhotoUploadReq
     photoUri,
     onProgress,
   }: PhotoUploadRequest): Promise<Photo> {
+    if (isDiscardedRef.current) throw new Error(`The upload of ${photoUri} was discarded`);
     const url = `${config.apiUrl}${getPhotoUploadPath(venueId, usage)}?idempotencyKey=${idempotencyKey}`;
     const { status, body } = await uploader
       .uploadPhoto({ url, headers: { authorization: `Bearer ${token}` }, photoUri, onProgress })

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import {
   useController,
   type Control,
+  type FieldPath,
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
@@ -12,6 +13,8 @@ interface FormTextFieldProps<Values extends FieldValues, Output> extends TextFie
   name: FieldPathByValue<Values, string>;
   /** Shown when the field is invalid, instead of the validator's own message. */
   invalidMessage?: string;
+  /** A field or group whose validity depends on this field's value. */
+  dependentName?: FieldPath<Values>;
 }
 
 /** A `TextField` bound to a react-hook-form field. */
@@ -19,12 +22,13 @@ export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
   invalidMessage,
+  dependentName,
   ...props
 }: FormTextFieldProps<Values, Output>): ReactElement {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
-  } = useController({ control, name });
+  } = useController({ control, name, rules: { deps: dependentName } });
   return (
     <TextField
       ref={ref}

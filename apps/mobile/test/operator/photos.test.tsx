@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { join } from 'node:path';
 
 import { server } from '../support';
@@ -23,6 +23,24 @@ test.each(['network_error', 'lost_response'] as const)(
     expect((await getSavedVenue()).photos).toHaveLength(1);
   },
 );
+
+test('discarding the uploads skips those that have not started', async () => {
+  const { device } = await renderEditor('photos');
+  const secondPhoto = { uri: join(__dirname, '../../assets/splash-icon.png') };
+  device.photoPicker.pickPhotos.mockResolvedValue([PNG_PHOTO, secondPhoto]);
+  let finishUpload;
+  const uploadPhoto = jest
+    .spyOn(device.uploader, 'uploadPhoto')
+    .mockReturnValueOnce(new Promise((resolve) => (finishUpload = resolve)));
+  await pressButton('Add photos');
+  await waitFor(() => expect(uploadPhoto).toHaveBeenCalled());
+
+  await pressButton('Back');
+  await waitUntilAbsent('Add photos');
+  await act(async () => finishUpload({ status: 400, body: '{}' }));
+
+  expect(uploadPhoto).toHaveBeenCalledTimes(1);
+});
 
 test('a file that is no photo shows the reason', async () => {
   const { device } = await renderEditor('photos');

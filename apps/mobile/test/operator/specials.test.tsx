@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { server, setTime } from '../support';
 import {
@@ -74,6 +74,16 @@ test('a weekday with a price needs a dish', async () => {
 
   await screen.findByText('Please enter a dish.');
   expect(screen.getByHintText('Please enter a dish.')).toHaveAccessibleName('Tuesday');
+});
+
+test('a dish on any weekday clears the error of an empty week', async () => {
+  await renderEditor('weekly-special');
+  await pressButton('Save');
+  await screen.findByText('Please enter a dish.');
+
+  await enterText('Tuesday', 'Lentils');
+
+  await waitFor(() => expect(screen.queryByText('Please enter a dish.')).not.toBeOnTheScreen());
 });
 
 test('a deleted special leaves the list', async () => {

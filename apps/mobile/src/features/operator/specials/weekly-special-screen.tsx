@@ -74,6 +74,7 @@ function WeeklySpecialForm({
               name={`days.${weekday}.dish`}
               label={formatWeekday(weekday, 'long')}
               placeholder={t('operator.weekly.noDish')}
+              dependentName="days"
               invalidMessage={t('operator.weekly.dishRequired')}
               maxLength={MAX_TITLE_LENGTH}
               {...NEXT_INPUT_PROPS}
