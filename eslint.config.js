@@ -1,11 +1,14 @@
 import eslint from '@eslint/js';
-import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import reactHooks from 'eslint-plugin-react-hooks';
+import importSort from 'eslint-plugin-simple-import-sort';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
 const SOURCE_FILES = ['{apps,packages}/*/src/**'];
 const TEST_FILES = ['**/test/**', '**/*.test.{ts,tsx}', 'e2e/scenarios/**'];
+/** Side effects, packages, the app's alias and relative paths. */
+const IMPORT_GROUPS = [['^\\u0000'], ['^node:', '^@?\\w'], ['^@/'], ['^\\.']];
 const APP = 'apps/mobile/src';
 
 function forbidImport(regex, message, options = {}) {
@@ -75,7 +78,9 @@ export default defineConfig(
   typescript.configs.strict,
   {
     languageOptions: { globals: globals.node },
+    plugins: { 'simple-import-sort': importSort },
     rules: {
+      'simple-import-sort/imports': ['error', { groups: IMPORT_GROUPS }],
       eqeqeq: 'error',
       '@typescript-eslint/consistent-type-imports': ['error', { disallowTypeAnnotations: false }],
       '@typescript-eslint/no-import-type-side-effects': 'error',

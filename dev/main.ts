@@ -5,7 +5,7 @@ import { DEMO_ACCOUNTS } from './demo-data/accounts';
 import { seedDemoData } from './demo-data/seed-demo-data';
 import { createFakeMailer } from './fakes/fake-mailer';
 import { loadEnvFiles } from './load-env-files';
-import { getReachableHost, readDevSettings, type DevSettings } from './server/dev-settings';
+import { type DevSettings, getReachableHost, readDevSettings } from './server/dev-settings';
 import { startDevServer } from './server/start-dev-server';
 
 const RENEWAL_INTERVAL_MS = 15 * 60_000;

@@ -1,5 +1,5 @@
-import { afterAll, onTestFinished } from 'vitest';
 import type { Page } from 'playwright-core';
+import { afterAll, onTestFinished } from 'vitest';
 
 import { createPhonePage, type PhoneOptions } from './support/create-phone-page';
 import type { DemoServer } from './support/demo-server';

@@ -1,5 +1,4 @@
 import { fileURLToPath } from 'node:url';
-
 import sharp from 'sharp';
 
 const OUTPUT_DIRECTORY = new URL('../../apps/mobile/assets/', import.meta.url);

@@ -1,5 +1,4 @@
 import { fileURLToPath } from 'node:url';
-
 import { type Area, AREAS } from '@restaurant-finder/domain';
 import * as lucide from 'lucide';
 import sharp from 'sharp';

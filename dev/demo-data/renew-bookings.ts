@@ -1,11 +1,11 @@
 import {
   addDays,
   addMinutes,
+  type BookingChange,
+  type BookingStatus,
   getBerlinDate,
   getDayHours,
   MINUTES_PER_DAY,
-  type BookingChange,
-  type BookingStatus,
 } from '@restaurant-finder/domain';
 
 import { buildBooking, toRequestValues } from '../../apps/server/src/bookings/build-booking';

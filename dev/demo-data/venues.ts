@@ -1,7 +1,7 @@
 import {
-  UNKNOWN_SCHEDULE,
   type InstantConfirmation,
   type OpeningSchedule,
+  UNKNOWN_SCHEDULE,
   type VenueProfile,
   type VenueStatus,
 } from '@restaurant-finder/domain';

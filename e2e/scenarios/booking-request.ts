@@ -1,4 +1,5 @@
 import type { BookingType } from '@restaurant-finder/domain';
+
 import { getDemoVenueId } from '../../dev/demo-data/demo-id';
 import { addNetworkStates, type Scenario, type ScenarioContext } from '../screenshots/scenario';
 

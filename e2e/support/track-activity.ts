@@ -1,5 +1,4 @@
 import { setTimeout } from 'node:timers/promises';
-
 import type { Page, Request } from 'playwright-core';
 
 const POLL_INTERVAL_MS = 100;

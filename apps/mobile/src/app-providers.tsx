@@ -2,16 +2,18 @@ import './configure-arktype';
 
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+
 import type { Adapters } from '@/adapters/adapters';
 import { AdaptersProvider } from '@/adapters/context';
 import type { AppConfig } from '@/state/app-config';
 import { ServicesContext } from '@/state/services';
 import { fontSources } from '@/theme/typography';
-import { loadAppRuntime, type AppRuntime } from './app-runtime';
+
+import { type AppRuntime, loadAppRuntime } from './app-runtime';
 
 export interface AppProps {
   adapters: Adapters;

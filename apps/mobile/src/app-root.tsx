@@ -1,6 +1,7 @@
 import { ExpoRoot, SplashScreen } from 'expo-router';
 import type { ReactElement } from 'react';
-import { AppProviders, type AppProps } from './app-providers';
+
+import { type AppProps, AppProviders } from './app-providers';
 
 // The root layout hides it, once the saved state and the fonts are loaded.
 void SplashScreen.preventAutoHideAsync();

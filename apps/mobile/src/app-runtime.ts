@@ -2,6 +2,7 @@ import { createTanstackQueryUtils } from '@orpc/tanstack-query';
 import type { ApiClient, Locale } from '@restaurant-finder/domain';
 import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
 import type { i18n as I18n } from 'i18next';
+
 import type { Adapters } from '@/adapters/adapters';
 import type { Unsubscribe } from '@/adapters/subscription';
 import { createApiClient } from '@/api/api-client';

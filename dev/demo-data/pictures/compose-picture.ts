@@ -1,5 +1,4 @@
 import { createRequire } from 'node:module';
-
 import sharp, { type OverlayOptions } from 'sharp';
 
 import { getCyclic } from '../get-cyclic';

@@ -1,10 +1,10 @@
 import { createHash } from 'node:crypto';
-import { mkdir, readdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { existsSync } from 'node:fs';
+import { mkdir, readdir, readFile, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { deserialize, serialize } from 'node:v8';
 
-import { processPhoto, type ProcessedPhoto } from '../../../apps/server/src/photos/process-photo';
+import { type ProcessedPhoto, processPhoto } from '../../../apps/server/src/photos/process-photo';
 import type { Concept } from '../concepts/concept';
 import { getCyclic } from '../get-cyclic';
 import { composePicture, type PictureRecipe } from './compose-picture';

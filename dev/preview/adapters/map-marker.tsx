@@ -1,5 +1,5 @@
-import { Marker, type Map } from 'maplibre-gl';
-import { useEffect, useState, type ReactElement } from 'react';
+import { type Map, Marker } from 'maplibre-gl';
+import { type ReactElement, useEffect, useState } from 'react';
 import { createPortal } from 'react-dom';
 
 import type { MapMarker } from '@/adapters/map-view';

@@ -1,8 +1,8 @@
 import { Asset } from 'expo-asset';
-import { Map, setWorkerUrl, type MapMouseEvent, type StyleSpecification } from 'maplibre-gl';
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { Map, type MapMouseEvent, setWorkerUrl, type StyleSpecification } from 'maplibre-gl';
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import { MAX_ZOOM, MIN_ZOOM, type MapViewProps } from '@/adapters/map-view';
+import { type MapViewProps, MAX_ZOOM, MIN_ZOOM } from '@/adapters/map-view';
 
 import { BrowserMapMarker } from './map-marker';
 

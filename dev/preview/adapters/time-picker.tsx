@@ -1,4 +1,4 @@
-import { useId, type ReactElement } from 'react';
+import { type ReactElement, useId } from 'react';
 import { View } from 'react-native';
 
 import type { TimePickerProps } from '@/adapters/time-picker';

@@ -1,4 +1,4 @@
-import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode, use } from 'react';
 
 import type { Adapters } from './adapters';
 

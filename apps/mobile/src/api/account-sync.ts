@@ -1,8 +1,10 @@
 import type { AccountOverview, Locale } from '@restaurant-finder/domain';
-import { skipToken, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { type QueryClient, skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+
 import { useLocale } from '@/i18n/use-locale';
-import { useServices, type Services } from '@/state/services';
+import { type Services, useServices } from '@/state/services';
 import { useUser } from '@/state/use-session';
+
 import { storeUpcomingBookings } from './booking-cache';
 import { prepareFavouritesRefresh } from './favourites';
 import { getRepeatDelay, type RefreshResult } from './mirrored-store';

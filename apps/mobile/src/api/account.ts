@@ -1,12 +1,14 @@
 import type { LegalLinks, ProfileUpdate, User } from '@restaurant-finder/domain';
 import {
   useMutation,
-  useQuery,
   type UseMutationResult,
+  useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
+
 import { useAdapters } from '@/adapters/context';
 import { useServices } from '@/state/services';
+
 import { storeUser } from './session';
 
 export function useUpdateProfile(): UseMutationResult<User, Error, ProfileUpdate> {

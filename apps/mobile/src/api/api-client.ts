@@ -1,9 +1,11 @@
 import { createORPCClient } from '@orpc/client';
 import { ResponseValidationPlugin } from '@orpc/contract/plugins';
 import { OpenAPILink } from '@orpc/openapi-client/fetch';
-import { API_PREFIX, contract, type ApiClient } from '@restaurant-finder/domain';
+import { API_PREFIX, type ApiClient, contract } from '@restaurant-finder/domain';
+
 import type { Adapters } from '@/adapters/adapters';
 import type { Stores } from '@/state/stores';
+
 import { sendRequest } from './send-request';
 import { expireSession } from './session';
 

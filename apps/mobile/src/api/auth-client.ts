@@ -1,5 +1,7 @@
 import type { ApiClient, Locale } from '@restaurant-finder/domain';
+
 import type { Stores } from '@/state/stores';
+
 import { getFailureCode } from './errors';
 
 export interface AuthClient {

@@ -1,6 +1,8 @@
 import type { Booking, GuestBookingsQuery, Page } from '@restaurant-finder/domain';
 import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
+
 import type { Services } from '@/state/services';
+
 import { flattenPages } from './paging';
 
 export type BookingPeriod = NonNullable<GuestBookingsQuery['period']>;

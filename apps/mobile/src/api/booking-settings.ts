@@ -1,18 +1,20 @@
 import type { ApiClient, BookingSettings } from '@restaurant-finder/domain';
 import {
   useMutation,
+  type UseMutationResult,
   useMutationState,
   useQuery,
   useQueryClient,
-  type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+
 import { useServices } from '@/state/services';
 import { useUser } from '@/state/use-session';
+
 import {
+  type InputOf,
   useInvalidateVenues,
   useRetryableVenueMutation,
-  type InputOf,
   type VenueMutation,
 } from './venue-mutation';
 

@@ -10,18 +10,20 @@ import {
   skipToken,
   useInfiniteQuery,
   useMutation,
+  type UseMutationResult,
   useQuery,
   useQueryClient,
-  type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+
 import { useServices } from '@/state/services';
+
 import {
+  type BookingPeriod,
   findListedBooking,
   getOwnBookingsKey,
   invalidateBookings,
   storeBooking,
-  type BookingPeriod,
 } from './booking-cache';
 import { isTransientFailure } from './errors';
 import { CURSOR_PAGING, type PagedQuery } from './paging';

@@ -1,5 +1,5 @@
 import { ORPCError } from '@orpc/client';
-import { isErrorCode, type ErrorCode } from '@restaurant-finder/domain';
+import { type ErrorCode, isErrorCode } from '@restaurant-finder/domain';
 
 /** The request got no response, because the connection failed or timed out. */
 export class NetworkError extends Error {}

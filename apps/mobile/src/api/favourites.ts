@@ -1,16 +1,18 @@
 import { MAX_FAVOURITES, type VenueSummary } from '@restaurant-finder/domain';
 import {
+  type QueryClient,
   useMutation,
   useQuery,
   useQueryClient,
-  type QueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+
 import { useAdapters } from '@/adapters/context';
-import { useServices, type Services } from '@/state/services';
+import { type Services, useServices } from '@/state/services';
 import { useUser } from '@/state/use-session';
+
 import { getRepeatDelay, prepareStoreRefresh, type RefreshResult } from './mirrored-store';
 
 // Screens read favourites from the device store, so they react at once and work offline. For a

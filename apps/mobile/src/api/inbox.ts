@@ -1,7 +1,9 @@
 import type { Booking, InboxQuery, InboxSummary } from '@restaurant-finder/domain';
 import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
 import { useServices } from '@/state/services';
 import { useUser } from '@/state/use-session';
+
 import { CURSOR_PAGING, type PagedQuery } from './paging';
 
 export function useInbox(inboxQuery: InboxQuery): PagedQuery<Booking> {

@@ -1,16 +1,18 @@
 import {
   SOCKET_PATH,
   SOCKET_UNAUTHORIZED_CODE,
-  SocketServerMessage,
   type SocketClientMessage,
+  SocketServerMessage,
 } from '@restaurant-finder/domain';
 import { useQueryClient } from '@tanstack/react-query';
 import ReconnectingWebSocket from 'partysocket/ws';
 import { useEffect, useState } from 'react';
+
 import { useAdapters } from '@/adapters/context';
 import { useServices } from '@/state/services';
 import { useIsOffline } from '@/state/use-connection';
 import { useSessionToken } from '@/state/use-session';
+
 import { invalidateBookings } from './booking-cache';
 import { expireSession } from './session';
 

@@ -8,18 +8,20 @@ import type {
 } from '@restaurant-finder/domain';
 import {
   useMutation,
-  useQuery,
   type UseMutationResult,
+  useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
+
 import { useServices } from '@/state/services';
 import { useUser } from '@/state/use-session';
+
 import { TRANSIENT_QUERY_OPTIONS } from './query-client';
 import {
+  type InputOf,
   useInvalidateVenues,
   useRetryableVenueMutation,
   useVenueMutation,
-  type InputOf,
   type VenueMutation,
 } from './venue-mutation';
 

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { type } from 'arktype';
+
 import { useAdapters } from '@/adapters/context';
 import type { MapStyle } from '@/adapters/map-view';
 

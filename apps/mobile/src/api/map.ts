@@ -1,6 +1,8 @@
 import type { BoundingBox, MapContent, VenueFilter, VenueSummary } from '@restaurant-finder/domain';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
 import { useServices } from '@/state/services';
+
 import { TRANSIENT_QUERY_OPTIONS } from './query-client';
 
 export function useMapContent(

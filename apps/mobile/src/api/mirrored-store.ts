@@ -1,8 +1,8 @@
 import {
-  replaceEqualDeep,
   type MutationKey,
   type QueryClient,
   type QueryState,
+  replaceEqualDeep,
 } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand';
 

@@ -10,10 +10,12 @@ import type {
 import {
   useInfiniteQuery,
   useMutation,
-  useQueryClient,
   type UseMutationResult,
+  useQueryClient,
 } from '@tanstack/react-query';
+
 import { useServices } from '@/state/services';
+
 import { useIdempotencyKey } from './idempotency-key';
 import { CURSOR_PAGING, type PagedQuery } from './paging';
 import { useInvalidateVenues } from './venue-mutation';

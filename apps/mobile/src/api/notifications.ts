@@ -1,17 +1,19 @@
 import type { NotificationPage, NotificationSelection } from '@restaurant-finder/domain';
 import {
-  useInfiniteQuery,
-  useMutation,
-  useQueryClient,
   type InfiniteData,
+  useInfiniteQuery,
   type UseInfiniteQueryResult,
+  useMutation,
   type UseMutationResult,
+  useQueryClient,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
+
 import { useServices } from '@/state/services';
 import { useBadgeCount } from '@/state/use-badge-count';
 import { useIsOffline } from '@/state/use-connection';
 import { useUser } from '@/state/use-session';
+
 import { CURSOR_PAGING, flattenPages } from './paging';
 
 export function useNotifications(): UseInfiniteQueryResult<InfiniteData<NotificationPage>> {

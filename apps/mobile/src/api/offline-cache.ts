@@ -1,11 +1,12 @@
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { VenueDetail } from '@restaurant-finder/domain';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { InfiniteData, Query, QueryClient } from '@tanstack/react-query';
 import {
+  type PersistedClient,
   persistQueryClientRestore,
   persistQueryClientSubscribe,
-  type PersistedClient,
 } from '@tanstack/react-query-persist-client';
+
 import type { KeyValueStorage } from '@/adapters/storage';
 import type { Unsubscribe } from '@/adapters/subscription';
 

@@ -1,11 +1,12 @@
 import type { OperatorRequest, OperatorRequestInput, Page } from '@restaurant-finder/domain';
 import {
   useMutation,
+  type UseMutationResult,
   useQuery,
   useQueryClient,
-  type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+
 import { useServices } from '@/state/services';
 
 export function useOwnOperatorRequests(): UseQueryResult<Page<OperatorRequest>> {

@@ -1,11 +1,13 @@
 import { ORPCError } from '@orpc/client';
 import { getPhotoUploadPath, Photo, type PhotoUsage } from '@restaurant-finder/domain';
-import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 import { type } from 'arktype';
 import { useEffect, useRef } from 'react';
+
 import { useAdapters } from '@/adapters/context';
 import { useServices } from '@/state/services';
 import { useSessionToken } from '@/state/use-session';
+
 import { NetworkError } from './errors';
 import { useIdempotencyKey } from './idempotency-key';
 import { useInvalidateVenues } from './venue-mutation';

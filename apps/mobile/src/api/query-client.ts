@@ -1,6 +1,8 @@
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 import type { i18n as I18n } from 'i18next';
+
 import type { Adapters } from '@/adapters/adapters';
+
 import { getFailureCode, isTransientFailure } from './errors';
 
 declare module '@tanstack/react-query' {

@@ -1,13 +1,15 @@
 import type { Page, RecurringSpecial, RecurringSpecialInput } from '@restaurant-finder/domain';
 import {
   useMutation,
+  type UseMutationResult,
   useQuery,
   useQueryClient,
-  type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+
 import { useServices } from '@/state/services';
 import { useUser } from '@/state/use-session';
+
 import { useIdempotencyKey } from './idempotency-key';
 import { refetchIfStale, useInvalidateVenues } from './venue-mutation';
 

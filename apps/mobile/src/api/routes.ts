@@ -5,7 +5,9 @@ import type {
   RouteRequest,
 } from '@restaurant-finder/domain';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
 import { useServices } from '@/state/services';
+
 import { TRANSIENT_QUERY_OPTIONS } from './query-client';
 
 export type CorridorOptions = Omit<CorridorQuery, 'polyline' | 'durationSeconds'>;

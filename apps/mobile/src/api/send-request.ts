@@ -1,5 +1,6 @@
 import type { Adapters } from '@/adapters/adapters';
 import type { Stores } from '@/state/stores';
+
 import { NetworkError } from './errors';
 
 const SLOW_RESPONSE_MS = 4000;

@@ -1,5 +1,6 @@
 import type { User } from '@restaurant-finder/domain';
 import { replaceEqualDeep } from '@tanstack/react-query';
+
 import type { Stores } from '@/state/stores';
 
 /** Ends the session of `token`. A late response for an earlier session changes nothing. */

@@ -1,4 +1,5 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+
 import { useLocale } from '@/i18n/use-locale';
 import { useServices } from '@/state/services';
 

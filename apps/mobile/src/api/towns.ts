@@ -7,17 +7,19 @@ import {
 } from '@restaurant-finder/domain';
 import {
   keepPreviousData,
+  type QueryClient,
   skipToken,
   useMutation,
   useQuery,
-  type QueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+
 import { useAdapters } from '@/adapters/context';
-import { useServices, type Services } from '@/state/services';
+import { type Services, useServices } from '@/state/services';
 import type { TownList } from '@/state/stores';
+
 import { prepareStoreRefresh, type RefreshResult } from './mirrored-store';
 import { TRANSIENT_QUERY_OPTIONS } from './query-client';
 

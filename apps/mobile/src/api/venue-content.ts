@@ -6,11 +6,13 @@ import type {
   SpecialUpsert,
 } from '@restaurant-finder/domain';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+
 import { useServices } from '@/state/services';
+
 import {
+  type InputOf,
   useRetryableVenueMutation,
   useVenueMutation,
-  type InputOf,
   type VenueMutation,
 } from './venue-mutation';
 

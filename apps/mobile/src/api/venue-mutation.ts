@@ -1,12 +1,14 @@
 import type { ManagedVenue } from '@restaurant-finder/domain';
 import {
-  useMutation,
-  useQueryClient,
   type QueryClient,
   type QueryKey,
+  useMutation,
   type UseMutationResult,
+  useQueryClient,
 } from '@tanstack/react-query';
+
 import { useServices } from '@/state/services';
+
 import { getFailureCode } from './errors';
 import { useIdempotencyKey } from './idempotency-key';
 

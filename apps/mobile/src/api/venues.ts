@@ -1,6 +1,6 @@
 import {
-  getPhotoPath,
   type Area,
+  getPhotoPath,
   type NearbyVenue,
   type PhotoSize,
   type TownWithVenueCount,
@@ -15,9 +15,11 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
+
 import { getSearchRegion, type SearchOrigin } from '@/state/search-origin';
 import { useServices } from '@/state/services';
 import type { SearchFilter } from '@/state/stores';
+
 import { CURSOR_PAGING, type PagedQuery } from './paging';
 import { TRANSIENT_QUERY_OPTIONS } from './query-client';
 

@@ -7,16 +7,18 @@ import {
   type WhatsOnQuery,
 } from '@restaurant-finder/domain';
 import {
+  type InfiniteData,
   skipToken,
   useInfiniteQuery,
-  type InfiniteData,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
+
 import { useAdapters } from '@/adapters/context';
 import { getSearchRegion, type SearchOrigin } from '@/state/search-origin';
 import { useServices } from '@/state/services';
 import { useNow } from '@/state/use-now';
+
 import { CURSOR_PAGING } from './paging';
 
 const MINUTES_PER_HOUR = 60;

@@ -1,8 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
+
 import { NARROW_SCREEN_WIDTH, radius, spacing, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 import { createStyles } from '@/theme/use-theme';
+
 import { Icon } from './icon';
 import { Row } from './stack';
 import { Text } from './text';

@@ -1,9 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { toneColors, type Tone } from '@/theme/colors';
+
+import { type Tone, toneColors } from '@/theme/colors';
 import { radius, spacing } from '@/theme/tokens';
 import { useColors } from '@/theme/use-theme';
+
 import { Icon } from './icon';
 import { Text } from './text';
 

@@ -1,9 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+
 import type { ColorName } from '@/theme/colors';
 import { radius, spacing, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 import { useColors } from '@/theme/use-theme';
+
 import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';

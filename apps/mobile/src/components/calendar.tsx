@@ -1,11 +1,13 @@
 import { addDays, getBerlinDate, getWeekday, WEEKDAYS } from '@restaurant-finder/domain';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
 import { useFormat } from '@/i18n/use-format';
 import { useNow } from '@/state/use-now';
+
 import { CalendarDay } from './calendar-day';
 import { IconButton } from './icon-button';
 import { Column, Row } from './stack';

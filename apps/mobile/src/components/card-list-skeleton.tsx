@@ -1,5 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
+
 import { TOUCH_TARGET_SIZE } from '@/theme/tokens';
+
 import { Card } from './card';
 import { Skeleton, SkeletonBlock } from './skeleton';
 import { Column, Row } from './stack';

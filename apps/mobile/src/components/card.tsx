@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
+
 import { radius, spacing } from '@/theme/tokens';
 import { createStyles } from '@/theme/use-theme';
 

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+
 import { radius } from '@/theme/tokens';
 import { createStyles } from '@/theme/use-theme';
+
 import { Text } from './text';
 
 const MAX_DISPLAYED_COUNT = 99;

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+
 import { useFormat } from '@/i18n/use-format';
 import { spacing } from '@/theme/tokens';
 import { createStyles } from '@/theme/use-theme';
+
 import { Text } from './text';
 
 /** The day of the month below its weekday or month. `date` is YYYY-MM-DD. */

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+
 import { useColors } from '@/theme/use-theme';
 
 export function Divider({ inset = 0 }: { inset?: number }): ReactElement {

@@ -1,9 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+
 import { applyOpacity } from '@/theme/colors';
 import type { IllustrationName } from '@/theme/illustrations';
 import { radius, spacing } from '@/theme/tokens';
 import { createStyles } from '@/theme/use-theme';
+
 import { Button } from './button';
 import { Illustration } from './illustration';
 import { Text } from './text';

@@ -1,7 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { getFailureCode } from '@/api/errors';
+
 import { Notice } from './notice';
 
 /** States why a mutation failed. Put it above the form's button, which retries. */

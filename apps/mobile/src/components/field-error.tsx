@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
+
 import { Icon } from './icon';
 import { Row } from './stack';
 import { Text } from './text';

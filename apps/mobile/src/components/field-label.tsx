@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { Column } from './stack';
 import { Text } from './text';
 

@@ -1,8 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+
 import { floatingShadow, radius, spacing, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 import { createStyles } from '@/theme/use-theme';
+
 import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';

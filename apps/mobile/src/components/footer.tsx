@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View, type LayoutChangeEvent } from 'react-native';
+import { type LayoutChangeEvent, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { spacing } from '@/theme/tokens';
 import { createStyles } from '@/theme/use-theme';
 

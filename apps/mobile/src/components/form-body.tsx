@@ -1,12 +1,14 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   KeyboardAwareScrollView,
-  KeyboardStickyView,
   type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { spacing } from '@/theme/tokens';
+
 import { Footer } from './footer';
 
 interface FormBodyProps {

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import {
-  useController,
   type Control,
   type FieldPath,
   type FieldPathByValue,
   type FieldValues,
+  useController,
 } from 'react-hook-form';
+
 import { TextField, type TextFieldProps } from './text-field';
 
 interface FormTextFieldProps<Values extends FieldValues, Output> extends TextFieldProps {

@@ -3,7 +3,9 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import { spacing, TOUCH_TARGET_SIZE } from '@/theme/tokens';
+
 import { IconButton } from './icon-button';
 import { navigateBack } from './navigate-back';
 import { Column, Row } from './stack';

@@ -1,9 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+
 import type { ColorName } from '@/theme/colors';
 import { floatingShadow, radius, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 import { createStyles } from '@/theme/use-theme';
+
 import { CountBadge } from './count-badge';
 import { Icon } from './icon';
 import { Touchable } from './touchable';

@@ -1,9 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import type { ColorName } from '@/theme/colors';
 import { radius } from '@/theme/tokens';
 import { useColors } from '@/theme/use-theme';
+
 import { Icon } from './icon';
 
 export const ICON_TILE_SIZE = 48;

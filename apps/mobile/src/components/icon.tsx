@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
+
 import type { ColorName } from '@/theme/colors';
 import { useColors } from '@/theme/use-theme';
 

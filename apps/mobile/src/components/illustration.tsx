@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { illustrations, type IllustrationName } from '@/theme/illustrations';
+
+import { type IllustrationName, illustrations } from '@/theme/illustrations';
 
 export function Illustration({
   name,

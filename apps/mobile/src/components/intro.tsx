@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+
 import type { IllustrationName } from '@/theme/illustrations';
+
 import { Illustration } from './illustration';
 import { Column } from './stack';
 import { Text } from './text';

@@ -2,9 +2,11 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+
 import { isLargeText } from '@/theme/large-text';
 import { radius, spacing } from '@/theme/tokens';
 import { createStyles } from '@/theme/use-theme';
+
 import { CountBadge } from './count-badge';
 import { Divider } from './divider';
 import { Icon } from './icon';

@@ -1,15 +1,17 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { toneColors, type Tone } from '@/theme/colors';
+
+import { type Tone, toneColors } from '@/theme/colors';
 import { radius, spacing, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 import { useColors } from '@/theme/use-theme';
+
 import { Icon } from './icon';
+import { SplitRow } from './split-row';
 import { Column, Row } from './stack';
 import { Text } from './text';
 import { TextButton } from './text-button';
 import { useAnnouncement } from './use-announcement';
-import { SplitRow } from './split-row';
 
 interface NoticeProps {
   tone: Tone;

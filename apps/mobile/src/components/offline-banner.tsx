@@ -4,9 +4,11 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
+
 import { useIsDataOutdated, useIsOffline } from '@/state/use-connection';
 import { radius, spacing } from '@/theme/tokens';
 import { createStyles } from '@/theme/use-theme';
+
 import { Icon } from './icon';
 import { Text } from './text';
 

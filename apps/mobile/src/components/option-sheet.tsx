@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
+
 import { ListGroup, ListRow } from './list-group';
 import { Sheet } from './sheet';
 

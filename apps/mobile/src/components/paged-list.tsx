@@ -1,10 +1,12 @@
 import { LegendList } from '@legendapp/list/react-native';
-import { useMemo, type ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
 import { flattenPages, type PagedQuery } from '@/api/paging';
 import { spacing } from '@/theme/tokens';
 import { useColors } from '@/theme/use-theme';
+
 import { Button } from './button';
 import { emptyListContentStyle } from './empty-list-content-style';
 import { QueryFallback } from './query-view';

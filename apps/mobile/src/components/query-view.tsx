@@ -2,8 +2,10 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { getFailureCode } from '@/api/errors';
 import { useIsOffline } from '@/state/use-connection';
+
 import { EmptyState } from './empty-state';
 import { navigateBack } from './navigate-back';
 

@@ -1,6 +1,7 @@
 import { MAX_REASON_LENGTH } from '@restaurant-finder/domain';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Chip, ChipGroup } from './chip';
 import { Sheet } from './sheet';
 import { SubmitButton } from './submit-button';

@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { useColors } from '@/theme/use-theme';
+
 import { OfflineBanner } from './offline-banner';
 
 /** The frame of a screen: its background, the top safe area and the offline banner. */

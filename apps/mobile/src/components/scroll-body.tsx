@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
+import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
+
 import { spacing } from '@/theme/tokens';
+
 import { useBottomInset } from './use-bottom-inset';
 
 /** Scrolling content with the screen margin, for a screen without text input. */

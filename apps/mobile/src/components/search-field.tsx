@@ -2,10 +2,12 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps, View } from 'react-native';
+
 import { radius, spacing, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 import { fontFamilies } from '@/theme/typography';
 import { createStyles, useColors } from '@/theme/use-theme';
+
 import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
+
+import { SplitRow } from './split-row';
 import { Column } from './stack';
 import { Text } from './text';
-import { SplitRow } from './split-row';
 
 interface SectionProps {
   title: string;

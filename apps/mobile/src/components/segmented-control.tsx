@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+
 import { radius, spacing } from '@/theme/tokens';
 import { createStyles } from '@/theme/use-theme';
+
 import { Text } from './text';
 import { Touchable } from './touchable';
 

@@ -5,8 +5,10 @@ import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { radius, spacing } from '@/theme/tokens';
 import { createStyles } from '@/theme/use-theme';
+
 import { Footer } from './footer';
 import { IconButton } from './icon-button';
 import { Row } from './stack';

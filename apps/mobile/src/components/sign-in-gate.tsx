@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useHasSessionExpired, useUser } from '@/state/use-session';
 import type { IllustrationName } from '@/theme/illustrations';
+
 import { EmptyState } from './empty-state';
 
 interface SignInGateProps {

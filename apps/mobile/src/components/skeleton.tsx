@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewStyle } from 'react-native';
 import Animated, {
@@ -7,8 +7,10 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
+
 import { radius, spacing } from '@/theme/tokens';
 import { useColors } from '@/theme/use-theme';
+
 import { Column, Row } from './stack';
 
 const PULSE_DURATION_MS = 800;

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { View, type FlexAlignType, type FlexStyle, type ViewProps } from 'react-native';
+import { type FlexAlignType, type FlexStyle, View, type ViewProps } from 'react-native';
+
 import { spacing } from '@/theme/tokens';
 
 interface StackProps extends ViewProps {

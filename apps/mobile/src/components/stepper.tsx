@@ -1,12 +1,14 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
+
 import { useAdapters } from '@/adapters/context';
 import { TOUCH_TARGET_SIZE } from '@/theme/tokens';
 import { fontFamilies } from '@/theme/typography';
 import { createStyles } from '@/theme/use-theme';
+
 import { FieldLabel } from './field-label';
 import { IconButton } from './icon-button';
 import { Row } from './stack';

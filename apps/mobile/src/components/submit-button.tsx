@@ -1,5 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
+
 import { useIsOffline } from '@/state/use-connection';
+
 import { Button } from './button';
 import { ErrorNotice } from './error-notice';
 

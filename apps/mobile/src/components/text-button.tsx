@@ -1,8 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+
 import type { ColorName } from '@/theme/colors';
 import { spacing, TOUCH_TARGET_SIZE } from '@/theme/tokens';
+
 import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';

@@ -1,8 +1,10 @@
-import { useState, type ReactElement, type Ref } from 'react';
+import { type ReactElement, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
+
 import { radius, spacing } from '@/theme/tokens';
 import { fontFamilies } from '@/theme/typography';
 import { createStyles, useColors } from '@/theme/use-theme';
+
 import { FieldError } from './field-error';
 import { Column } from './stack';
 import { Text } from './text';

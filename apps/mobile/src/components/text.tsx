@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
 import type { ColorName } from '@/theme/colors';
 import { isLargeText } from '@/theme/large-text';
-import { typography, type TextVariant } from '@/theme/typography';
+import { type TextVariant, typography } from '@/theme/typography';
 import { useColors } from '@/theme/use-theme';
 
 interface TextProps extends NativeTextProps {

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+
 import { useAdapters } from '@/adapters/context';
 import { radius, spacing, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 import { createStyles } from '@/theme/use-theme';
+
 import { Text } from './text';
 import { Touchable } from './touchable';
 

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+
 import { useAdapters } from '@/adapters/context';
 import type { Links } from '@/adapters/links';
 

@@ -1,5 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
+
 import { useIsOffline } from '@/state/use-connection';
 import { useColors } from '@/theme/use-theme';
 

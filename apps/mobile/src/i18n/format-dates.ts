@@ -1,4 +1,5 @@
 import { addDays, type Locale, type TimeInterval } from '@restaurant-finder/domain';
+
 import { LANGUAGE_TAGS } from './format-numbers';
 
 const DATE_STYLES = {

@@ -1,4 +1,5 @@
 import type { Locale } from '@restaurant-finder/domain';
+
 import type { Units } from '@/state/stores';
 
 const NO_BREAK_SPACE = '\u00A0';

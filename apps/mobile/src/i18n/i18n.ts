@@ -1,6 +1,8 @@
-import { LOCALES, type Locale } from '@restaurant-finder/domain';
+import { type Locale, LOCALES } from '@restaurant-finder/domain';
 import { createInstance, type i18n as I18n } from 'i18next';
+
 import type { Settings } from '@/state/stores';
+
 import { de } from './de';
 import { en } from './en';
 

@@ -5,14 +5,16 @@ import {
   type TimeInterval,
 } from '@restaurant-finder/domain';
 import { useTranslation } from 'react-i18next';
+
 import { useNow } from '@/state/use-now';
 import { useSetting } from '@/state/use-settings';
+
 import {
+  type DateStyle,
   formatDate,
   formatDateRange,
   formatInterval,
   formatWeekday,
-  type DateStyle,
 } from './format-dates';
 import { formatDistance, formatPrice, formatRadius, formatWholePrice } from './format-numbers';
 import { useLocale } from './use-locale';

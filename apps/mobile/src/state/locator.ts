@@ -1,5 +1,7 @@
-import { getDistanceMeters, type Coordinates } from '@restaurant-finder/domain';
+import { type Coordinates, getDistanceMeters } from '@restaurant-finder/domain';
+
 import type { Adapters } from '@/adapters/adapters';
+
 import type { Stores } from './stores';
 
 const POSITION_TIMEOUT_MS = 5000;

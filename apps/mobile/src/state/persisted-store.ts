@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+
 import type { KeyValueStorage } from '@/adapters/storage';
 
 /** Resolves to a store that holds the saved state under `key`, and saves each change. */

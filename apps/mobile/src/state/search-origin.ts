@@ -1,10 +1,11 @@
 import {
+  type Coordinates,
   DEFAULT_RADIUS_KM,
   isInBoundingBox,
-  type Coordinates,
   type SearchRegion,
   type Town,
 } from '@restaurant-finder/domain';
+
 import type { LocationState } from './stores';
 
 /** The point from which lists count distances. */

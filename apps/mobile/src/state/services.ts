@@ -1,7 +1,9 @@
 import type { RouterUtils } from '@orpc/tanstack-query';
 import type { ApiClient } from '@restaurant-finder/domain';
 import { createContext, use } from 'react';
+
 import type { AuthClient } from '@/api/auth-client';
+
 import type { AppConfig } from './app-config';
 import type { Locator } from './locator';
 import type { Stores } from './stores';

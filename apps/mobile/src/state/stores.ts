@@ -7,8 +7,10 @@ import type {
   VenueSummary,
 } from '@restaurant-finder/domain';
 import { createStore, type StoreApi } from 'zustand';
+
 import type { Adapters } from '@/adapters/adapters';
 import type { Permission } from '@/adapters/permission';
+
 import { loadPersistedStore } from './persisted-store';
 
 export type Units = 'kilometers' | 'miles';

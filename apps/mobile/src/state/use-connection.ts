@@ -1,6 +1,7 @@
-import { notifyManager, useQueryClient, type Query } from '@tanstack/react-query';
+import { notifyManager, type Query, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
+
 import { useServices } from './services';
 import { useUser } from './use-session';
 

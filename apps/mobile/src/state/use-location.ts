@@ -1,6 +1,7 @@
 import type { Coordinates, TownWithVenueCount } from '@restaurant-finder/domain';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
+
 import { resolveSearchOrigin, type SearchOrigin } from './search-origin';
 import { useServices } from './services';
 import type { LocationState } from './stores';

@@ -1,7 +1,9 @@
 import { MILLISECONDS_PER_MINUTE } from '@restaurant-finder/domain';
 import { useStore } from 'zustand';
+
 import type { Adapters } from '@/adapters/adapters';
 import type { Unsubscribe } from '@/adapters/subscription';
+
 import { useServices } from './services';
 import type { Stores } from './stores';
 

@@ -1,4 +1,5 @@
 import { useStore } from 'zustand';
+
 import { useServices } from './services';
 import type { SearchFilter } from './stores';
 

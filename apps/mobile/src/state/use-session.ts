@@ -1,5 +1,6 @@
 import type { User } from '@restaurant-finder/domain';
 import { useStore } from 'zustand';
+
 import { useServices } from './services';
 
 /** The signed-in user, or null. */

@@ -1,4 +1,5 @@
 import type { Area } from '@restaurant-finder/domain';
+
 import type { IllustrationName } from './illustrations';
 
 export interface AreaAppearance {

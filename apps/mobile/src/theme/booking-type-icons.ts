@@ -1,5 +1,6 @@
 import type { BookingType } from '@restaurant-finder/domain';
 import type { LucideIcon } from 'lucide-react-native';
+
 import { areaIcons } from './area-icons';
 
 export const bookingTypeIcons: Record<BookingType, LucideIcon> = {

@@ -1,5 +1,6 @@
 import { StyleSheet, useColorScheme } from 'react-native';
-import { palettes, type Colors, type ColorScheme } from './colors';
+
+import { type Colors, type ColorScheme, palettes } from './colors';
 
 export function useScheme(): ColorScheme {
   return useColorScheme() === 'dark' ? 'dark' : 'light';

@@ -2,6 +2,7 @@ import { AREAS } from '@restaurant-finder/domain';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { en } from '@/i18n/en';
+
 import { getPositionAt, renderApp, server, setTime } from '../support';
 import {
   enterText,

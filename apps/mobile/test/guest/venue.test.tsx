@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { en } from '@/i18n/en';
 import { screen } from '@testing-library/react-native';
+
+import { en } from '@/i18n/en';
 
 import { buildWeeklyHours, server, setTime } from '../support';
 import {

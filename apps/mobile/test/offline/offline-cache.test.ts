@@ -2,6 +2,7 @@ import { QueryClient } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 
 import { createOfflineCache } from '@/api/offline-cache';
+
 import { createFakeStorage } from '../support/fakes/fake-storage';
 
 function createQueryClient() {

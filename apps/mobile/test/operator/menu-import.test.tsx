@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { screen } from '@testing-library/react-native';
 
 import { server } from '../support';
 import { enterText, pressButton, pressControl, waitForToast } from '../support/interactions';

@@ -1,5 +1,5 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
 import { join } from 'node:path';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { server } from '../support';
 import { enterText, pressButton, waitForToast, waitUntilAbsent } from '../support/interactions';

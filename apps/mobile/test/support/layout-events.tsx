@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { Profiler, useEffect, useRef, type ReactNode } from 'react';
+import { Profiler, type ReactNode, useEffect, useRef } from 'react';
 import type { ReactTestInstance } from 'react-test-renderer';
 
 const SCREEN_LAYOUT = { x: 0, y: 0, width: 390, height: 844 };

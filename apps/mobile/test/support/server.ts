@@ -1,6 +1,6 @@
 import { createORPCClient } from '@orpc/client';
 import { OpenAPILink } from '@orpc/openapi-client/fetch';
-import { API_PREFIX, contract, type ApiClient } from '@restaurant-finder/domain';
+import { API_PREFIX, type ApiClient, contract } from '@restaurant-finder/domain';
 
 import type { Backend, operations } from './backend/operations.mjs';
 import { nodeNetwork } from './node-network';

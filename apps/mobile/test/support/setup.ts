@@ -1,8 +1,8 @@
 import 'react-native-gesture-handler/jestSetup';
 import '@/configure-arktype';
 
-import { configure } from '@testing-library/react-native';
 import { format } from 'node:util';
+import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('react-native-keyboard-controller', () =>

@@ -1,18 +1,18 @@
 import {
   Camera,
+  type CameraRef,
   GeoJSONSource,
   Images,
   Layer,
+  type LngLat,
   Map,
   Marker,
-  type CameraRef,
-  type LngLat,
 } from '@maplibre/maplibre-react-native';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import type { Position } from '../location';
-import { MAX_ZOOM, MIN_ZOOM, type MapMarker, type MapSource, type MapViewProps } from '../map-view';
+import { type MapMarker, type MapSource, type MapViewProps, MAX_ZOOM, MIN_ZOOM } from '../map-view';
 
 function toLngLat({ lat, lng }: Position): LngLat {
   return [lng, lat];

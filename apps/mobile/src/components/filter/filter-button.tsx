@@ -1,11 +1,13 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import {
   countFilterConditions,
   useSearchFilter,
   useSearchFilterActions,
 } from '@/state/use-search-filter';
+
 import { IconButton, type IconButtonVariant } from '../icon-button';
 import type { FilterSectionName } from './filter-section';
 import { ALL_FILTER_SECTIONS, FilterSheet } from './filter-sheet';

@@ -2,9 +2,11 @@ import { ALLERGENS, DIETS, type Property } from '@restaurant-finder/domain';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useFormat } from '@/i18n/use-format';
 import type { SearchFilter } from '@/state/stores';
 import { amenityIcons } from '@/theme/amenity-icons';
+
 import { Chip } from '../chip';
 import { toggleItem } from './toggle-item';
 

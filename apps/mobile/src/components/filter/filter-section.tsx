@@ -8,18 +8,20 @@ import {
 } from '@restaurant-finder/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useFormat } from '@/i18n/use-format';
 import type { SearchFilter } from '@/state/stores';
 import { useSearchOrigin } from '@/state/use-location';
 import { areaIcons } from '@/theme/area-icons';
+
 import { Chip, ChipGroup } from '../chip';
 import { Text } from '../text';
 import {
   AllergenChips,
   DietChips,
+  type FilterEditorProps,
   MaxPriceChips,
   PropertyChips,
-  type FilterEditorProps,
 } from './filter-chips';
 
 const RADII_KM = [MIN_RADIUS_KM, 2, 3, DEFAULT_RADIUS_KM, 10, 15, 25, MAX_RADIUS_KM];

@@ -3,10 +3,12 @@ import Crosshair from 'lucide-react-native/icons/crosshair';
 import Euro from 'lucide-react-native/icons/euro';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import WheatOff from 'lucide-react-native/icons/wheat-off';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useFormat } from '@/i18n/use-format';
 import { useSearchOrigin } from '@/state/use-location';
+
 import { Chip } from '../chip';
 import type { FilterEditorProps } from './filter-chips';
 import { FILTER_SECTION_FIELDS } from './filter-section';

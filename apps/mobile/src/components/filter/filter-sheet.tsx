@@ -1,6 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import type { SearchFilter } from '@/state/stores';
+
 import { Button } from '../button';
 import { Section } from '../section';
 import { Sheet } from '../sheet';

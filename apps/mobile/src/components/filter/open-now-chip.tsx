@@ -1,6 +1,7 @@
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Chip } from '../chip';
 import type { FilterEditorProps } from './filter-chips';
 

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+
 import { useAdapters } from '@/adapters/context';
 import type { MapMarker, MapViewProps } from '@/adapters/map-view';
 import { useScheme } from '@/theme/use-theme';
+
 import { mapColors } from './map-colors';
 import { pinImages } from './pin-images';
 import { useMapStyle } from './use-map-style';

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
+
 import { applyOpacity } from '@/theme/colors';
 import { radius } from '@/theme/tokens';
 import { createStyles } from '@/theme/use-theme';
+
 import { Text } from '../text';
 import { Touchable } from '../touchable';
 import { useLinks } from '../use-links';

@@ -1,11 +1,12 @@
 import {
-  fromMapPixel,
-  toMapPixel,
   type BoundingBox,
   type Coordinates,
+  fromMapPixel,
+  toMapPixel,
 } from '@restaurant-finder/domain';
 import type { Insets } from 'react-native';
-import { MIN_ZOOM, type MapCamera } from '@/adapters/map-view';
+
+import { type MapCamera, MIN_ZOOM } from '@/adapters/map-view';
 
 const MAX_FITTED_ZOOM = 15;
 const MIN_FITTED_SIZE = 100;

@@ -1,4 +1,5 @@
-import { getDistanceMeters, type Coordinates } from '@restaurant-finder/domain';
+import { type Coordinates, getDistanceMeters } from '@restaurant-finder/domain';
+
 import { ALL_FILTER_SECTIONS } from '../filter/filter-sheet';
 
 /** Pins this close cover each other at every zoom level. */

@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { radius, spacing } from '@/theme/tokens';
+
 import { MapAttribution } from './map-attribution';
 
 /** The rounded frame of a map inside a screen's content. */

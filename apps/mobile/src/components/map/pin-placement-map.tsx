@@ -1,6 +1,8 @@
-import { getDistanceMeters, type Area, type Coordinates } from '@restaurant-finder/domain';
-import { useState, type ReactElement } from 'react';
+import { type Area, type Coordinates, getDistanceMeters } from '@restaurant-finder/domain';
+import { type ReactElement, useState } from 'react';
+
 import type { MapCamera } from '@/adapters/map-view';
+
 import { BaseMap } from './base-map';
 import { MapFrame } from './map-frame';
 import { createPinSource } from './pin-source';

@@ -1,6 +1,8 @@
 import { getDistanceMeters, type MapPin, type VenueSummary } from '@restaurant-finder/domain';
+
 import type { MapLayer, MapSource } from '@/adapters/map-view';
 import { areaAppearances, getPrimaryArea } from '@/theme/area-appearance';
+
 import { createFeatureCollection, createPointFeature } from './geojson';
 
 /** Scales of the 144 px images, which give discs of about 32 and 46 pt. */

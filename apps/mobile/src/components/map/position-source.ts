@@ -1,5 +1,7 @@
 import type { Coordinates } from '@restaurant-finder/domain';
+
 import type { MapSource } from '@/adapters/map-view';
+
 import { createFeatureCollection, createPointFeature } from './geojson';
 import type { MapColors } from './map-colors';
 

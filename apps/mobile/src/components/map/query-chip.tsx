@@ -1,7 +1,8 @@
 import { MAX_QUERY_LENGTH } from '@restaurant-finder/domain';
 import Search from 'lucide-react-native/icons/search';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Button } from '../button';
 import { Chip } from '../chip';
 import type { FilterEditorProps } from '../filter/filter-chips';

@@ -1,5 +1,6 @@
 import type { Coordinates } from '@restaurant-finder/domain';
 import { useTranslation } from 'react-i18next';
+
 import { useAdapters } from '@/adapters/context';
 import { useServices } from '@/state/services';
 

@@ -1,8 +1,10 @@
 import { useMemo } from 'react';
+
 import type { MapStyle } from '@/adapters/map-view';
 import { useRemoteMapStyle } from '@/api/map-style';
 import { useServices } from '@/state/services';
 import { useScheme } from '@/theme/use-theme';
+
 import { mapColors } from './map-colors';
 
 function createPlainStyle(color: string): MapStyle {

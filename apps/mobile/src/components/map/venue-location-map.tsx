@@ -1,7 +1,8 @@
 import type { VenueSummary } from '@restaurant-finder/domain';
-import { useMemo, type ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
+
 import { BaseMap } from './base-map';
 import { MapFrame } from './map-frame';
 import { createPinSource, toMapPin } from './pin-source';

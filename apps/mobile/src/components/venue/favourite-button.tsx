@@ -9,9 +9,11 @@ import Animated, {
   withSpring,
   withTiming,
 } from 'react-native-reanimated';
+
 import { useAdapters } from '@/adapters/context';
 import { useIsFavourite, useSetFavourite } from '@/api/favourites';
 import { useIsSyncBlocked } from '@/state/use-connection';
+
 import { IconButton, type IconButtonVariant } from '../icon-button';
 
 interface FavouriteButtonProps {

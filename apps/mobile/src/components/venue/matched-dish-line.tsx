@@ -1,7 +1,9 @@
 import type { MatchedDish } from '@restaurant-finder/domain';
 import UtensilsCrossed from 'lucide-react-native/icons/utensils-crossed';
 import type { ReactElement } from 'react';
+
 import { useFormat } from '@/i18n/use-format';
+
 import { Icon } from '../icon';
 import { Row } from '../stack';
 import { Text } from '../text';

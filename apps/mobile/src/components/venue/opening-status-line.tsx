@@ -1,5 +1,6 @@
 import type { OpeningHours } from '@restaurant-finder/domain';
 import type { ReactElement } from 'react';
+
 import { Text } from '../text';
 import { useOpeningLabel } from './use-opening-label';
 

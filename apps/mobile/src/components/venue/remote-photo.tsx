@@ -1,6 +1,7 @@
 import type { Photo, PhotoSize } from '@restaurant-finder/domain';
 import { Image, type ImageProps } from 'expo-image';
-import { useMemo, type ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
+
 import { usePhotoUrl } from '@/api/venues';
 import { useSessionToken } from '@/state/use-session';
 

@@ -1,8 +1,10 @@
 import { findActiveSpecial, type SpecialSummary } from '@restaurant-finder/domain';
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import type { ReactElement } from 'react';
+
 import { useFormat } from '@/i18n/use-format';
 import { useNow } from '@/state/use-now';
+
 import { Badge } from '../badge';
 
 /** The special that is active now, if there is one. */

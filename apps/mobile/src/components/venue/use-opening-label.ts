@@ -7,6 +7,7 @@ import {
   type OpeningHours,
 } from '@restaurant-finder/domain';
 import { useTranslation } from 'react-i18next';
+
 import { useFormat } from '@/i18n/use-format';
 import { useNow } from '@/state/use-now';
 import type { ColorName } from '@/theme/colors';

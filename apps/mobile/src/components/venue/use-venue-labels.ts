@@ -1,10 +1,11 @@
 import {
+  type Coordinates,
   CUISINES,
   getDistanceMeters,
-  type Coordinates,
   type VenueSummary,
 } from '@restaurant-finder/domain';
 import { useTranslation } from 'react-i18next';
+
 import { joinParts } from '@/i18n/format-dates';
 import { useFormat } from '@/i18n/use-format';
 import { getPrimaryArea } from '@/theme/area-appearance';

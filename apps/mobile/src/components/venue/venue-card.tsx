@@ -1,9 +1,12 @@
 import type { MatchedDish, VenueSummary } from '@restaurant-finder/domain';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { useSearchOrigin } from '@/state/use-location';
 import { spacing } from '@/theme/tokens';
+
 import { Skeleton, SkeletonBlock } from '../skeleton';
+import { SplitRow } from '../split-row';
 import { Column, Row } from '../stack';
 import { Text } from '../text';
 import { FavouriteButton } from './favourite-button';
@@ -13,7 +16,6 @@ import { SpecialBadge } from './special-badge';
 import { useCategoryLabel, useDistanceLabel } from './use-venue-labels';
 import { VenueLink } from './venue-link';
 import { VENUE_PICTURE_ASPECT_RATIO, VenuePicture } from './venue-picture';
-import { SplitRow } from '../split-row';
 
 export const VENUE_CARD_HEIGHT = 272;
 

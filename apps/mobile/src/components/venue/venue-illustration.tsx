@@ -1,10 +1,12 @@
 import type { Area, Property } from '@restaurant-finder/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { areaAppearances, getPrimaryArea } from '@/theme/area-appearance';
 import { applyOpacity } from '@/theme/colors';
 import type { IllustrationName } from '@/theme/illustrations';
 import { useScheme } from '@/theme/use-theme';
+
 import { Illustration } from '../illustration';
 
 export interface IllustratedVenue {

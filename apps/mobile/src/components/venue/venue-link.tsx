@@ -1,7 +1,9 @@
 import type { VenueSummary } from '@restaurant-finder/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+
 import { usePrefetchVenue } from '@/api/venues';
+
 import { Touchable, type TouchableProps } from '../touchable';
 
 /** A press that turns into a scroll within this time neither dims the row nor loads the venue. */

@@ -1,9 +1,11 @@
 import type { Photo } from '@restaurant-finder/domain';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
 import { radius } from '@/theme/tokens';
+
 import { RemotePhoto } from './remote-photo';
-import { VenueIllustration, type IllustratedVenue } from './venue-illustration';
+import { type IllustratedVenue, VenueIllustration } from './venue-illustration';
 
 export const VENUE_PICTURE_ASPECT_RATIO = 16 / 9;
 

@@ -1,13 +1,15 @@
 import type { Photo, VenueSummary } from '@restaurant-finder/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+
 import { isLargeText } from '@/theme/large-text';
 import { spacing } from '@/theme/tokens';
+
+import { SplitRow } from '../split-row';
 import { Column } from '../stack';
 import { Text } from '../text';
 import { VenueLink } from './venue-link';
 import { VenuePicture } from './venue-picture';
-import { SplitRow } from '../split-row';
 
 const PICTURE_SIZE = 76;
 export const VENUE_ROW_HEIGHT = PICTURE_SIZE + spacing.lg;

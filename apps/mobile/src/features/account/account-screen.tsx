@@ -3,6 +3,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { TabHeader } from '@/components/header';
 import { ListGroup, ListRow } from '@/components/list-group';
 import { Screen } from '@/components/screen';
@@ -10,6 +11,7 @@ import { ScrollBody } from '@/components/scroll-body';
 import { Text } from '@/components/text';
 import { useServices } from '@/state/services';
 import { useUser } from '@/state/use-session';
+
 import { LegalRow } from './legal-row';
 import { PreferenceRows } from './preference-rows';
 import { ProfileCard } from './profile-card';

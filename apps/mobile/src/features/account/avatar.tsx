@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+
 import { Text } from '@/components/text';
 import { radius } from '@/theme/tokens';
 import { createStyles } from '@/theme/use-theme';

@@ -4,6 +4,7 @@ import Store from 'lucide-react-native/icons/store';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useAdapters } from '@/adapters/context';
 import { useDeleteAccount } from '@/api/account';
 import { FormBody } from '@/components/form-body';
@@ -17,6 +18,7 @@ import { SignInGate } from '@/components/sign-in-gate';
 import { Row } from '@/components/stack';
 import { SubmitButton } from '@/components/submit-button';
 import { Text } from '@/components/text';
+
 import { ExportRow } from './export-row';
 
 const CONSEQUENCES = [

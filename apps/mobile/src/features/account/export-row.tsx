@@ -1,6 +1,7 @@
 import Download from 'lucide-react-native/icons/download';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useExportAccount } from '@/api/account';
 import { ListRow } from '@/components/list-group';
 import { useIsOffline } from '@/state/use-connection';

@@ -2,6 +2,7 @@ import { FeedbackInput, MAX_FEEDBACK_LENGTH } from '@restaurant-finder/domain';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+
 import { useSendFeedback } from '@/api/account';
 import { FormBody } from '@/components/form-body';
 import { FormTextField } from '@/components/form-text-field';
@@ -11,6 +12,7 @@ import { Screen } from '@/components/screen';
 import { SignInGate } from '@/components/sign-in-gate';
 import { standardSchemaResolver } from '@/components/standard-schema-resolver';
 import { SubmitButton } from '@/components/submit-button';
+
 import { useLeaveForm } from './use-leave-form';
 
 const FeedbackValues = FeedbackInput.pick('text');

@@ -3,6 +3,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useAdapters } from '@/adapters/context';
 import { useLegalLinks } from '@/api/account';
 import { ListRow } from '@/components/list-group';

@@ -1,12 +1,14 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Header } from '@/components/header';
 import { ListGroup, ListRow } from '@/components/list-group';
 import { Screen } from '@/components/screen';
 import { ScrollBody } from '@/components/scroll-body';
 import { Section } from '@/components/section';
 import { useLinks } from '@/components/use-links';
+
 import { CREDITS } from './licences';
 
 const GROUPS = ['data', 'design', 'software'] as const;

@@ -3,8 +3,9 @@ import { router } from 'expo-router';
 import Languages from 'lucide-react-native/icons/languages';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Ruler from 'lucide-react-native/icons/ruler';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { ListGroup, ListRow } from '@/components/list-group';
 import { OptionSheet } from '@/components/option-sheet';
 import { useActiveTown } from '@/state/use-location';

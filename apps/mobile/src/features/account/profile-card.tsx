@@ -3,12 +3,14 @@ import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { isLargeText } from '@/theme/large-text';
+
 import { Avatar } from './avatar';
 
 export function ProfileCard({ user }: { user: User }): ReactElement {

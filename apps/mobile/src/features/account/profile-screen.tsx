@@ -3,6 +3,7 @@ import { type } from 'arktype';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+
 import { useUpdateProfile } from '@/api/account';
 import { NAME_INPUT_PROPS, PHONE_INPUT_PROPS } from '@/components/contact-input-props';
 import { FormBody } from '@/components/form-body';
@@ -15,6 +16,7 @@ import { standardSchemaResolver } from '@/components/standard-schema-resolver';
 import { SubmitButton } from '@/components/submit-button';
 import { Text } from '@/components/text';
 import { useUser } from '@/state/use-session';
+
 import { Avatar } from './avatar';
 import { useLeaveForm } from './use-leave-form';
 

@@ -5,6 +5,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useHasInbox } from '@/api/inbox';
 import { ListGroup, ListRow } from '@/components/list-group';
 import { useBadgeCount } from '@/state/use-badge-count';

@@ -3,10 +3,12 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useAdapters } from '@/adapters/context';
 import { ListGroup, ListRow } from '@/components/list-group';
 import { useServices } from '@/state/services';
 import { useIsOffline } from '@/state/use-connection';
+
 import { ExportRow } from './export-row';
 
 export function SessionRows(): ReactElement {

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { IllustratedMessage } from '@/components/illustrated-message';

@@ -1,11 +1,13 @@
 import type { Booking } from '@restaurant-finder/domain';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useAdapters } from '@/adapters/context';
 import { useSetBookingStatus } from '@/api/bookings';
 import { Button } from '@/components/button';
 import { Row } from '@/components/stack';
 import { useIsOffline } from '@/state/use-connection';
+
 import { BookingReasonSheet } from './booking-reason-sheet';
 
 /** An operator's Decline and Confirm for a pending request. */

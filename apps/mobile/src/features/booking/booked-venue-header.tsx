@@ -1,9 +1,11 @@
 import type { BookedVenue } from '@restaurant-finder/domain';
 import type { ReactElement, ReactNode } from 'react';
+
 import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { VenuePicture } from '@/components/venue/venue-picture';
 import { isLargeText } from '@/theme/large-text';
+
 import { useIsCompact } from './use-is-compact';
 
 export const VENUE_PICTURE_SIZE = 76;

@@ -4,6 +4,7 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Column, Row } from '@/components/stack';
@@ -11,6 +12,7 @@ import { Touchable } from '@/components/touchable';
 import { useLinks } from '@/components/use-links';
 import { joinParts } from '@/i18n/format-dates';
 import { useNow } from '@/state/use-now';
+
 import { BookedVenueHeader } from './booked-venue-header';
 import { BookingStatusBadge } from './booking-status-badge';
 import { Quotation } from './quotation';

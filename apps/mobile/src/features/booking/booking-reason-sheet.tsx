@@ -1,10 +1,12 @@
 import type { Booking } from '@restaurant-finder/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useAdapters } from '@/adapters/context';
 import { useSetBookingStatus } from '@/api/bookings';
 import { ReasonSheet } from '@/components/reason-sheet';
 import { joinParts } from '@/i18n/format-dates';
+
 import { useBookingLabels } from './use-booking-labels';
 
 const SUGGESTIONS = ['full', 'privateEvent', 'partySize', 'closed'] as const;

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated, { ZoomIn } from 'react-native-reanimated';
+
 import { useBooking } from '@/api/bookings';
 import { Card } from '@/components/card';
 import { Illustration } from '@/components/illustration';

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { CardListSkeleton } from '@/components/card-list-skeleton';
 import { RowsSkeleton, Skeleton, SkeletonBlock } from '@/components/skeleton';
 import { Column, Row } from '@/components/stack';

@@ -1,4 +1,4 @@
-import { getEffectiveStatus, type Booking, type BookingStatus } from '@restaurant-finder/domain';
+import { type Booking, type BookingStatus, getEffectiveStatus } from '@restaurant-finder/domain';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
@@ -7,6 +7,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Badge } from '@/components/badge';
 import { useNow } from '@/state/use-now';
 import type { Tone } from '@/theme/colors';

@@ -1,7 +1,8 @@
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import Inbox from 'lucide-react-native/icons/inbox';
-import { useCallback, useState, type ReactElement } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import type { BookingPeriod } from '@/api/booking-cache';
 import { useOwnBookings } from '@/api/bookings';
 import { useHasInbox } from '@/api/inbox';
@@ -15,6 +16,7 @@ import { SignInGate } from '@/components/sign-in-gate';
 import { Column } from '@/components/stack';
 import { useBadgeCount } from '@/state/use-badge-count';
 import { spacing } from '@/theme/tokens';
+
 import { VENUE_PICTURE_SIZE } from './booked-venue-header';
 import { BOOKING_CARD_HEIGHT, BookingCard } from './booking-card';
 import { BookingSentBanner } from './booking-sent-banner';

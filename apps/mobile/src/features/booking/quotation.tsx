@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Card } from '@/components/card';
 import { Text } from '@/components/text';
 import { radius, spacing } from '@/theme/tokens';

@@ -1,9 +1,11 @@
 import type { Booking } from '@restaurant-finder/domain';
 import { useTranslation } from 'react-i18next';
+
 import { useAdapters } from '@/adapters/context';
 import { useLinks } from '@/components/use-links';
 import { formatAddress } from '@/i18n/format-address';
 import { joinParts } from '@/i18n/format-dates';
+
 import { useBookingLabels } from './use-booking-labels';
 
 /** Returns a function that opens the system's event form for `booking`. */

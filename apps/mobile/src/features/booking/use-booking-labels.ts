@@ -1,5 +1,6 @@
-import { countDaysBetween, type BookingDraft } from '@restaurant-finder/domain';
+import { type BookingDraft, countDaysBetween } from '@restaurant-finder/domain';
 import { useTranslation } from 'react-i18next';
+
 import { joinParts } from '@/i18n/format-dates';
 import { useFormat } from '@/i18n/use-format';
 

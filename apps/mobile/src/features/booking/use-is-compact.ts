@@ -1,4 +1,5 @@
 import { useWindowDimensions } from 'react-native';
+
 import { isLargeText } from '@/theme/large-text';
 import { NARROW_SCREEN_WIDTH } from '@/theme/tokens';
 

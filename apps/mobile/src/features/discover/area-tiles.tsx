@@ -2,6 +2,7 @@ import type { Area } from '@restaurant-finder/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+
 import { Illustration } from '@/components/illustration';
 import { Column } from '@/components/stack';
 import { Text } from '@/components/text';

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Screen } from '@/components/screen';
 import { SearchButton } from '@/components/search-field';
 import { Section } from '@/components/section';
@@ -10,6 +11,7 @@ import type { SearchFilter } from '@/state/stores';
 import { useLocationState, useSearchOrigin } from '@/state/use-location';
 import { useSearchFilterActions } from '@/state/use-search-filter';
 import { spacing } from '@/theme/tokens';
+
 import { AreaTiles } from './area-tiles';
 import { LocationHeader } from './location-header';
 import { MissingOrigin } from './missing-origin';

@@ -1,11 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Column } from '@/components/stack';
 import { Text } from '@/components/text';
 import { useSearchOrigin } from '@/state/use-location';
 import { useSearchFilter, useSearchFilterActions } from '@/state/use-search-filter';
 import { spacing } from '@/theme/tokens';
+
 import { VenueList } from './venue-list';
 
 /** The venues that match the shared search filter, below a line that says where distances start. */

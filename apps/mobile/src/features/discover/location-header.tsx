@@ -3,6 +3,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useUnreadCount } from '@/api/notifications';
 import { Icon } from '@/components/icon';
 import { IconButton } from '@/components/icon-button';

@@ -1,8 +1,8 @@
 import { router, useIsFocused } from 'expo-router';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '@/components/empty-state';
 
+import { EmptyState } from '@/components/empty-state';
 import { TextButton } from '@/components/text-button';
 import { useServices } from '@/state/services';
 import { useLocationState } from '@/state/use-location';

@@ -1,6 +1,7 @@
 import { DEFAULT_RADIUS_KM, MAX_RADIUS_KM } from '@restaurant-finder/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useSelectTown } from '@/api/towns';
 import { useNearestTownWithVenues } from '@/api/venues';
 import { EmptyState } from '@/components/empty-state';

@@ -1,6 +1,7 @@
 import type { Amenity, Area } from '@restaurant-finder/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { ChipBar } from '@/components/chip';
 import { FilterButton } from '@/components/filter/filter-button';
 import { PropertyChips } from '@/components/filter/filter-chips';
@@ -9,6 +10,7 @@ import { OpenNowChip } from '@/components/filter/open-now-chip';
 import { Header } from '@/components/header';
 import { Screen } from '@/components/screen';
 import { useSearchFilter, useSearchFilterActions } from '@/state/use-search-filter';
+
 import { FilteredVenueList } from './filtered-venue-list';
 
 const LODGING_AREAS: (Area | undefined)[] = ['hotel', 'guesthouse', 'holiday_lodging'];

@@ -1,8 +1,9 @@
 import { hasDishConditions, MAX_QUERY_LENGTH } from '@restaurant-finder/domain';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useEffect, useState, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+
 import { ChipBar } from '@/components/chip';
 import { FilterButton } from '@/components/filter/filter-button';
 import { DietChips } from '@/components/filter/filter-chips';
@@ -17,6 +18,7 @@ import { useDebouncedValue } from '@/components/use-debounced-value';
 import { useServices } from '@/state/services';
 import { useSearchFilter, useSearchFilterActions } from '@/state/use-search-filter';
 import { spacing } from '@/theme/tokens';
+
 import { FilteredVenueList } from './filtered-venue-list';
 import { SearchSuggestions } from './search-suggestions';
 import { useRecentSearches } from './use-recent-searches';

@@ -1,6 +1,7 @@
 import History from 'lucide-react-native/icons/history';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Illustration } from '@/components/illustration';
 import { ListGroup, ListRow } from '@/components/list-group';
 import { ScrollBody } from '@/components/scroll-body';
@@ -9,10 +10,11 @@ import { Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { TextButton } from '@/components/text-button';
 import { Touchable } from '@/components/touchable';
+import { isLargeText } from '@/theme/large-text';
 import { radius, spacing } from '@/theme/tokens';
 import { createStyles } from '@/theme/use-theme';
+
 import { useRecentSearches } from './use-recent-searches';
-import { isLargeText } from '@/theme/large-text';
 
 const IDEAS = [
   { key: 'schnitzel', illustration: 'steak' },

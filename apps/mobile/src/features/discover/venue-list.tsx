@@ -1,15 +1,17 @@
 import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsOffline } from '@/state/use-connection';
+
 import { useNearbyVenues } from '@/api/venues';
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '@/components/floating-button';
 import { PagedList } from '@/components/paged-list';
 import { VENUE_CARD_HEIGHT, VenueCard, VenueCardsSkeleton } from '@/components/venue/venue-card';
 import { useServices } from '@/state/services';
 import type { SearchFilter } from '@/state/stores';
+import { useIsOffline } from '@/state/use-connection';
 import { useSearchOrigin } from '@/state/use-location';
 import { spacing } from '@/theme/tokens';
+
 import { NoVenues } from './no-venues';
 
 interface VenueListProps {

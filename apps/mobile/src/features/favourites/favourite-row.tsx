@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+
 import { Icon } from '@/components/icon';
 import { IconButton } from '@/components/icon-button';
 import { Row } from '@/components/stack';

@@ -2,8 +2,9 @@ import { LegendList } from '@legendapp/list/react-native';
 import type { VenueSummary } from '@restaurant-finder/domain';
 import { router } from 'expo-router';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useAdapters } from '@/adapters/context';
 import { useFavourites, useFavouritesRefresh, useSetFavourite } from '@/api/favourites';
 import { EmptyState } from '@/components/empty-state';
@@ -18,6 +19,7 @@ import { VENUE_ROW_HEIGHT } from '@/components/venue/venue-row';
 import { useServices } from '@/state/services';
 import { useIsListLoaded, useUser } from '@/state/use-session';
 import { spacing } from '@/theme/tokens';
+
 import { FavouriteRow } from './favourite-row';
 import { UNDO_BAR_CLEARANCE, UndoBar } from './undo-bar';
 

@@ -1,7 +1,8 @@
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
+
 import { useAdapters } from '@/adapters/context';
 import { SplitRow } from '@/components/split-row';
 import { Text } from '@/components/text';

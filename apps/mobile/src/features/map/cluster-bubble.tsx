@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+
 import { Text } from '@/components/text';
 import { LANGUAGE_TAGS } from '@/i18n/format-numbers';
 import { useLocale } from '@/i18n/use-locale';

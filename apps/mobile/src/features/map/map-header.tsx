@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { FilterButton } from '@/components/filter/filter-button';
 import { FilterSheetChip } from '@/components/filter/filter-sheet-chip';
 import { OpenNowChip } from '@/components/filter/open-now-chip';
@@ -14,6 +15,7 @@ import { OfflineBanner } from '@/components/offline-banner';
 import { Row } from '@/components/stack';
 import { useSearchFilter, useSearchFilterActions } from '@/state/use-search-filter';
 import { spacing } from '@/theme/tokens';
+
 import { SearchStatus } from './search-status';
 import type { MapSearch } from './use-map-search';
 

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+
 import type { MapCamera } from '@/adapters/map-view';
 import { GERMANY_CAMERA } from '@/components/map/map-camera';
 import { useSearchOrigin } from '@/state/use-location';
+
 import { VenueMap } from './venue-map';
 
 const INITIAL_ZOOM = 14;

@@ -9,6 +9,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
 import { useVenueSummary } from '@/api/map';
 import { SkeletonBlock } from '@/components/skeleton';
 import { Column } from '@/components/stack';

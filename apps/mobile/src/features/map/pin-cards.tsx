@@ -4,8 +4,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
+
 import { Chip } from '@/components/chip';
 import { spacing } from '@/theme/tokens';
+
 import { PinCard } from './pin-card';
 
 const ENTRY_DURATION_MS = 180;

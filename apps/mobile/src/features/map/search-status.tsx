@@ -2,11 +2,13 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
+
 import { Chip } from '@/components/chip';
 import { Text } from '@/components/text';
 import { useIsOffline } from '@/state/use-connection';
 import { floatingShadow, radius, spacing } from '@/theme/tokens';
 import { createStyles, useColors } from '@/theme/use-theme';
+
 import type { MapSearch } from './use-map-search';
 
 /** "Search this area" after a gesture, or else the state of the last search. */

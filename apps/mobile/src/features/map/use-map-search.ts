@@ -2,6 +2,7 @@ import type { MapContent, VenueSummary } from '@restaurant-finder/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
+
 import type { MapCamera } from '@/adapters/map-view';
 import { useMapContent } from '@/api/map';
 import { flattenPages } from '@/api/paging';

@@ -3,10 +3,11 @@ import { router } from 'expo-router';
 import List from 'lucide-react-native/icons/list';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import RouteIcon from 'lucide-react-native/icons/route';
-import { useMemo, useState, type ReactElement } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { MAX_ZOOM, type MapCamera, type MapMarker } from '@/adapters/map-view';
+
+import { type MapCamera, type MapMarker, MAX_ZOOM } from '@/adapters/map-view';
 import { Chip } from '@/components/chip';
 import { FloatingButton } from '@/components/floating-button';
 import { IconButton } from '@/components/icon-button';
@@ -22,6 +23,7 @@ import { Column, Row } from '@/components/stack';
 import { usePosition } from '@/state/use-location';
 import { spacing } from '@/theme/tokens';
 import { useScheme } from '@/theme/use-theme';
+
 import { ClusterBubble } from './cluster-bubble';
 import { MapHeader } from './map-header';
 import { PinCards } from './pin-cards';

@@ -1,6 +1,7 @@
 import type { FeedbackEntry } from '@restaurant-finder/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Card } from '@/components/card';
 import { Column } from '@/components/stack';
 import { Text } from '@/components/text';

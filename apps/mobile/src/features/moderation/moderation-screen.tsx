@@ -1,5 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { EmptyState } from '@/components/empty-state';
 import { Header } from '@/components/header';
 import { navigateBack } from '@/components/navigate-back';
@@ -8,6 +9,7 @@ import { SegmentedControl } from '@/components/segmented-control';
 import { SignInGate } from '@/components/sign-in-gate';
 import { Column } from '@/components/stack';
 import { useUser } from '@/state/use-session';
+
 import { FeedbackList, ReportQueue, RequestQueue } from './queues';
 
 const TABS = ['requests', 'reports', 'feedback'] as const;

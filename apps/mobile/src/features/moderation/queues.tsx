@@ -1,6 +1,7 @@
 import type { ReportsQuery } from '@restaurant-finder/domain';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useFeedbackEntries, useOpenRequests, useReports } from '@/api/moderation';
 import type { PagedQuery } from '@/api/paging';
 import { CardListSkeleton } from '@/components/card-list-skeleton';
@@ -10,6 +11,7 @@ import { PagedList } from '@/components/paged-list';
 import { SkeletonBlock } from '@/components/skeleton';
 import { Column } from '@/components/stack';
 import { TextButton } from '@/components/text-button';
+
 import { FeedbackCard } from './feedback-card';
 import { ReportCard } from './report-card';
 import { RequestCard } from './request-card';

@@ -7,8 +7,9 @@ import {
 import { useLocalSearchParams } from 'expo-router';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useAdapters } from '@/adapters/context';
 import { useCreateReport } from '@/api/moderation';
 import { useVenue } from '@/api/venues';
@@ -27,6 +28,7 @@ import { Text } from '@/components/text';
 import { TextField } from '@/components/text-field';
 import { useDiscardConfirmation } from '@/components/use-discard-confirmation';
 import { spacing } from '@/theme/tokens';
+
 import { ReportTargetPicker } from './report-target-picker';
 import { getVenueTarget } from './report-targets';
 

@@ -1,8 +1,9 @@
 import type { VenueDetail } from '@restaurant-finder/domain';
 import Check from 'lucide-react-native/icons/check';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { ListGroup, ListRow } from '@/components/list-group';
 import { Section } from '@/components/section';
 import { Sheet } from '@/components/sheet';
@@ -12,6 +13,7 @@ import { RemotePhoto } from '@/components/venue/remote-photo';
 import { VenuePicture } from '@/components/venue/venue-picture';
 import { radius } from '@/theme/tokens';
 import { createStyles } from '@/theme/use-theme';
+
 import { listReportTargets, type ReportTarget } from './report-targets';
 
 interface ReportTargetPickerProps {

@@ -1,8 +1,9 @@
 import type { OperatorRequest } from '@restaurant-finder/domain';
 import { router } from 'expo-router';
 import Store from 'lucide-react-native/icons/store';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useAdapters } from '@/adapters/context';
 import { useDecideRequest } from '@/api/moderation';
 import { Button } from '@/components/button';

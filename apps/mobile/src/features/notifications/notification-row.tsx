@@ -8,6 +8,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
 import { useMarkNotificationsRead } from '@/api/notifications';
 import { IconTile } from '@/components/icon-tile';
 import { Column, Row } from '@/components/stack';
@@ -15,7 +16,7 @@ import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { useFormat } from '@/i18n/use-format';
 import { useIsOffline } from '@/state/use-connection';
-import { toneColors, type Tone } from '@/theme/colors';
+import { type Tone, toneColors } from '@/theme/colors';
 import { radius, spacing } from '@/theme/tokens';
 import { createStyles } from '@/theme/use-theme';
 

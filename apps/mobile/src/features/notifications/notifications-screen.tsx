@@ -3,12 +3,13 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useMarkNotificationsRead, useNotifications } from '@/api/notifications';
 import { useIsPushDenied } from '@/api/push-registration';
 import { EmptyState } from '@/components/empty-state';
-import { ICON_TILE_SIZE } from '@/components/icon-tile';
 import { Header } from '@/components/header';
 import { IconButton } from '@/components/icon-button';
+import { ICON_TILE_SIZE } from '@/components/icon-tile';
 import { Notice } from '@/components/notice';
 import { PagedList } from '@/components/paged-list';
 import { Screen } from '@/components/screen';
@@ -18,6 +19,7 @@ import { Column } from '@/components/stack';
 import { useLinks } from '@/components/use-links';
 import { useIsOffline } from '@/state/use-connection';
 import { spacing } from '@/theme/tokens';
+
 import { NOTIFICATION_ROW_HEIGHT, NotificationRow } from './notification-row';
 
 export function NotificationsScreen(): ReactElement {

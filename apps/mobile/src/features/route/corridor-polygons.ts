@@ -1,9 +1,10 @@
 import {
+  type Coordinates,
   fromMapPixel,
   getDistanceMeters,
   toMapPixel,
-  type Coordinates,
 } from '@restaurant-finder/domain';
+
 import { toGeoJsonPosition } from '@/components/map/geojson';
 
 const SEMICIRCLE_STEP_COUNT = 12;

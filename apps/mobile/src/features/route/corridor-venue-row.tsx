@@ -1,12 +1,13 @@
 import {
   addMinutes,
+  type CorridorVenue,
   getBerlinDateTime,
   hasKnownHours,
   isOpenAt,
-  type CorridorVenue,
 } from '@restaurant-finder/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Text } from '@/components/text';
 import { MatchedDishLine } from '@/components/venue/matched-dish-line';
 import { VenueRow } from '@/components/venue/venue-row';

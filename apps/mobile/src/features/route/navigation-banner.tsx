@@ -1,10 +1,12 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { IconButton } from '@/components/icon-button';
 import { navigateBack } from '@/components/navigate-back';
 import { Row } from '@/components/stack';
 import { Text } from '@/components/text';
+
 import { usePanelStyles } from './use-panel-styles';
 import { useWaypointName } from './use-waypoint-name';
 import type { Waypoint } from './waypoints';

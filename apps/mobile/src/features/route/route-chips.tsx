@@ -7,8 +7,9 @@ import Bike from 'lucide-react-native/icons/bike';
 import Car from 'lucide-react-native/icons/car';
 import Clock from 'lucide-react-native/icons/clock';
 import Footprints from 'lucide-react-native/icons/footprints';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Chip, ChipBar } from '@/components/chip';
 import { FilterButton } from '@/components/filter/filter-button';
 import { FilterSheetChip } from '@/components/filter/filter-sheet-chip';
@@ -18,6 +19,7 @@ import { OptionSheet } from '@/components/option-sheet';
 import { Column } from '@/components/stack';
 import { useFormat } from '@/i18n/use-format';
 import { useSearchFilter, useSearchFilterActions } from '@/state/use-search-filter';
+
 import type { RoutePlanner } from './use-route-planner';
 
 const MODE_ICONS = { drive: Car, bike: Bike, walk: Footprints };

@@ -1,8 +1,9 @@
-import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import { StyleSheet } from 'react-native';
 import type { Coordinates } from '@restaurant-finder/domain';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
 import { IconButton } from '@/components/icon-button';
 import { BaseMap } from '@/components/map/base-map';
 import { MapAttribution } from '@/components/map/map-attribution';
@@ -13,6 +14,7 @@ import { Row } from '@/components/stack';
 import { usePosition } from '@/state/use-location';
 import { spacing } from '@/theme/tokens';
 import { useScheme } from '@/theme/use-theme';
+
 import { createCorridorSource, createRouteSource, createWaypointSource } from './route-sources';
 import { useRouteCamera } from './use-route-camera';
 import type { RoutePlanner } from './use-route-planner';

@@ -4,11 +4,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { Button } from '@/components/button';
 import { filterByLocation } from '@/components/map/map-filter';
 import { Column } from '@/components/stack';
 import { VENUE_ROW_HEIGHT } from '@/components/venue/venue-row';
 import { spacing } from '@/theme/tokens';
+
 import { CorridorVenueRow } from './corridor-venue-row';
 import { RouteStatus } from './route-status';
 import type { RoutePlanner } from './use-route-planner';

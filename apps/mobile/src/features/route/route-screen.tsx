@@ -1,8 +1,10 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { OfflineBanner } from '@/components/offline-banner';
 import { Column } from '@/components/stack';
+
 import { NavigationBanner } from './navigation-banner';
 import { RouteChips } from './route-chips';
 import { RouteMap } from './route-map';

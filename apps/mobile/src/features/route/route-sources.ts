@@ -1,4 +1,5 @@
 import type { Coordinates } from '@restaurant-finder/domain';
+
 import type { MapLayer, MapSource } from '@/adapters/map-view';
 import {
   createFeature,
@@ -7,6 +8,7 @@ import {
   toGeoJsonPosition,
 } from '@/components/map/geojson';
 import type { MapColors } from '@/components/map/map-colors';
+
 import { createCorridorPolygons } from './corridor-polygons';
 
 export function createCorridorSource(

@@ -1,6 +1,7 @@
 import { MAX_CORRIDOR_WIDTH_KM } from '@restaurant-finder/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { getFailureCode } from '@/api/errors';
 import { RowsSkeleton } from '@/components/skeleton';
 import { useFormat } from '@/i18n/use-format';
@@ -8,6 +9,7 @@ import { useServices } from '@/state/services';
 import { useIsOffline } from '@/state/use-connection';
 import { useLocationState } from '@/state/use-location';
 import { useSearchFilterActions } from '@/state/use-search-filter';
+
 import { SheetMessage } from './sheet-message';
 import type { RoutePlanner } from './use-route-planner';
 import { getWaypointRole } from './waypoints';

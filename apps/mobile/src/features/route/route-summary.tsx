@@ -3,11 +3,13 @@ import type { TFunction } from 'i18next';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Button } from '@/components/button';
 import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { joinParts } from '@/i18n/format-dates';
 import { useFormat } from '@/i18n/use-format';
+
 import { useRemainingShare } from './use-remaining-share';
 import type { RouteNavigation } from './use-route-navigation';
 

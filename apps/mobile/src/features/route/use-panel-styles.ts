@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+
 import { floatingShadow, radius, spacing } from '@/theme/tokens';
 import { createStyles } from '@/theme/use-theme';
 

@@ -1,10 +1,10 @@
 import {
+  type Coordinates,
   createRouteLine,
   getRouteMeters,
   projectOntoLine,
-  toVector,
-  type Coordinates,
   type Route,
+  toVector,
 } from '@restaurant-finder/domain';
 import { useMemo } from 'react';
 

@@ -2,6 +2,7 @@ import type { Coordinates, TravelMode } from '@restaurant-finder/domain';
 import { getBoundsOfDistance } from 'geolib';
 import { useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
+
 import type { MapCamera } from '@/adapters/map-view';
 import {
   centerCamera,
@@ -10,6 +11,7 @@ import {
   type MapPadding,
 } from '@/components/map/map-camera';
 import { useSearchOrigin } from '@/state/use-location';
+
 import type { RoutePlanner } from './use-route-planner';
 
 const ORIGIN_ZOOM = 11.5;

@@ -1,6 +1,7 @@
-import { getDistanceMeters, type Coordinates } from '@restaurant-finder/domain';
+import { type Coordinates, getDistanceMeters } from '@restaurant-finder/domain';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useAdapters } from '@/adapters/context';
 import { useLocateGuest } from '@/components/map/use-locate-guest';
 

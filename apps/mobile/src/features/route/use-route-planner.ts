@@ -1,16 +1,18 @@
 import {
-  DEFAULT_CORRIDOR_WIDTH_KM,
   type CorridorVenue,
+  DEFAULT_CORRIDOR_WIDTH_KM,
   type Route,
   type RouteRequest,
   type TravelMode,
 } from '@restaurant-finder/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
+
 import { useCorridorVenues, useRoute } from '@/api/routes';
 import { useLocationState, usePosition, useSearchOrigin } from '@/state/use-location';
 import { useSearchFilter } from '@/state/use-search-filter';
-import { useRouteNavigation, type RouteNavigation } from './use-route-navigation';
+
+import { type RouteNavigation, useRouteNavigation } from './use-route-navigation';
 import { buildRouteRequest, type Waypoint, type WaypointEdit } from './waypoints';
 
 export interface RouteSettings {

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+
 import type { Waypoint } from './waypoints';
 
 export function useWaypointName(waypoint: Waypoint | undefined): string | undefined {

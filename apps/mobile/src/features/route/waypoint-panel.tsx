@@ -5,10 +5,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
+
 import { Divider } from '@/components/divider';
 import { IconButton } from '@/components/icon-button';
 import { navigateBack } from '@/components/navigate-back';
 import { Column, Row } from '@/components/stack';
+
 import { usePanelStyles } from './use-panel-styles';
 import { WaypointRow } from './waypoint-row';
 import { getWaypointRole, type Waypoint, type WaypointEdit } from './waypoints';

@@ -1,9 +1,10 @@
 import { MAX_QUERY_LENGTH, type Town } from '@restaurant-finder/domain';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
+
 import { usePreferredTowns, useTownSearch } from '@/api/towns';
 import { EmptyState } from '@/components/empty-state';
 import { ListGroup, ListRow } from '@/components/list-group';
@@ -14,6 +15,7 @@ import { Skeleton, SkeletonBlock } from '@/components/skeleton';
 import { Column } from '@/components/stack';
 import { useDebouncedValue } from '@/components/use-debounced-value';
 import { joinParts } from '@/i18n/format-dates';
+
 import type { Waypoint, WaypointRole } from './waypoints';
 
 /** Keeps the search field in place while the number of results changes. */

@@ -6,11 +6,13 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+
 import { Icon } from '@/components/icon';
 import { Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { spacing, TOUCH_TARGET_SIZE } from '@/theme/tokens';
+
 import { useWaypointName } from './use-waypoint-name';
 import type { Waypoint, WaypointRole } from './waypoints';
 

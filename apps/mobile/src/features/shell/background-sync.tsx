@@ -1,6 +1,7 @@
-import { useQueryClient, type Query } from '@tanstack/react-query';
+import { type Query, useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
+
 import { useAdapters } from '@/adapters/context';
 import { useAccountSync } from '@/api/account-sync';
 import { useLiveUpdates } from '@/api/live-updates';

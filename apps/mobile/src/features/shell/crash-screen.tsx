@@ -1,6 +1,7 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { EmptyState } from '@/components/empty-state';
 import { navigateBack } from '@/components/navigate-back';
 import { Screen } from '@/components/screen';

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { Header } from '@/components/header';
 import { NotFoundState } from '@/components/query-view';
 import { Screen } from '@/components/screen';

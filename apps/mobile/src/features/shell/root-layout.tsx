@@ -1,7 +1,9 @@
 import { DarkTheme, DefaultTheme, SplashScreen, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
+
 import { useColors, useScheme } from '@/theme/use-theme';
+
 import { BackgroundSync } from './background-sync';
 
 const SLIDE_UP_OPTIONS = {

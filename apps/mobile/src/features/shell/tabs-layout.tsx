@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { Icon } from '@/components/icon';
 import { useBadgeCount } from '@/state/use-badge-count';
 import { NARROW_SCREEN_WIDTH } from '@/theme/tokens';

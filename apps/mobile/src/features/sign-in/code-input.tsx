@@ -2,6 +2,7 @@ import { SIGN_IN_CODE_LENGTH } from '@restaurant-finder/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, TextInput, View } from 'react-native';
+
 import { Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { radius } from '@/theme/tokens';

@@ -1,8 +1,9 @@
 import { SIGN_IN_CODE_LENGTH } from '@restaurant-finder/domain';
 import { type } from 'arktype';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+
 import { useAdapters } from '@/adapters/context';
 import { getErrorData, getFailureCode, isTransientFailure } from '@/api/errors';
 import { useRequestCode, useVerifyCode } from '@/api/sign-in';
@@ -14,6 +15,7 @@ import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { TextButton } from '@/components/text-button';
 import { spacing } from '@/theme/tokens';
+
 import { CodeInput } from './code-input';
 import { ResendButton } from './resend-button';
 import { SignInError } from './sign-in-error';

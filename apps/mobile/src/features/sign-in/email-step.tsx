@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+
 import { useRequestCode } from '@/api/sign-in';
 import { Button } from '@/components/button';
 import { FormBody } from '@/components/form-body';
@@ -11,6 +12,7 @@ import { FormTextField } from '@/components/form-text-field';
 import { Intro } from '@/components/intro';
 import { standardSchemaResolver } from '@/components/standard-schema-resolver';
 import { useIsOffline } from '@/state/use-connection';
+
 import { SignInError } from './sign-in-error';
 
 const EmailValues = type({ email: EmailAddress });

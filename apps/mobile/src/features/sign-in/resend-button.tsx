@@ -1,5 +1,6 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useAdapters } from '@/adapters/context';
 import { Row } from '@/components/stack';
 import { Text } from '@/components/text';

@@ -1,9 +1,11 @@
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useState, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
+
 import { Header } from '@/components/header';
 import { navigateBack } from '@/components/navigate-back';
 import { Screen } from '@/components/screen';
 import { useUser } from '@/state/use-session';
+
 import { CodeStep } from './code-step';
 import { EmailStep } from './email-step';
 

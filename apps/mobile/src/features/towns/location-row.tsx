@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+
 import { IconTile } from '@/components/icon-tile';
 import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';

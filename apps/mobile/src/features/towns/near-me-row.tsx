@@ -1,10 +1,12 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { navigateBack } from '@/components/navigate-back';
 import { useServices } from '@/state/services';
 import { useLocationState, useSearchOrigin } from '@/state/use-location';
 import { useSetting } from '@/state/use-settings';
+
 import { LocationRow } from './location-row';
 
 export function NearMeRow(): ReactElement {

@@ -2,6 +2,7 @@ import { MAX_PREFERRED_TOWNS, type TownWithVenueCount } from '@restaurant-finder
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { usePreferredTowns, useRemoveTown } from '@/api/towns';
 import { EmptyState } from '@/components/empty-state';
 import { IconButton } from '@/components/icon-button';
@@ -10,6 +11,7 @@ import { Column } from '@/components/stack';
 import { Text } from '@/components/text';
 import { useIsSyncBlocked } from '@/state/use-connection';
 import { useSearchOrigin } from '@/state/use-location';
+
 import { NearMeRow } from './near-me-row';
 import { SavedTownRow } from './town-row';
 

@@ -1,6 +1,7 @@
 import type { TownWithVenueCount } from '@restaurant-finder/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useTownSearch } from '@/api/towns';
 import { EmptyState } from '@/components/empty-state';
 import { ICON_TILE_SIZE } from '@/components/icon-tile';
@@ -8,6 +9,7 @@ import { QueryView } from '@/components/query-view';
 import { Skeleton, SkeletonBlock } from '@/components/skeleton';
 import { Column, Row } from '@/components/stack';
 import { spacing } from '@/theme/tokens';
+
 import { TownRow } from './town-row';
 
 interface TownResultsProps {

@@ -2,8 +2,10 @@ import type { TownWithVenueCount } from '@restaurant-finder/domain';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useTownSearch } from '@/api/towns';
 import { joinParts } from '@/i18n/format-dates';
+
 import { LocationRow, type LocationRowProps } from './location-row';
 
 interface TownRowProps extends Omit<LocationRowProps, 'icon' | 'title' | 'description'> {

@@ -1,7 +1,8 @@
 import type { TownWithVenueCount } from '@restaurant-finder/domain';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useSelectTown } from '@/api/towns';
 import { FormBody } from '@/components/form-body';
 import { Header } from '@/components/header';
@@ -13,6 +14,7 @@ import { Column } from '@/components/stack';
 import { useDebouncedValue } from '@/components/use-debounced-value';
 import { useSearchOrigin } from '@/state/use-location';
 import { spacing } from '@/theme/tokens';
+
 import { SavedTowns } from './saved-towns';
 import { TownResults } from './town-results';
 

@@ -1,7 +1,8 @@
 import { BOOKING_TYPES, type BookingType, type VenueDetail } from '@restaurant-finder/domain';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Button } from '@/components/button';
 import { Footer } from '@/components/footer';
 import { ListGroup, ListRow } from '@/components/list-group';

@@ -1,6 +1,7 @@
 import { getBerlinDate, getBerlinDateTime, type VenueEvent } from '@restaurant-finder/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { DateTile } from '@/components/date-tile';
 import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';

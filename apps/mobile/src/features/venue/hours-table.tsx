@@ -9,13 +9,14 @@ import {
 } from '@restaurant-finder/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Card } from '@/components/card';
+import { SplitRow } from '@/components/split-row';
 import { Column } from '@/components/stack';
 import { Text } from '@/components/text';
 import { useFormat } from '@/i18n/use-format';
 import { useNow } from '@/state/use-now';
 import { spacing } from '@/theme/tokens';
-import { SplitRow } from '@/components/split-row';
 
 function HoursRow({
   label,

@@ -1,13 +1,15 @@
 import type { MenuItem } from '@restaurant-finder/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Badge } from '@/components/badge';
+import { SplitRow } from '@/components/split-row';
 import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { amenityIcons } from '@/theme/amenity-icons';
-import { Price } from './price';
-import { SplitRow } from '@/components/split-row';
 import { isLargeText } from '@/theme/large-text';
+
+import { Price } from './price';
 
 export function MenuItemRow({ item }: { item: MenuItem }): ReactElement {
   const { t } = useTranslation();

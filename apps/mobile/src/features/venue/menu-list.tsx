@@ -1,20 +1,22 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import type { DishFilter, MenuSection } from '@restaurant-finder/domain';
 import Info from 'lucide-react-native/icons/info';
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+
 import { ChipBar } from '@/components/chip';
 import { Divider } from '@/components/divider';
+import { emptyListContentStyle } from '@/components/empty-list-content-style';
 import { EmptyState } from '@/components/empty-state';
 import { DietChips } from '@/components/filter/filter-chips';
 import { FilterSheetChip } from '@/components/filter/filter-sheet-chip';
-import { emptyListContentStyle } from '@/components/empty-list-content-style';
 import { Notice } from '@/components/notice';
 import { Column } from '@/components/stack';
 import { Text } from '@/components/text';
 import { useBottomInset } from '@/components/use-bottom-inset';
 import { spacing } from '@/theme/tokens';
+
 import { MenuItemRow } from './menu-item-row';
 import { countUndeclaredDishes, getMenuRows } from './menu-rows';
 import { SectionTabs } from './section-tabs';

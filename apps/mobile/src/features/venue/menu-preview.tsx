@@ -2,10 +2,12 @@ import type { VenueDetail } from '@restaurant-finder/domain';
 import { router } from 'expo-router';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Button } from '@/components/button';
 import { Divider } from '@/components/divider';
 import { Text } from '@/components/text';
 import { spacing } from '@/theme/tokens';
+
 import { MenuItemRow } from './menu-item-row';
 import { getMenuRows } from './menu-rows';
 

@@ -1,6 +1,6 @@
 import {
-  matchesDishFilter,
   type DishFilter,
+  matchesDishFilter,
   type MenuItem,
   type MenuSection,
 } from '@restaurant-finder/domain';

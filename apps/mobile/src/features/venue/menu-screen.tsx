@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useVenue } from '@/api/venues';
 import { Header } from '@/components/header';
 import { QueryView } from '@/components/query-view';

@@ -1,9 +1,11 @@
 import type { Offer } from '@restaurant-finder/domain';
 import { Fragment, type ReactElement } from 'react';
+
 import { Divider } from '@/components/divider';
-import { Text } from '@/components/text';
-import { Price } from './price';
 import { SplitRow } from '@/components/split-row';
+import { Text } from '@/components/text';
+
+import { Price } from './price';
 
 export function OfferList({ offers }: { offers: Offer[] }): ReactElement[] {
   return offers.map((offer, index) => (

@@ -1,17 +1,19 @@
 import type { VenueDetail, VenueSummary } from '@restaurant-finder/domain';
 import { LinearGradient } from 'expo-linear-gradient';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, {
+  type SharedValue,
   useAnimatedStyle,
   useReducedMotion,
-  type SharedValue,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { RemotePhoto } from '@/components/venue/remote-photo';
 import { VenueIllustration } from '@/components/venue/venue-illustration';
 import { radius, spacing } from '@/theme/tokens';
+
 import { PhotoPager } from './photo-pager';
 import { PhotoViewer } from './photo-viewer';
 

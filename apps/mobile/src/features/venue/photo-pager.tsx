@@ -1,6 +1,7 @@
 import type { Photo } from '@restaurant-finder/domain';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
+
 import { Text } from '@/components/text';
 import { radius, spacing } from '@/theme/tokens';
 import { createStyles } from '@/theme/use-theme';

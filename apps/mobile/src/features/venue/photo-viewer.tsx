@@ -7,9 +7,11 @@ import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { IconButton } from '@/components/icon-button';
 import { RemotePhoto } from '@/components/venue/remote-photo';
 import { spacing } from '@/theme/tokens';
+
 import { PhotoPager } from './photo-pager';
 
 const MAX_ZOOM = 4;

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { Text } from '@/components/text';
 import { useFormat } from '@/i18n/use-format';
 import type { TextVariant } from '@/theme/typography';

@@ -1,5 +1,6 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
+
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { spacing, TOUCH_TARGET_SIZE } from '@/theme/tokens';

@@ -1,4 +1,5 @@
 import type { VenueDetail } from '@restaurant-finder/domain';
+
 import { formatAddress } from '@/i18n/format-address';
 
 /** The `scheme` of app.json. */

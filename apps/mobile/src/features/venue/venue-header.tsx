@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { IconButton } from '@/components/icon-button';
 import { navigateBack } from '@/components/navigate-back';
 import { OfflineBanner } from '@/components/offline-banner';
@@ -17,6 +18,7 @@ import { useLinks } from '@/components/use-links';
 import { FavouriteButton } from '@/components/venue/favourite-button';
 import { spacing, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 import { createStyles } from '@/theme/use-theme';
+
 import { getShareText } from './share-text';
 
 const BUTTON_ROW_HEIGHT = 52;

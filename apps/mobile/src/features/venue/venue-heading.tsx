@@ -2,6 +2,7 @@ import { CUISINES, type VenueSummary } from '@restaurant-finder/domain';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Icon } from '@/components/icon';
 import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';

@@ -7,6 +7,7 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { ActionTile, ActionTiles } from '@/components/action-tiles';
 import { Icon } from '@/components/icon';
 import { Notice } from '@/components/notice';
@@ -16,6 +17,7 @@ import { Text } from '@/components/text';
 import { useLinks } from '@/components/use-links';
 import { amenityIcons } from '@/theme/amenity-icons';
 import { spacing } from '@/theme/tokens';
+
 import { VenueSpecials } from './venue-specials';
 
 /** The actions, specials, description and amenities at the top of a venue's page. */

@@ -1,20 +1,22 @@
 import type { VenueDetail, VenueSummary } from '@restaurant-finder/domain';
-import { useRef, useState, type ReactElement } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
+
 import { radius, spacing } from '@/theme/tokens';
 import { createStyles } from '@/theme/use-theme';
+
 import { BookingFooter } from './booking-footer';
 import { PHOTO_HEIGHT, PhotoCarousel } from './photo-carousel';
 import { SectionTabs } from './section-tabs';
 import { useSectionAnchors } from './use-section-anchors';
-import { VenueHeading } from './venue-heading';
 import { COLLAPSED_HEADER_HEIGHT, VenueHeader } from './venue-header';
+import { VenueHeading } from './venue-heading';
 import { VenueOverview } from './venue-overview';
-import { getSectionNames, VenueSection, type SectionName } from './venue-section';
+import { getSectionNames, type SectionName, VenueSection } from './venue-section';
 import { VenueSourceNote } from './venue-source-note';
 
 interface VenuePageProps {

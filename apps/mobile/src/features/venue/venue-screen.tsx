@@ -1,10 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+
 import { useOpenedVenueSummary, useVenue } from '@/api/venues';
 import { Header } from '@/components/header';
 import { getAvailableData, QueryFallback } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { useIsOffline } from '@/state/use-connection';
+
 import { VenuePage } from './venue-page';
 import { VenueSkeleton } from './venue-skeleton';
 

@@ -1,6 +1,7 @@
 import type { VenueDetail } from '@restaurant-finder/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { VenueLocationMap } from '@/components/map/venue-location-map';
 import { Section } from '@/components/section';
 import { Column } from '@/components/stack';
@@ -9,6 +10,7 @@ import { useLinks } from '@/components/use-links';
 import { useDistanceLabel } from '@/components/venue/use-venue-labels';
 import { formatAddress } from '@/i18n/format-address';
 import { usePosition } from '@/state/use-location';
+
 import { EventList } from './event-list';
 import { HoursTable } from './hours-table';
 import { MenuPreview } from './menu-preview';

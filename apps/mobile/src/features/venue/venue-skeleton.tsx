@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { Skeleton, SkeletonBlock } from '@/components/skeleton';
 import { Column, Row } from '@/components/stack';
 

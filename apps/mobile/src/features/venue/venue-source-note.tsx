@@ -4,6 +4,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { ListGroup, ListRow } from '@/components/list-group';
 import { Column } from '@/components/stack';
 import { Text } from '@/components/text';

@@ -1,15 +1,17 @@
 import { getBerlinDateTime, isSpecialActive, type Special } from '@restaurant-finder/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Card } from '@/components/card';
 import { Illustration } from '@/components/illustration';
+import { SplitRow } from '@/components/split-row';
 import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { useFormat } from '@/i18n/use-format';
 import { useNow } from '@/state/use-now';
 import { useColors } from '@/theme/use-theme';
+
 import { Price } from './price';
-import { SplitRow } from '@/components/split-row';
 
 /** The active specials, or else the next one. */
 export function VenueSpecials({ specials }: { specials: Special[] }): ReactElement[] {

@@ -6,12 +6,14 @@ import {
 } from '@restaurant-finder/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Column } from '@/components/stack';
 import { Text } from '@/components/text';
 import { VenueRow } from '@/components/venue/venue-row';
 import { formatInterval, joinParts } from '@/i18n/format-dates';
 import { useFormat } from '@/i18n/use-format';
 import { useNow } from '@/state/use-now';
+
 import { VenueLine } from './venue-line';
 
 /** An event that began on an earlier day is listed under today. */

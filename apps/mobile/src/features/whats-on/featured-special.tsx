@@ -3,17 +3,19 @@ import { LinearGradient } from 'expo-linear-gradient';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+
 import { Badge } from '@/components/badge';
-import { Skeleton, SkeletonBlock, RowsSkeleton } from '@/components/skeleton';
+import { RowsSkeleton, Skeleton, SkeletonBlock } from '@/components/skeleton';
+import { SplitRow } from '@/components/split-row';
 import { Column } from '@/components/stack';
 import { Text } from '@/components/text';
 import { VenueLink } from '@/components/venue/venue-link';
 import { VenuePicture } from '@/components/venue/venue-picture';
 import { useFormat } from '@/i18n/use-format';
 import { radius, spacing } from '@/theme/tokens';
+
 import { useSpecialTimeLabel } from './use-special-time-label';
 import { VenueLine } from './venue-line';
-import { SplitRow } from '@/components/split-row';
 
 const CARD_HEIGHT = 220;
 /** Dark enough behind the text for white on any photo. */

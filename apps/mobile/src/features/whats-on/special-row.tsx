@@ -1,8 +1,10 @@
 import type { NearbySpecial } from '@restaurant-finder/domain';
 import type { ReactElement } from 'react';
+
 import { Text } from '@/components/text';
 import { VenueRow } from '@/components/venue/venue-row';
 import { useFormat } from '@/i18n/use-format';
+
 import { useSpecialTimeLabel } from './use-special-time-label';
 import { VenueLine } from './venue-line';
 

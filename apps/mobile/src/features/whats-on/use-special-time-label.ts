@@ -5,6 +5,7 @@ import {
   type Special,
 } from '@restaurant-finder/domain';
 import { useTranslation } from 'react-i18next';
+
 import { formatInterval } from '@/i18n/format-dates';
 import { useNow } from '@/state/use-now';
 

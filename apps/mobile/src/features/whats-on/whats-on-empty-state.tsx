@@ -2,8 +2,10 @@ import { MAX_RADIUS_KM } from '@restaurant-finder/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { EmptyState } from '@/components/empty-state';
 import { useFormat } from '@/i18n/use-format';
+
 import type { Segment } from './segments';
 
 interface WhatsOnEmptyStateProps {

@@ -1,9 +1,10 @@
 import { DEFAULT_RADIUS_KM, getBerlinDate, getBerlinDateTime } from '@restaurant-finder/domain';
 import { router } from 'expo-router';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import Crosshair from 'lucide-react-native/icons/crosshair';
-import { useState, type ReactElement } from 'react';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import type { WhatsOnRegion } from '@/api/whats-on';
 import { FilterSheet } from '@/components/filter/filter-sheet';
 import { TabHeader } from '@/components/header';

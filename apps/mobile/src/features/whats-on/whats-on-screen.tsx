@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useActiveSpecials, useLaterSpecials, useUpcomingEvents } from '@/api/whats-on';
 import { EmptyState } from '@/components/empty-state';
 import { PagedList } from '@/components/paged-list';
@@ -11,9 +12,10 @@ import { Column } from '@/components/stack';
 import { VENUE_ROW_HEIGHT } from '@/components/venue/venue-row';
 import { useLocationState, useSearchOrigin } from '@/state/use-location';
 import { spacing } from '@/theme/tokens';
+
 import { EventRow } from './event-row';
 import { FeaturedSpecial, SpecialsSkeleton } from './featured-special';
-import { SEGMENTS, type Segment } from './segments';
+import { type Segment, SEGMENTS } from './segments';
 import { SpecialRow } from './special-row';
 import { WhatsOnEmptyState } from './whats-on-empty-state';
 import { WhatsOnHeader } from './whats-on-header';

@@ -4,7 +4,7 @@ import { json } from 'node:stream/consumers';
 
 import { loadEnvFiles } from '../../../../../dev/load-env-files';
 import { startTestRun } from '../../../../server/test/support';
-import { operations, startBackend, type Backend } from './operations.mjs';
+import { type Backend, operations, startBackend } from './operations.mjs';
 
 interface OperationCall {
   workerId: string;

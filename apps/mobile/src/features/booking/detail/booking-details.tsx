@@ -1,9 +1,11 @@
 import type { Booking } from '@restaurant-finder/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { ScrollBody } from '@/components/scroll-body';
 import { Section } from '@/components/section';
 import { formatAddress } from '@/i18n/format-address';
+
 import { BookedVenueHeader } from '../booked-venue-header';
 import { BookingStatusBadge } from '../booking-status-badge';
 import { Quotation } from '../quotation';

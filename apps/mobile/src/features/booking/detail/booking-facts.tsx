@@ -5,12 +5,14 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { useFormat } from '@/i18n/use-format';
 import { bookingTypeIcons } from '@/theme/booking-type-icons';
+
 import { useBookingLabels } from '../use-booking-labels';
 
 function Fact({

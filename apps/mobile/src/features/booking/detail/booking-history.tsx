@@ -2,6 +2,7 @@ import type { BookingChange, BookingStatus } from '@restaurant-finder/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
 import { Icon } from '@/components/icon';
 import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
@@ -9,6 +10,7 @@ import { useFormat } from '@/i18n/use-format';
 import { toneColors } from '@/theme/colors';
 import { spacing } from '@/theme/tokens';
 import { createStyles } from '@/theme/use-theme';
+
 import { STATUS_APPEARANCES } from '../booking-status-badge';
 
 function getChangeKey({

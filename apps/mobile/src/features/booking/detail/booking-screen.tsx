@@ -1,12 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useBooking } from '@/api/bookings';
 import { useMarkBookingNotificationsRead } from '@/api/notifications';
 import { Header } from '@/components/header';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { SignInGate } from '@/components/sign-in-gate';
+
 import { BookingSkeleton } from '../booking-skeleton';
 import { BookingDetails } from './booking-details';
 import { BookingStatusActions } from './booking-status-actions';

@@ -6,10 +6,12 @@ import Phone from 'lucide-react-native/icons/phone';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { ActionTile, ActionTiles } from '@/components/action-tiles';
 import { Button } from '@/components/button';
 import { Row } from '@/components/stack';
 import { useLinks } from '@/components/use-links';
+
 import { useAddToCalendar } from '../use-add-to-calendar';
 
 const MIN_TILE_COUNT = 3;

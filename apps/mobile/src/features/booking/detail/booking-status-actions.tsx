@@ -1,7 +1,8 @@
-import { getAllowedTransitions, type Booking } from '@restaurant-finder/domain';
+import { type Booking, getAllowedTransitions } from '@restaurant-finder/domain';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useAdapters } from '@/adapters/context';
 import { useSetBookingStatus } from '@/api/bookings';
 import { Button } from '@/components/button';
@@ -9,6 +10,7 @@ import { Footer } from '@/components/footer';
 import { Row } from '@/components/stack';
 import { useIsOffline } from '@/state/use-connection';
 import { useNow } from '@/state/use-now';
+
 import { AnswerButtons } from '../answer-buttons';
 import { BookingReasonSheet } from '../booking-reason-sheet';
 

@@ -1,5 +1,6 @@
 import { addDays, getBerlinDate, MAX_ADVANCE_DAYS } from '@restaurant-finder/domain';
 import type { ComponentProps, ReactElement } from 'react';
+
 import { Calendar } from '@/components/calendar';
 import { useNow } from '@/state/use-now';
 

@@ -2,12 +2,14 @@ import { BOOKING_TYPES } from '@restaurant-finder/domain';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useVenue } from '@/api/venues';
 import { EmptyState } from '@/components/empty-state';
 import { Header } from '@/components/header';
 import { navigateBack } from '@/components/navigate-back';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
+
 import { BookingSkeleton } from '../booking-skeleton';
 import { BookingForm } from './booking-form';
 

@@ -1,9 +1,10 @@
 import type { BookingType, VenueDetail } from '@restaurant-finder/domain';
 import { router } from 'expo-router';
-import { useRef, type ReactElement } from 'react';
-import { FormProvider, type FieldErrors } from 'react-hook-form';
+import { type ReactElement, useRef } from 'react';
+import { type FieldErrors, FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+
 import { useAdapters } from '@/adapters/context';
 import { useCreateBooking } from '@/api/bookings';
 import { useIdempotencyKey } from '@/api/idempotency-key';
@@ -14,6 +15,7 @@ import { Text } from '@/components/text';
 import { useDiscardConfirmation } from '@/components/use-discard-confirmation';
 import { formatAddress } from '@/i18n/format-address';
 import { useUser } from '@/state/use-session';
+
 import { BookedVenueHeader } from '../booked-venue-header';
 import type { BookingValues } from './booking-values';
 import { ContactFields } from './contact-fields';

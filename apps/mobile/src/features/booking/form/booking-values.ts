@@ -1,11 +1,11 @@
 import {
   addDays,
+  type BookableVenue,
+  type BookingType,
   getBerlinDate,
   getTableSlots,
   MAX_ADVANCE_DAYS,
   MAX_PARTY_SIZES,
-  type BookableVenue,
-  type BookingType,
   type User,
 } from '@restaurant-finder/domain';
 

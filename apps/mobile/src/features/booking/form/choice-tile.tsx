@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { useAdapters } from '@/adapters/context';
 import { Touchable, type TouchableProps } from '@/components/touchable';
 import { TOUCH_TARGET_SIZE } from '@/theme/tokens';

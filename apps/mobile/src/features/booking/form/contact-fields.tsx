@@ -1,13 +1,15 @@
-import { MAX_NOTE_LENGTH, type BookingType } from '@restaurant-finder/domain';
+import { type BookingType, MAX_NOTE_LENGTH } from '@restaurant-finder/domain';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+
 import { NAME_INPUT_PROPS, PHONE_INPUT_PROPS } from '@/components/contact-input-props';
 import { FormTextField } from '@/components/form-text-field';
 import { ListGroup, ListRow } from '@/components/list-group';
 import { joinParts } from '@/i18n/format-dates';
+
 import type { BookingValues } from './booking-values';
 import { useBookingFields } from './use-booking-form';
 

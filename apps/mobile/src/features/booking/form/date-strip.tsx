@@ -1,18 +1,20 @@
 import {
   addDays,
+  type BookableVenue,
   countDaysBetween,
   getBerlinDate,
   getWeekday,
   MAX_ADVANCE_DAYS,
-  type BookableVenue,
 } from '@restaurant-finder/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+
 import { Text } from '@/components/text';
 import { useFormat } from '@/i18n/use-format';
 import { useNow } from '@/state/use-now';
 import { spacing } from '@/theme/tokens';
+
 import { getBookableSlots } from './booking-values';
 import { ChoiceTile } from './choice-tile';
 

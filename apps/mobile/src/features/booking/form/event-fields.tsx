@@ -1,12 +1,14 @@
 import { MAX_PARTY_SIZES, type VenueDetail } from '@restaurant-finder/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Divider } from '@/components/divider';
 import { FieldError } from '@/components/field-error';
 import { FieldLabel } from '@/components/field-label';
 import { Column, Row } from '@/components/stack';
 import { Stepper } from '@/components/stepper';
 import { TimeField } from '@/components/time-field';
+
 import { BookingCalendar } from './booking-calendar';
 import { useBookingFields } from './use-booking-form';
 

@@ -7,11 +7,13 @@ import {
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+
 import { Divider } from '@/components/divider';
 import { FieldError } from '@/components/field-error';
 import { Column } from '@/components/stack';
 import { Stepper } from '@/components/stepper';
 import { Text } from '@/components/text';
+
 import { BookingCalendar } from './booking-calendar';
 import type { BookingValues } from './booking-values';
 import { useBookingFields } from './use-booking-form';

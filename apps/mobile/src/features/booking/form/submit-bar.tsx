@@ -1,6 +1,7 @@
 import type { VenueDetail } from '@restaurant-finder/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { isTransientFailure } from '@/api/errors';
 import { Button } from '@/components/button';
 import { Column, Row } from '@/components/stack';
@@ -9,6 +10,7 @@ import { joinParts } from '@/i18n/format-dates';
 import { useIsOffline } from '@/state/use-connection';
 import { isLargeText } from '@/theme/large-text';
 import { spacing } from '@/theme/tokens';
+
 import { useBookingLabels } from '../use-booking-labels';
 import { useBookingFields } from './use-booking-form';
 import { useInstantTimes } from './use-instant-times';

@@ -1,7 +1,8 @@
 import { MAX_PARTY_SIZES, type VenueDetail } from '@restaurant-finder/domain';
 import CalendarIcon from 'lucide-react-native/icons/calendar';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { FieldError } from '@/components/field-error';
 import { Section } from '@/components/section';
 import { Sheet } from '@/components/sheet';
@@ -9,6 +10,7 @@ import { Column } from '@/components/stack';
 import { Stepper } from '@/components/stepper';
 import { TextButton } from '@/components/text-button';
 import { useNow } from '@/state/use-now';
+
 import { BookingCalendar } from './booking-calendar';
 import { getBookableSlots } from './booking-values';
 import { DateStrip } from './date-strip';

@@ -3,11 +3,13 @@ import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
 import { Icon } from '@/components/icon';
 import { Notice } from '@/components/notice';
 import { Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { spacing } from '@/theme/tokens';
+
 import { ChoiceTile } from './choice-tile';
 
 const MIN_SLOT_WIDTH = 84;

@@ -1,18 +1,20 @@
-import { validateBooking, type BookingType, type VenueDetail } from '@restaurant-finder/domain';
+import { type BookingType, validateBooking, type VenueDetail } from '@restaurant-finder/domain';
 import { useEffect, useState } from 'react';
 import {
-  useForm,
-  useFormContext,
-  useFormState,
-  useWatch,
   type FieldErrors,
   type ResolverResult,
+  useForm,
+  useFormContext,
   type UseFormReturn,
+  useFormState,
+  useWatch,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+
 import { useAdapters } from '@/adapters/context';
 import { useUser } from '@/state/use-session';
-import { getInitialValues, type BookingValues } from './booking-values';
+
+import { type BookingValues, getInitialValues } from './booking-values';
 
 /** A form that validates with the same `validateBooking` as the server. */
 export function useBookingForm(

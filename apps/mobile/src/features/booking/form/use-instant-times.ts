@@ -1,5 +1,7 @@
 import type { VenueDetail } from '@restaurant-finder/domain';
+
 import { useTableSlots } from '@/api/bookings';
+
 import type { BookingValues } from './booking-values';
 
 /** The times at which a table for the form's date and party would be confirmed at once. */

@@ -1,8 +1,9 @@
-import { getEffectiveStatus, type Booking } from '@restaurant-finder/domain';
+import { type Booking, getEffectiveStatus } from '@restaurant-finder/domain';
 import { router } from 'expo-router';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Card } from '@/components/card';
 import { DateTile } from '@/components/date-tile';
 import { IconButton } from '@/components/icon-button';
@@ -12,6 +13,7 @@ import { Touchable } from '@/components/touchable';
 import { useLinks } from '@/components/use-links';
 import { joinParts } from '@/i18n/format-dates';
 import { useNow } from '@/state/use-now';
+
 import { AnswerButtons } from '../answer-buttons';
 import { BookingStatusBadge } from '../booking-status-badge';
 import { useBookingLabels } from '../use-booking-labels';

@@ -1,6 +1,7 @@
 import type { InboxSection } from '@restaurant-finder/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { EmptyState } from '@/components/empty-state';
 
 interface InboxEmptyStateProps {

@@ -1,14 +1,15 @@
 import {
   addDays,
   getBerlinDate,
-  MAX_ADVANCE_DAYS,
   type InboxQuery,
   type InboxSummary,
+  MAX_ADVANCE_DAYS,
 } from '@restaurant-finder/domain';
 import CalendarIcon from 'lucide-react-native/icons/calendar';
 import Store from 'lucide-react-native/icons/store';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Button } from '@/components/button';
 import { Calendar } from '@/components/calendar';
 import { Chip, ChipBar } from '@/components/chip';

@@ -1,7 +1,8 @@
-import { CalendarDate, type Booking, type InboxSection } from '@restaurant-finder/domain';
+import { type Booking, CalendarDate, type InboxSection } from '@restaurant-finder/domain';
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useInbox, useInboxSummary } from '@/api/inbox';
 import { Header } from '@/components/header';
 import { PagedList } from '@/components/paged-list';
@@ -13,10 +14,11 @@ import { Text } from '@/components/text';
 import { joinParts } from '@/i18n/format-dates';
 import { useFormat } from '@/i18n/use-format';
 import { spacing } from '@/theme/tokens';
+
 import { BookingListSkeleton } from '../booking-skeleton';
 import { INBOX_CARD_HEIGHT, InboxCard } from './inbox-card';
 import { InboxEmptyState } from './inbox-empty-state';
-import { InboxFilters, type InboxFilter } from './inbox-filters';
+import { type InboxFilter, InboxFilters } from './inbox-filters';
 
 const SECTIONS: InboxSection[] = ['open', 'confirmed', 'done'];
 

@@ -9,6 +9,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+
 import { useAdapters } from '@/adapters/context';
 import { useCreateOperatorRequest } from '@/api/operator-requests';
 import { useVenue } from '@/api/venues';
@@ -17,6 +18,7 @@ import { FormTextField } from '@/components/form-text-field';
 import { Intro } from '@/components/intro';
 import { standardSchemaResolver } from '@/components/standard-schema-resolver';
 import { useDiscardConfirmation } from '@/components/use-discard-confirmation';
+
 import { NEXT_INPUT_PROPS } from '../editor/input-props';
 import { OperatorScreen, QueryScreen } from '../editor/operator-screen';
 import { SaveFooter } from '../editor/save-footer';

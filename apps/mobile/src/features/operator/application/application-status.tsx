@@ -2,6 +2,7 @@ import { isVerifiedOperator, type OperatorRequest } from '@restaurant-finder/dom
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useOwnOperatorRequests } from '@/api/operator-requests';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';

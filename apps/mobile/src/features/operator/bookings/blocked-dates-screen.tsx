@@ -2,6 +2,7 @@ import { addDays, getBerlinDate, MAX_ADVANCE_DAYS } from '@restaurant-finder/dom
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useAdapters } from '@/adapters/context';
 import {
   useBookingSettings,
@@ -17,6 +18,7 @@ import { Text } from '@/components/text';
 import { useFormat } from '@/i18n/use-format';
 import { useIsOffline } from '@/state/use-connection';
 import { useNow } from '@/state/use-now';
+
 import { QueryScreen } from '../editor/operator-screen';
 import { ParagraphSkeleton, ScreenSkeleton } from '../editor/skeletons';
 import { useVenueParameters } from '../editor/venue-routes';

@@ -3,6 +3,7 @@ import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Zap from 'lucide-react-native/icons/zap';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useBookingSettings, useSetBookingTypes } from '@/api/booking-settings';
 import { Divider } from '@/components/divider';
 import { ErrorNotice } from '@/components/error-notice';
@@ -14,6 +15,7 @@ import { Column } from '@/components/stack';
 import { Text } from '@/components/text';
 import { useIsOffline } from '@/state/use-connection';
 import type { IllustrationName } from '@/theme/illustrations';
+
 import { VenueScreen } from '../editor/operator-screen';
 import { EntriesSkeleton, ParagraphSkeleton, ScreenSkeleton } from '../editor/skeletons';
 import { ToggleRow } from '../editor/toggle';

@@ -4,14 +4,16 @@ import {
   type ManagedVenue,
 } from '@restaurant-finder/domain';
 import Info from 'lucide-react-native/icons/info';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useSetInstantConfirmation } from '@/api/booking-settings';
 import { Divider } from '@/components/divider';
 import { FormBody } from '@/components/form-body';
 import { Intro } from '@/components/intro';
 import { Notice } from '@/components/notice';
 import { Stepper } from '@/components/stepper';
+
 import { EditorScreen } from '../editor/editor-screen';
 import { SaveFooter } from '../editor/save-footer';
 import { EntriesSkeleton, IntroSkeleton, ScreenSkeleton } from '../editor/skeletons';

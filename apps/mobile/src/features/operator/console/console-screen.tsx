@@ -5,6 +5,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+
 import { useManagedVenues } from '@/api/managed-venues';
 import { useOwnOperatorRequests } from '@/api/operator-requests';
 import { Button } from '@/components/button';
@@ -17,6 +18,7 @@ import { Touchable } from '@/components/touchable';
 import { useRefreshControl } from '@/components/use-refresh-control';
 import { useIsOffline } from '@/state/use-connection';
 import { spacing } from '@/theme/tokens';
+
 import { ApplicationStatus } from '../application/application-status';
 import { QueryScreen } from '../editor/operator-screen';
 import { ScreenSkeleton } from '../editor/skeletons';

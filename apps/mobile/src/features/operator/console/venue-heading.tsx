@@ -4,6 +4,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Badge } from '@/components/badge';
 import { SkeletonBlock } from '@/components/skeleton';
 import { Column, Row } from '@/components/stack';

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
+
 import { Chip, ChipGroup } from '@/components/chip';
 import { toggleItem } from '@/components/filter/toggle-item';
 

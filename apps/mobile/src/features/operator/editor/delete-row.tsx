@@ -1,10 +1,12 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useAdapters } from '@/adapters/context';
 import { ErrorNotice } from '@/components/error-notice';
 import { ListGroup, ListRow } from '@/components/list-group';
 import { useIsOffline } from '@/state/use-connection';
+
 import type { MutationState } from './save-footer';
 
 export interface DeleteRowProps {

@@ -1,11 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { EmptyState } from '@/components/empty-state';
 import { navigateBack } from '@/components/navigate-back';
+
 import {
   QueryScreen,
-  VenueScreen,
   type QueryScreenProps,
+  VenueScreen,
   type VenueScreenProps,
 } from './operator-screen';
 import { FormSkeleton } from './skeletons';

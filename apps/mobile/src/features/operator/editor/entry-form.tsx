@@ -1,9 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
+
 import { FormBody } from '@/components/form-body';
+
 import { DeleteRow, type DeleteRowProps } from './delete-row';
 import { HiddenNotice } from './hidden-content';
-import { SaveFooter, type MutationState } from './save-footer';
+import { type MutationState, SaveFooter } from './save-footer';
 import { useFinishEditing } from './use-finish-editing';
 
 /** The options of the `mutate` call, which close the form after a success. */

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { Footer } from '@/components/footer';

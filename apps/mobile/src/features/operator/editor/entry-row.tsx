@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+
 import { Icon } from '@/components/icon';
 import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { Column, Row } from '@/components/stack';
 import { isLargeText } from '@/theme/large-text';
 

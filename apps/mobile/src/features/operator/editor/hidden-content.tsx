@@ -3,6 +3,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Badge } from '@/components/badge';
 import { Notice } from '@/components/notice';
 import { Column } from '@/components/stack';

@@ -1,11 +1,13 @@
 import type { ManagedVenue } from '@restaurant-finder/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
+
 import { useManagedVenue } from '@/api/managed-venues';
 import { Header } from '@/components/header';
 import { getAvailableData, QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { SignInGate } from '@/components/sign-in-gate';
+
 import { useVenueParameters } from './venue-routes';
 
 interface OperatorScreenProps {

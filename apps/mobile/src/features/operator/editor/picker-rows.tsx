@@ -1,7 +1,8 @@
 import { addDays, getBerlinDate } from '@restaurant-finder/domain';
-import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
+import { type ComponentProps, type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+
 import { Calendar } from '@/components/calendar';
 import { FieldLabel } from '@/components/field-label';
 import { Sheet } from '@/components/sheet';

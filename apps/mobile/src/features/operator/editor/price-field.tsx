@@ -1,8 +1,9 @@
-import { parsePrice, type Locale } from '@restaurant-finder/domain';
+import { type Locale, parsePrice } from '@restaurant-finder/domain';
 import { type } from 'arktype';
 import type { ReactElement } from 'react';
 import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+
 import { FormTextField } from '@/components/form-text-field';
 import { useLocale } from '@/i18n/use-locale';
 

@@ -1,8 +1,10 @@
-import { use, type ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { getFailureCode } from '@/api/errors';
 import { FieldError } from '@/components/field-error';
 import { SubmitButton } from '@/components/submit-button';
+
 import { ReloadContext } from './snapshot';
 
 export interface MutationState {

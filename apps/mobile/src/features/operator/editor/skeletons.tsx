@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+
 import { Divider } from '@/components/divider';
 import { Footer } from '@/components/footer';
 import { Skeleton, SkeletonBlock } from '@/components/skeleton';

@@ -1,4 +1,4 @@
-import { createContext, useState, type ReactElement, type ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode, useState } from 'react';
 
 /** Replaces the editor's values with the latest saved ones. */
 export const ReloadContext = createContext<(() => void) | null>(null);

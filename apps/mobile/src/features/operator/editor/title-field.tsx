@@ -2,7 +2,9 @@ import { MAX_TITLE_LENGTH } from '@restaurant-finder/domain';
 import type { ReactElement } from 'react';
 import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+
 import { FormTextField } from '@/components/form-text-field';
+
 import { NEXT_INPUT_PROPS } from './input-props';
 
 interface TitleFieldProps<Values extends FieldValues, Output> {

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
 import { useAdapters } from '@/adapters/context';
 import { FieldLabel } from '@/components/field-label';
 import { Illustration } from '@/components/illustration';

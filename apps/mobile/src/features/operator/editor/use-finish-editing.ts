@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+
 import { useAdapters } from '@/adapters/context';
 import { navigateBack } from '@/components/navigate-back';
 import { useDiscardConfirmation } from '@/components/use-discard-confirmation';

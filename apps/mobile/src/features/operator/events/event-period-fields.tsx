@@ -8,8 +8,10 @@ import {
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+
 import { FieldError } from '@/components/field-error';
 import { Section } from '@/components/section';
+
 import { DateRow, TimeRow } from '../editor/picker-rows';
 import { ToggleRow } from '../editor/toggle';
 import { DEFAULT_EVENT_MINUTES, type EventControl } from './event-values';

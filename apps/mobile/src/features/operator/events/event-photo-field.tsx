@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import { Button } from '@/components/button';
 import { IconButton } from '@/components/icon-button';
 import { RemotePhoto } from '@/components/venue/remote-photo';
@@ -12,6 +13,7 @@ import { VENUE_PICTURE_ASPECT_RATIO } from '@/components/venue/venue-picture';
 import { useIsOffline } from '@/state/use-connection';
 import { radius, spacing } from '@/theme/tokens';
 import { createStyles } from '@/theme/use-theme';
+
 import { UploadTile } from '../photos/upload-tile';
 import { usePickPhotos } from '../photos/use-pick-photos';
 import type { EventControl } from './event-values';

@@ -1,16 +1,18 @@
 import {
-  MAX_DESCRIPTION_LENGTH,
   type ManagedEvent,
   type ManagedVenue,
+  MAX_DESCRIPTION_LENGTH,
 } from '@restaurant-finder/domain';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+
 import { useDeleteEvent, useUpsertEvent } from '@/api/venue-content';
 import { FormTextField } from '@/components/form-text-field';
 import { standardSchemaResolver } from '@/components/standard-schema-resolver';
 import { useLocale } from '@/i18n/use-locale';
 import { useNow } from '@/state/use-now';
+
 import { EntryEditorScreen } from '../editor/editor-screen';
 import { EntryForm } from '../editor/entry-form';
 import { useRouteVenue } from '../editor/operator-screen';

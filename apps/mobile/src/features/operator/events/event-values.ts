@@ -1,18 +1,19 @@
 import {
   addDays,
+  type ErrorCode,
   EventInput,
   findEventPeriodIssue,
   getBerlinDate,
   getBerlinDateTime,
   isSkippedTime,
-  Photo,
-  toBerlinInstant,
-  type ErrorCode,
   type Locale,
   type ManagedEvent,
+  Photo,
+  toBerlinInstant,
 } from '@restaurant-finder/domain';
 import { type } from 'arktype';
 import type { Control } from 'react-hook-form';
+
 import { OptionalPriceText, toPriceText } from '../editor/price-field';
 
 const DEFAULT_START_TIME = '19:00';

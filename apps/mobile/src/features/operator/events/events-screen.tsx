@@ -1,11 +1,13 @@
 import { getBerlinDate } from '@restaurant-finder/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { DateTile } from '@/components/date-tile';
 import { ScrollBody } from '@/components/scroll-body';
 import { Column } from '@/components/stack';
 import { joinParts } from '@/i18n/format-dates';
 import { useFormat } from '@/i18n/use-format';
+
 import { EntryList } from '../editor/entry-list';
 import { EntryRow } from '../editor/entry-row';
 import { HiddenBadge } from '../editor/hidden-content';

@@ -1,20 +1,22 @@
 import {
   addDays,
   getBerlinDate,
-  MAX_HOURS_EXCEPTIONS,
   type HoursException,
+  MAX_HOURS_EXCEPTIONS,
 } from '@restaurant-finder/domain';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Flag from 'lucide-react-native/icons/flag';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { ListGroup, ListRow } from '@/components/list-group';
 import { Section } from '@/components/section';
 import { TextButton } from '@/components/text-button';
 import { useFormat } from '@/i18n/use-format';
 import { useNow } from '@/state/use-now';
+
 import { ExceptionSheet } from './exception-sheet';
 import { HolidaySheet } from './holiday-sheet';
 import type { ScheduleEditorProps } from './schedule-edits';

@@ -1,9 +1,11 @@
 import type { HoursException } from '@restaurant-finder/domain';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Calendar } from '@/components/calendar';
 import { Column } from '@/components/stack';
 import { Text } from '@/components/text';
+
 import { usePlanningRange } from '../editor/picker-rows';
 import { DraftSheet } from './draft-sheet';
 import { IntervalFields } from './interval-fields';

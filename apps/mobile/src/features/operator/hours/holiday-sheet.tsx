@@ -1,10 +1,12 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Chip, ChipGroup } from '@/components/chip';
 import { Text } from '@/components/text';
+
 import { DraftSheet } from './draft-sheet';
 import { IntervalFields } from './interval-fields';
-import { suggestIntervals, type ScheduleEditorProps } from './schedule-edits';
+import { type ScheduleEditorProps, suggestIntervals } from './schedule-edits';
 
 export function HolidaySheet({
   schedule,

@@ -1,12 +1,14 @@
-import { hasKnownHours, WEEKDAYS, type ManagedVenue } from '@restaurant-finder/domain';
+import { hasKnownHours, type ManagedVenue, WEEKDAYS } from '@restaurant-finder/domain';
 import Info from 'lucide-react-native/icons/info';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useSetSchedule } from '@/api/managed-venues';
 import { FormBody } from '@/components/form-body';
 import { Notice } from '@/components/notice';
 import { SkeletonBlock } from '@/components/skeleton';
 import { Row } from '@/components/stack';
+
 import { EditorScreen } from '../editor/editor-screen';
 import { SaveFooter } from '../editor/save-footer';
 import { ScreenSkeleton } from '../editor/skeletons';

@@ -4,6 +4,7 @@ import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { IconButton } from '@/components/icon-button';
 import { Notice } from '@/components/notice';
 import { Column, Row } from '@/components/stack';
@@ -11,6 +12,7 @@ import { Text } from '@/components/text';
 import { TextButton } from '@/components/text-button';
 import { TimeField } from '@/components/time-field';
 import { isLargeText } from '@/theme/large-text';
+
 import { DEFAULT_INTERVAL, endsNextDay } from './schedule-edits';
 
 const EVENING_INTERVAL = { opens: '17:30', closes: '22:00' };

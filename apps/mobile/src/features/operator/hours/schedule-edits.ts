@@ -1,8 +1,8 @@
 import {
   getWeekdayIntervals,
-  WEEKDAYS,
   type OpeningSchedule,
   type TimeInterval,
+  WEEKDAYS,
 } from '@restaurant-finder/domain';
 
 export const DEFAULT_INTERVAL: TimeInterval = { opens: '11:00', closes: '22:00' };

@@ -1,12 +1,13 @@
 import {
   getWeekdayIntervals,
   hasKnownHours,
-  WEEKDAYS,
   type TimeInterval,
+  WEEKDAYS,
 } from '@restaurant-finder/domain';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
 import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
@@ -14,12 +15,13 @@ import { useFormat } from '@/i18n/use-format';
 import { isLargeText } from '@/theme/large-text';
 import { spacing } from '@/theme/tokens';
 import { createStyles } from '@/theme/use-theme';
+
 import { Toggle } from '../editor/toggle';
 import {
   endsNextDay,
+  type ScheduleEditorProps,
   setWeekdayIntervals,
   suggestIntervals,
-  type ScheduleEditorProps,
 } from './schedule-edits';
 import { WeekdaySheet } from './weekday-sheet';
 

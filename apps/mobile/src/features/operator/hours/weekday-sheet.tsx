@@ -1,12 +1,14 @@
 import { getWeekdayIntervals, WEEKDAYS } from '@restaurant-finder/domain';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Section } from '@/components/section';
 import { useFormat } from '@/i18n/use-format';
+
 import { ChoiceChips } from '../editor/choice-chips';
 import { DraftSheet } from './draft-sheet';
 import { IntervalFields } from './interval-fields';
-import { setWeekdayIntervals, suggestIntervals, type ScheduleEditorProps } from './schedule-edits';
+import { type ScheduleEditorProps, setWeekdayIntervals, suggestIntervals } from './schedule-edits';
 
 export function WeekdaySheet({
   weekday,

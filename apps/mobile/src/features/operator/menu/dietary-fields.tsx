@@ -1,11 +1,13 @@
-import { ALLERGENS, DIETS, type Allergen } from '@restaurant-finder/domain';
+import { type Allergen, ALLERGENS, DIETS } from '@restaurant-finder/domain';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+
 import { Chip, ChipGroup } from '@/components/chip';
 import { Notice } from '@/components/notice';
 import { Section } from '@/components/section';
+
 import { ChoiceChips } from '../editor/choice-chips';
 import { ToggleRow } from '../editor/toggle';
 import type { DishControl } from './dish-values';

@@ -1,15 +1,17 @@
 import { LegendList } from '@legendapp/list/react-native';
 import type { MenuItemInput } from '@restaurant-finder/domain';
 import Leaf from 'lucide-react-native/icons/leaf';
-import { useMemo, type ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+
 import { Badge } from '@/components/badge';
 import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { joinParts } from '@/i18n/format-dates';
 import { useFormat } from '@/i18n/use-format';
 import { spacing } from '@/theme/tokens';
+
 import { EntryRow } from '../editor/entry-row';
 
 interface DishListProps<Dish> {

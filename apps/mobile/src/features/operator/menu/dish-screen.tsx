@@ -1,19 +1,21 @@
 import {
+  type ManagedVenue,
   MAX_DETAILS_LENGTH,
   MAX_TITLE_LENGTH,
-  type ManagedVenue,
   type MenuItem,
   type MenuSectionInput,
 } from '@restaurant-finder/domain';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+
 import { useReplaceMenu } from '@/api/venue-content';
 import { Chip, ChipGroup } from '@/components/chip';
 import { FormTextField } from '@/components/form-text-field';
 import { Column } from '@/components/stack';
 import { standardSchemaResolver } from '@/components/standard-schema-resolver';
 import { useLocale } from '@/i18n/use-locale';
+
 import { EntryEditorScreen } from '../editor/editor-screen';
 import { EntryForm, type MutateOptions } from '../editor/entry-form';
 import { NEXT_INPUT_PROPS } from '../editor/input-props';

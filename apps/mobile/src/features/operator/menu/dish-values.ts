@@ -1,15 +1,16 @@
 import {
   defineText,
+  type Locale,
   MAX_DETAILS_LENGTH,
   MAX_LABEL_LENGTH,
-  MenuItemInput,
-  MenuSectionInput,
-  type Locale,
   type MenuItem,
+  MenuItemInput,
   type MenuSection,
+  MenuSectionInput,
 } from '@restaurant-finder/domain';
 import { type } from 'arktype';
 import type { Control } from 'react-hook-form';
+
 import { PriceText, toPriceText } from '../editor/price-field';
 
 export const DishValues = MenuItemInput.merge({

@@ -2,6 +2,7 @@ import type { MenuImportError } from '@restaurant-finder/domain';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { Row } from '@/components/stack';

@@ -1,12 +1,13 @@
 import {
   countMenuItems,
-  MAX_MENU_ITEMS,
   type ManagedVenue,
+  MAX_MENU_ITEMS,
   type MenuImportPreview,
 } from '@restaurant-finder/domain';
 import Info from 'lucide-react-native/icons/info';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useReplaceMenu } from '@/api/venue-content';
 import { FieldError } from '@/components/field-error';
 import { Footer } from '@/components/footer';
@@ -16,6 +17,7 @@ import { SegmentedControl } from '@/components/segmented-control';
 import { Column } from '@/components/stack';
 import { Text } from '@/components/text';
 import { TextButton } from '@/components/text-button';
+
 import { useConfirmDeletion } from '../editor/delete-row';
 import { SaveFooter } from '../editor/save-footer';
 import { DishList } from './dish-list';

@@ -1,9 +1,10 @@
 import { MAX_MENU_FILE_BYTES } from '@restaurant-finder/domain';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import { useRef, useState, type ReactElement } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+
 import { useAdapters } from '@/adapters/context';
 import type { MenuImportMutation } from '@/api/venue-content';
 import { Button } from '@/components/button';
@@ -14,6 +15,7 @@ import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { TextField } from '@/components/text-field';
 import { useIsOffline } from '@/state/use-connection';
+
 import { SaveFooter } from '../editor/save-footer';
 import { ImportErrors } from './import-errors';
 

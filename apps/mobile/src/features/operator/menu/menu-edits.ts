@@ -1,4 +1,5 @@
 import type { MenuItemInput, MenuSectionInput } from '@restaurant-finder/domain';
+
 import { upsertItem } from '../editor/list-edits';
 
 /** Appends the items of `addedSections` to the sections of the same name, or as new sections. */

@@ -1,8 +1,10 @@
 import type { ManagedVenue } from '@restaurant-finder/domain';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useMenuImport } from '@/api/venue-content';
 import { SkeletonBlock } from '@/components/skeleton';
+
 import { VenueScreen } from '../editor/operator-screen';
 import { FieldsSkeleton, ParagraphSkeleton, ScreenSkeleton } from '../editor/skeletons';
 import { useFinishEditing } from '../editor/use-finish-editing';

@@ -1,11 +1,13 @@
 import type { ManagedVenue, MenuSection } from '@restaurant-finder/domain';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useReplaceMenu } from '@/api/venue-content';
 import { FormBody } from '@/components/form-body';
 import { SkeletonBlock } from '@/components/skeleton';
 import { Column } from '@/components/stack';
 import { Text } from '@/components/text';
+
 import { EditorScreen } from '../editor/editor-screen';
 import { upsertItem } from '../editor/list-edits';
 import { SaveFooter } from '../editor/save-footer';

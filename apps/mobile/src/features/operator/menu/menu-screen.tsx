@@ -2,7 +2,9 @@ import { countMenuItems, MAX_MENU_ITEMS } from '@restaurant-finder/domain';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { IconButton } from '@/components/icon-button';
+
 import { EntryList } from '../editor/entry-list';
 import { VenueScreen } from '../editor/operator-screen';
 import { EntryListSkeleton } from '../editor/skeletons';

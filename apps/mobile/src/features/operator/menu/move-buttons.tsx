@@ -2,8 +2,10 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { IconButton } from '@/components/icon-button';
 import { Row } from '@/components/stack';
+
 import { moveItem } from '../editor/list-edits';
 
 interface MoveButtonsProps<Item> {

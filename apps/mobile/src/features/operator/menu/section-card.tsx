@@ -1,9 +1,10 @@
 import { MAX_TITLE_LENGTH, type MenuSection } from '@restaurant-finder/domain';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { Fragment, useState, type ReactElement } from 'react';
+import { Fragment, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+
 import { Card } from '@/components/card';
 import { Divider } from '@/components/divider';
 import { Icon } from '@/components/icon';
@@ -13,6 +14,7 @@ import { Text } from '@/components/text';
 import { TextField } from '@/components/text-field';
 import { Touchable } from '@/components/touchable';
 import { spacing, TOUCH_TARGET_SIZE } from '@/theme/tokens';
+
 import { DeleteRow } from '../editor/delete-row';
 import { MoveButtons } from './move-buttons';
 

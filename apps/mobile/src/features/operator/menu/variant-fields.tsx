@@ -5,10 +5,12 @@ import type { ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
 import { FormTextField } from '@/components/form-text-field';
 import { IconButton } from '@/components/icon-button';
 import { Column, Row } from '@/components/stack';
 import { TextButton } from '@/components/text-button';
+
 import { FieldPair } from '../editor/field-pair';
 import { PriceField } from '../editor/price-field';
 import type { DishControl } from './dish-values';

@@ -1,18 +1,20 @@
 import {
   defineText,
-  MAX_LABEL_LENGTH,
-  OfferInput,
   type ManagedOffer,
   type ManagedVenue,
+  MAX_LABEL_LENGTH,
+  OfferInput,
 } from '@restaurant-finder/domain';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+
 import { useReplaceOffers } from '@/api/venue-content';
 import { FormTextField } from '@/components/form-text-field';
 import { IllustratedMessage } from '@/components/illustrated-message';
 import { standardSchemaResolver } from '@/components/standard-schema-resolver';
 import { useLocale } from '@/i18n/use-locale';
+
 import { EntryEditorScreen } from '../editor/editor-screen';
 import { EntryForm, type MutateOptions } from '../editor/entry-form';
 import { upsertItem } from '../editor/list-edits';

@@ -2,10 +2,12 @@ import { MAX_OFFERS } from '@restaurant-finder/domain';
 import Pause from 'lucide-react-native/icons/pause';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Badge } from '@/components/badge';
 import { ScrollBody } from '@/components/scroll-body';
 import { Column } from '@/components/stack';
 import { useFormat } from '@/i18n/use-format';
+
 import { EntryList } from '../editor/entry-list';
 import { EntryRow } from '../editor/entry-row';
 import { VenueScreen } from '../editor/operator-screen';

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useInboxSummary } from '@/api/inbox';
 import { Row } from '@/components/stack';
 import { Text } from '@/components/text';

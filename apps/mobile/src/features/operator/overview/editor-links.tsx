@@ -1,8 +1,8 @@
 import {
   countMenuItems,
   isSpecialActive,
-  MAX_VENUE_PHOTOS,
   type ManagedVenue,
+  MAX_VENUE_PHOTOS,
 } from '@restaurant-finder/domain';
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import BookOpen from 'lucide-react-native/icons/book-open';
@@ -14,9 +14,11 @@ import Tag from 'lucide-react-native/icons/tag';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useRecurringSpecials } from '@/api/recurring-specials';
 import { ListGroup, ListRow } from '@/components/list-group';
 import { useNow } from '@/state/use-now';
+
 import { openVenuePage, type VenuePage } from '../editor/venue-routes';
 
 function formatCount(count: number): string | undefined {

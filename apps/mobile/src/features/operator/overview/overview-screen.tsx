@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import Eye from 'lucide-react-native/icons/eye';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useDeleteVenue } from '@/api/managed-venues';
 import { IconButton } from '@/components/icon-button';
 import { ScrollBody } from '@/components/scroll-body';
@@ -10,6 +11,7 @@ import { SkeletonBlock } from '@/components/skeleton';
 import { Column, Row } from '@/components/stack';
 import { useRefreshControl } from '@/components/use-refresh-control';
 import { useUser } from '@/state/use-session';
+
 import { VenueHeading, VenueHeadingSkeleton } from '../console/venue-heading';
 import { DeleteRow } from '../editor/delete-row';
 import { HiddenNotice } from '../editor/hidden-content';

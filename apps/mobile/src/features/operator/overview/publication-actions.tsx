@@ -1,6 +1,7 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useAdapters } from '@/adapters/context';
 import { useSetVenueStatus } from '@/api/managed-venues';
 import { ErrorNotice } from '@/components/error-notice';

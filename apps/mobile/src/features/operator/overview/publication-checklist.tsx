@@ -9,6 +9,7 @@ import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import { Badge } from '@/components/badge';
 import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
@@ -17,6 +18,7 @@ import { Column } from '@/components/stack';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { spacing, TOUCH_TARGET_SIZE } from '@/theme/tokens';
+
 import { openVenuePage, type VenuePage } from '../editor/venue-routes';
 
 interface Step {

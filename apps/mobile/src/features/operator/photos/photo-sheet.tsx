@@ -4,12 +4,14 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useDeletePhoto, useReorderPhotos } from '@/api/venue-content';
 import { ErrorNotice } from '@/components/error-notice';
 import { ListGroup, ListRow } from '@/components/list-group';
 import { Sheet } from '@/components/sheet';
 import { VenuePicture } from '@/components/venue/venue-picture';
 import { useIsOffline } from '@/state/use-connection';
+
 import { DeleteRow } from '../editor/delete-row';
 import { HiddenNotice } from '../editor/hidden-content';
 import { moveItem } from '../editor/list-edits';

@@ -1,8 +1,9 @@
-import { MAX_VENUE_PHOTOS, type ManagedVenue } from '@restaurant-finder/domain';
+import { type ManagedVenue, MAX_VENUE_PHOTOS } from '@restaurant-finder/domain';
 import Star from 'lucide-react-native/icons/star';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import { Badge } from '@/components/badge';
 import { ScrollBody } from '@/components/scroll-body';
 import { Text } from '@/components/text';
@@ -12,6 +13,7 @@ import { RemotePhoto } from '@/components/venue/remote-photo';
 import { VENUE_PICTURE_ASPECT_RATIO } from '@/components/venue/venue-picture';
 import { radius } from '@/theme/tokens';
 import { createStyles } from '@/theme/use-theme';
+
 import { EntryList } from '../editor/entry-list';
 import { HiddenBadge } from '../editor/hidden-content';
 import { VenueScreen } from '../editor/operator-screen';

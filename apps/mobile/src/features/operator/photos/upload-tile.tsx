@@ -2,9 +2,10 @@ import type { Photo, PhotoUsage } from '@restaurant-finder/domain';
 import { Image } from 'expo-image';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import { getFailureCode, isTransientFailure } from '@/api/errors';
 import { useUploadPhoto } from '@/api/photo-upload';
 import { IconButton } from '@/components/icon-button';

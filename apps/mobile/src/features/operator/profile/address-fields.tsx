@@ -1,14 +1,16 @@
 import { MAX_TITLE_LENGTH } from '@restaurant-finder/domain';
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+
 import { FieldError } from '@/components/field-error';
 import { FormTextField } from '@/components/form-text-field';
 import { ListGroup, ListRow } from '@/components/list-group';
 import { Section } from '@/components/section';
+
 import { FieldPair } from '../editor/field-pair';
 import { NEXT_INPUT_PROPS } from '../editor/input-props';
 import { PinModal } from './pin-modal';

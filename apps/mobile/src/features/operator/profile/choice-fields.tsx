@@ -10,10 +10,12 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+
 import { FieldError } from '@/components/field-error';
 import { Section } from '@/components/section';
 import { amenityIcons } from '@/theme/amenity-icons';
 import { areaIcons } from '@/theme/area-icons';
+
 import { ChoiceChips } from '../editor/choice-chips';
 import type { ProfileControl } from './profile-values';
 

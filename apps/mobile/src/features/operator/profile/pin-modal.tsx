@@ -1,9 +1,10 @@
 import type { Area, Coordinates } from '@restaurant-finder/domain';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal } from 'react-native';
+
 import { getFailureCode } from '@/api/errors';
 import { useTownCenter } from '@/api/managed-venues';
 import { Button } from '@/components/button';

@@ -1,12 +1,13 @@
 import {
+  type ManagedVenue,
   MAX_DESCRIPTION_LENGTH,
   MAX_TITLE_LENGTH,
   MAX_WEBSITE_LENGTH,
-  type ManagedVenue,
 } from '@restaurant-finder/domain';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+
 import { useUpsertVenue } from '@/api/managed-venues';
 import { PHONE_INPUT_PROPS } from '@/components/contact-input-props';
 import { FormBody } from '@/components/form-body';
@@ -14,6 +15,7 @@ import { FormTextField } from '@/components/form-text-field';
 import { Intro } from '@/components/intro';
 import { Section } from '@/components/section';
 import { standardSchemaResolver } from '@/components/standard-schema-resolver';
+
 import { EditorScreen } from '../editor/editor-screen';
 import { OperatorScreen } from '../editor/operator-screen';
 import { SaveFooter } from '../editor/save-footer';

@@ -1,4 +1,4 @@
-import { Coordinates, VenueProfile, type ManagedVenue } from '@restaurant-finder/domain';
+import { Coordinates, type ManagedVenue, VenueProfile } from '@restaurant-finder/domain';
 import { type } from 'arktype';
 import type { Control } from 'react-hook-form';
 

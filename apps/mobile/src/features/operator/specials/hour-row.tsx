@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
+
 import { Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { radius, spacing, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 import { createStyles } from '@/theme/use-theme';
-import { SheetRow, type PickerRowProps } from '../editor/picker-rows';
+
+import { type PickerRowProps, SheetRow } from '../editor/picker-rows';
 
 const FULL_HOURS = Array.from({ length: 24 }, (_, hour) => `${String(hour).padStart(2, '0')}:00`);
 

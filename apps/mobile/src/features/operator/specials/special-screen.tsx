@@ -1,11 +1,12 @@
 import {
-  MAX_DETAILS_LENGTH,
   type ManagedSpecial,
   type ManagedVenue,
+  MAX_DETAILS_LENGTH,
 } from '@restaurant-finder/domain';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+
 import { useDeleteSpecial, useUpsertSpecial } from '@/api/venue-content';
 import { FieldError } from '@/components/field-error';
 import { FormTextField } from '@/components/form-text-field';
@@ -14,6 +15,7 @@ import { Section } from '@/components/section';
 import { standardSchemaResolver } from '@/components/standard-schema-resolver';
 import { useLocale } from '@/i18n/use-locale';
 import { useNow } from '@/state/use-now';
+
 import { EntryEditorScreen } from '../editor/editor-screen';
 import { EntryForm } from '../editor/entry-form';
 import { useRouteVenue } from '../editor/operator-screen';

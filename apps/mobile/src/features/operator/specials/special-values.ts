@@ -1,16 +1,17 @@
 import {
   addDays,
   addMinutes,
+  type ErrorCode,
   findSpecialPeriodIssue,
   getBerlinDateTime,
   isSkippedTime,
-  SpecialInput,
-  toBerlinInstant,
-  type ErrorCode,
   type LocalDateTime,
   type Locale,
   type ManagedSpecial,
+  SpecialInput,
+  toBerlinInstant,
 } from '@restaurant-finder/domain';
+
 import { OptionalPriceText, toPriceText } from '../editor/price-field';
 
 const DEFAULT_DURATION_MINUTES = 120;

@@ -7,6 +7,7 @@ import {
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useRecurringSpecials } from '@/api/recurring-specials';
 import { Badge } from '@/components/badge';
 import { QueryView } from '@/components/query-view';
@@ -15,6 +16,7 @@ import { Section } from '@/components/section';
 import { Column } from '@/components/stack';
 import { useFormat } from '@/i18n/use-format';
 import { useNow } from '@/state/use-now';
+
 import { EntryList } from '../editor/entry-list';
 import { EntryRow } from '../editor/entry-row';
 import { HiddenBadge } from '../editor/hidden-content';

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { TimeRow } from '../editor/picker-rows';
 import { HourRow } from './hour-row';
 

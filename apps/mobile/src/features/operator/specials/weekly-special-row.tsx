@@ -1,6 +1,7 @@
 import type { RecurringSpecial } from '@restaurant-finder/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+
 import { Card } from '@/components/card';
 import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
@@ -8,6 +9,7 @@ import { Touchable } from '@/components/touchable';
 import { useFormat } from '@/i18n/use-format';
 import { isLargeText } from '@/theme/large-text';
 import { spacing } from '@/theme/tokens';
+
 import { EntryRow } from '../editor/entry-row';
 import { HiddenBadge } from '../editor/hidden-content';
 

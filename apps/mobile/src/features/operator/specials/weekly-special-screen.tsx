@@ -1,7 +1,8 @@
-import { MAX_TITLE_LENGTH, WEEKDAYS, type RecurringSpecial } from '@restaurant-finder/domain';
+import { MAX_TITLE_LENGTH, type RecurringSpecial, WEEKDAYS } from '@restaurant-finder/domain';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+
 import {
   useDeleteRecurringSpecial,
   useRecurringSpecials,
@@ -14,6 +15,7 @@ import { standardSchemaResolver } from '@/components/standard-schema-resolver';
 import { Text } from '@/components/text';
 import { useFormat } from '@/i18n/use-format';
 import { useLocale } from '@/i18n/use-locale';
+
 import { EntryEditorScreen } from '../editor/editor-screen';
 import { EntryForm } from '../editor/entry-form';
 import { FieldPair } from '../editor/field-pair';

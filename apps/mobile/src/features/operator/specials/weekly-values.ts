@@ -1,13 +1,14 @@
 import {
   defineText,
+  type Locale,
   MAX_TITLE_LENGTH,
+  type RecurringSpecial,
   RecurringSpecialInput,
   Weekday,
   WEEKDAYS,
-  type Locale,
-  type RecurringSpecial,
 } from '@restaurant-finder/domain';
 import { type } from 'arktype';
+
 import { OptionalPriceText, toPriceText } from '../editor/price-field';
 
 const DayValues = type({
