@@ -1,5 +1,4 @@
 import { networkInterfaces } from 'node:os';
-
 import { type } from 'arktype';
 
 const Port = type('string.integer.parse').to('1 <= number <= 65535');

@@ -1,6 +1,6 @@
 import cors from '@fastify/cors';
 
-import { systemClock, type Clock } from '../../apps/server/src/clock';
+import { type Clock, systemClock } from '../../apps/server/src/clock';
 import { createServer, type ServerOptions } from '../../apps/server/src/create-server';
 import { connectDatabase } from '../../apps/server/src/database/connection';
 import { migrateDatabase } from '../../apps/server/src/database/migrate';

@@ -1,7 +1,6 @@
 import { execFile } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
-
 import { expect, onTestFinished, test } from 'vitest';
 
 import { createTestDatabase } from './support';

@@ -1,5 +1,4 @@
 import { randomBytes } from 'node:crypto';
-
 import { addMinutes, MINUTES_PER_DAY, type User } from '@restaurant-finder/domain';
 import type { FastifyRequest } from 'fastify';
 import { sql } from 'kysely';

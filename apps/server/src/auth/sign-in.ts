@@ -1,5 +1,4 @@
 import { randomInt, timingSafeEqual } from 'node:crypto';
-
 import { addMinutes, type Locale, SIGN_IN_CODE_LENGTH, type User } from '@restaurant-finder/domain';
 
 import { ApiError } from '../api/api-error';

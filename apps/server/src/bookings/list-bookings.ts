@@ -12,8 +12,8 @@ import { PAGE_SIZE } from '../api/paging';
 import { buildCursorFilter, type SortDirection, toTimePage } from '../api/time-paging';
 import { requireOwnedVenue } from '../auth/authorization';
 import type { Dependencies } from '../dependencies';
-import { selectBookings, toBooking } from './booking-rows';
 import { buildDateFilter, buildSectionFilter } from './booking-filters';
+import { selectBookings, toBooking } from './booking-rows';
 
 /** Selects the ids of one page of the bookings that satisfy `filter`, in index order. */
 function selectPageIds(

@@ -4,7 +4,7 @@ import { run, type Runner } from 'graphile-worker';
 import type { Dependencies } from '../dependencies';
 import { createJobLogger } from './job-logger';
 import { recoverJobs } from './recover-jobs';
-import { CRONTAB, createTaskList } from './task-list';
+import { createTaskList, CRONTAB } from './task-list';
 
 const CONCURRENCY = 6;
 const SUPERVISION_INTERVAL_MS = 5000;

@@ -3,8 +3,8 @@ import {
   getBerlinMinute,
   getOpenRanges,
   hasKnownHours,
-  MINUTES_PER_DAY,
   type MinuteRange,
+  MINUTES_PER_DAY,
   type OpeningHours,
 } from '@restaurant-finder/domain';
 import { type RawBuilder, sql, type SqlBool } from 'kysely';

@@ -1,7 +1,7 @@
 import {
-  MAX_VENUES_PER_OPERATOR,
   type FederalState,
   type ManagedVenue,
+  MAX_VENUES_PER_OPERATOR,
   type User,
   type VenueProfile,
   type VenueUpsert,

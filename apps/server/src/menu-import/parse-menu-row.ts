@@ -3,9 +3,9 @@ import {
   MAX_DETAILS_LENGTH,
   MAX_LABEL_LENGTH,
   MAX_TITLE_LENGTH,
-  parsePrice,
   type MenuImportError,
   type MenuItemInput,
+  parsePrice,
 } from '@restaurant-finder/domain';
 
 import { findAllergen, findDiet } from './menu-vocabulary';

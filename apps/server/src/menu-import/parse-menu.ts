@@ -1,5 +1,4 @@
 import { isDeepStrictEqual } from 'node:util';
-
 import {
   MAX_LABEL_LENGTH,
   MAX_MENU_ITEMS,
@@ -10,7 +9,7 @@ import {
 } from '@restaurant-finder/domain';
 
 import { parseMenuRow } from './parse-menu-row';
-import { readMenuTable, type MenuRow } from './read-menu-table';
+import { type MenuRow, readMenuTable } from './read-menu-table';
 
 const MAX_ERROR_COUNT = 100;
 

@@ -1,4 +1,4 @@
-import { sql, type RawBuilder } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 
 /** Selects the moderator's reason for hiding the current row of `table`, or null. */
 export function selectHiddenReason(table: string): RawBuilder<string | null> {

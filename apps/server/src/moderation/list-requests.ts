@@ -1,5 +1,5 @@
 import type { OperatorRequest, Page, User } from '@restaurant-finder/domain';
-import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { type RawBuilder, sql, type SqlBool } from 'kysely';
 
 import { PAGE_SIZE } from '../api/paging';
 import { buildCursorFilter, type SortDirection, toTimePage } from '../api/time-paging';

@@ -1,5 +1,5 @@
 import type { ReportTargetType } from '@restaurant-finder/domain';
-import { sql, type AliasedRawBuilder } from 'kysely';
+import { type AliasedRawBuilder, sql } from 'kysely';
 
 export interface ReportTarget {
   type: ReportTargetType;

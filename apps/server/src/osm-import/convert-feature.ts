@@ -1,4 +1,5 @@
 import {
+  type Coordinates,
   Latitude,
   Longitude,
   MAX_DESCRIPTION_LENGTH,
@@ -6,9 +7,8 @@ import {
   MAX_VENUE_AREAS,
   normalizePhone,
   normalizeWebsite,
-  UNKNOWN_SCHEDULE,
-  type Coordinates,
   type OpeningHours,
+  UNKNOWN_SCHEDULE,
   type VenueProfile,
 } from '@restaurant-finder/domain';
 import { type } from 'arktype';

@@ -1,4 +1,4 @@
-import { CUISINES, type Area, type Property } from '@restaurant-finder/domain';
+import { type Area, CUISINES, type Property } from '@restaurant-finder/domain';
 
 export type Tags = Partial<Record<string, string>>;
 

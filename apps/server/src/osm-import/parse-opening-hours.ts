@@ -1,5 +1,4 @@
 import { isDeepStrictEqual } from 'node:util';
-
 import {
   MAX_INTERVALS_PER_DAY,
   type OpeningSchedule,
@@ -7,7 +6,7 @@ import {
   WEEKDAYS,
 } from '@restaurant-finder/domain';
 
-import { parseHoursRules, type HoursRule } from './hours-rules';
+import { type HoursRule, parseHoursRules } from './hours-rules';
 
 function evaluateRules(rules: HoursRule[], weekday: number, isHoliday: boolean): TimeInterval[] {
   let intervals: TimeInterval[] = [];

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-
 import {
   MAX_VENUE_PHOTOS,
   type Photo,

@@ -1,6 +1,5 @@
 import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-
 import type { PhotoSize } from '@restaurant-finder/domain';
 
 const PHOTO_SIZES: PhotoSize[] = ['full', 'thumbnail'];

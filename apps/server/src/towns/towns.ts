@@ -1,5 +1,4 @@
 import { readFileSync } from 'node:fs';
-
 import type { FederalState, Town } from '@restaurant-finder/domain';
 
 import { expandUmlauts, splitWords } from '../text/words';

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-
 import { MAX_FAVOURITES } from '@restaurant-finder/domain';
 import { expect, test } from 'vitest';
 

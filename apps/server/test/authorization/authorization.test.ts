@@ -15,7 +15,7 @@ import {
   uploadPhoto,
 } from '../support';
 import { callOperation } from './call-operation';
-import { buildInputsByAccess, WEEKLY_LUNCH, type Access } from './operation-access';
+import { type Access, buildInputsByAccess, WEEKLY_LUNCH } from './operation-access';
 
 const server = await setUpServer();
 

@@ -1,4 +1,4 @@
-import { UNKNOWN_SCHEDULE, type Town } from '@restaurant-finder/domain';
+import { type Town, UNKNOWN_SCHEDULE } from '@restaurant-finder/domain';
 
 import { encodePolyline } from '../../src/routing/polyline';
 import { buildBookingRequest, buildVenueProfile, HEIDELBERG } from '../support';

@@ -2,7 +2,6 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { tmpdir } from 'node:os';
 import { fileURLToPath } from 'node:url';
-
 import { addDays, getBerlinDate } from '@restaurant-finder/domain';
 import { afterAll, vi } from 'vitest';
 

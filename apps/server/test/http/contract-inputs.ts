@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-
 import { traverseContractProcedures } from '@orpc/server';
 import { contract } from '@restaurant-finder/domain';
 

@@ -1,5 +1,4 @@
 import { readFileSync } from 'node:fs';
-
 import { MAX_MENU_ITEMS, MenuInput } from '@restaurant-finder/domain';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';

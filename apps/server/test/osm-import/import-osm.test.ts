@@ -1,6 +1,5 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
-
 import { MAX_TITLE_LENGTH } from '@restaurant-finder/domain';
 import { expect, test } from 'vitest';
 

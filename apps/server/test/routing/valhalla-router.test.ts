@@ -2,7 +2,6 @@ import { once } from 'node:events';
 import { createServer, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
-
 import polylineCodec from '@googlemaps/polyline-codec';
 import { expect, onTestFinished, test } from 'vitest';
 

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-
 import { getPhotoUploadPath } from '@restaurant-finder/domain';
 import sharp from 'sharp';
 

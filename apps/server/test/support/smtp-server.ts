@@ -1,6 +1,5 @@
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
-
 import { SMTPServer } from 'smtp-server';
 
 export interface ReceivedMail {

@@ -1,5 +1,4 @@
 import { createHash, randomBytes } from 'node:crypto';
-
 import pg from 'pg';
 
 import { connectDatabase } from '../../src/database/connection';

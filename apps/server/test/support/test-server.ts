@@ -2,7 +2,6 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
-
 import type { ApiClient } from '@restaurant-finder/domain';
 import { runOnce } from 'graphile-worker';
 import { sql } from 'kysely';

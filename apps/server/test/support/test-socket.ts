@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-
 import { SOCKET_PATH, type SocketServerMessage } from '@restaurant-finder/domain';
 import { WebSocket } from 'ws';
 

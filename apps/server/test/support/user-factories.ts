@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-
 import type { ApiClient, User } from '@restaurant-finder/domain';
 
 import { createSession, USER_COLUMNS } from '../../src/auth/sessions';

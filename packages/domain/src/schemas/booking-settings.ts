@@ -1,4 +1,4 @@
-import { type, type Type } from 'arktype';
+import { type Type, type } from 'arktype';
 
 export const INSTANT_CONFIRMATION_RANGES = {
   seatCount: { min: 1, max: 2000 },

@@ -1,4 +1,4 @@
-import { type, type Out, type Type } from 'arktype';
+import { type Out, type Type, type } from 'arktype';
 
 import { normalizePhone } from '../rules/phone';
 import { normalizeWebsite } from '../rules/website';
