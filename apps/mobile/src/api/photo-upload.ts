@@ -24,9 +24,9 @@ export interface PhotoUploadRequest {
 
 /**
  * Uploads one photo; further calls are retries. Resolves once the cached venue includes it.
- * Unmounting discards an upload that has not started.
+ * Unmounting discards an upload that has not started, which then resolves to null.
  */
-export function useUploadPhoto(): UseMutationResult<Photo, Error, PhotoUploadRequest> {
+export function useUploadPhoto(): UseMutationResult<Photo | null, Error, PhotoUploadRequest> {
   const { api, config } = useServices();
   const { uploader } = useAdapters();
   const token = useSessionToken();
@@ -47,8 +47,8 @@ export function useUploadPhoto(): UseMutationResult<Photo, Error, PhotoUploadReq
     usage,
     photoUri,
     onProgress,
-  }: PhotoUploadRequest): Promise<Photo> {
-    if (isDiscardedRef.current) throw new Error(`The upload of ${photoUri} was discarded`);
+  }: PhotoUploadRequest): Promise<Photo | null> {
+    if (isDiscardedRef.current) return null;
     const url = `${config.apiUrl}${getPhotoUploadPath(venueId, usage)}?idempotencyKey=${idempotencyKey}`;
     const { status, body } = await uploader
       .uploadPhoto({ url, headers: { authorization: `Bearer ${token}` }, photoUri, onProgress })
@@ -66,7 +66,7 @@ export function useUploadPhoto(): UseMutationResult<Photo, Error, PhotoUploadReq
     // Uploads of one scope run in sequence, so the gallery keeps the order of the selection.
     scope: { id: 'photoUpload' },
     onSuccess(photo, { venueId, usage }) {
-      if (usage !== 'gallery') return;
+      if (!photo || usage !== 'gallery') return;
       queryClient.setQueryData(
         api.venues.getManaged.queryKey({ input: { id: venueId } }),
         (venue) =>

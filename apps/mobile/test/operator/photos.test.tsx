@@ -24,7 +24,7 @@ test.each(['network_error', 'lost_response'] as const)(
   },
 );
 
-test('discarding the uploads skips those that have not started', async () => {
+test('discarding the uploads silently skips those that have not started', async () => {
   const { device } = await renderEditor('photos');
   const secondPhoto = { uri: join(__dirname, '../../assets/splash-icon.png') };
   device.photoPicker.pickPhotos.mockResolvedValue([PNG_PHOTO, secondPhoto]);
@@ -40,6 +40,7 @@ test('discarding the uploads skips those that have not started', async () => {
   await act(async () => finishUpload({ status: 400, body: '{}' }));
 
   expect(uploadPhoto).toHaveBeenCalledTimes(1);
+  expect(device.toast.show).not.toHaveBeenCalled();
 });
 
 test('a file that is no photo shows the reason', async () => {

@@ -37,7 +37,10 @@ export function UploadTile({
   const [progress, setProgress] = useState(0);
 
   function startUpload(): void {
-    mutate({ venueId, usage, photoUri, onProgress: setProgress }, { onSuccess: onUploaded });
+    mutate(
+      { venueId, usage, photoUri, onProgress: setProgress },
+      { onSuccess: (photo) => photo && onUploaded(photo) },
+    );
   }
 
   function retryUpload(): void {
